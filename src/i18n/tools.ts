@@ -1,0 +1,36 @@
+import { defineStrings } from './defineStrings';
+
+export const tools = defineStrings({
+  en: {
+    checklist: 'Checklists',
+    sheet: 'Spreadsheet',
+    timer: 'Timer',
+    memo: 'Memos',
+    schedule: 'Schedule',
+    calculator: 'Calculator',
+    contact: 'Contacts',
+    ocr: 'Scan text',
+    drawing: 'Handwriting',
+    qr: 'QR codes',
+    web: 'Web',
+    file: 'Files',
+    map: 'Map notes',
+    photo: 'Photo stand',
+  },
+  ja: {
+    checklist: 'チェックリスト',
+    sheet: '表計算',
+    timer: 'タイマー',
+    memo: 'メモ',
+    schedule: '予定',
+    calculator: '電卓',
+    contact: '連絡先',
+    ocr: '文字認識',
+    drawing: '手書き',
+    qr: 'QRコード',
+    web: 'ウェブ',
+    file: 'ファイル',
+    map: '地図メモ',
+    photo: 'フォトスタンド',
+  },
+});

@@ -1,0 +1,156 @@
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  createPurgeMarker,
+  createReplacedVersion,
+  getContent,
+  getNextVersionFields,
+  isPurgeMarker,
+  isSameVersion,
+} from '../domain/sync/versions';
+import type { Clock } from '../services/clock';
+import {
+  purgeMarkerSchema,
+  type CollectionDefinition,
+  type PurgeMarker,
+  type RecordContent,
+  type SyncedRecord,
+} from '../types/record';
+import { createId } from '../utils/id';
+import {
+  createCollection,
+  type Collection,
+  type ReadableCollection,
+} from './collection';
+import type { Database } from './database';
+
+/** Every change is a new version. `getRecord` and `getRecords` omit deleted records. */
+export interface SyncedCollection<
+  T extends SyncedRecord,
+> extends ReadableCollection<T> {
+  /** Includes tombstones and purge markers. For sync, backup and the trash. */
+  versions: Collection<T | PurgeMarker>;
+  /** Without `id`, this also works before the collection has loaded. */
+  createRecord(content: RecordContent<T>, id?: string): T;
+  /** Applies `changes` to the stored version. */
+  updateRecord(id: string, changes: Partial<RecordContent<T>>): T;
+  /**
+   * Applies an editor's `changes` to the version that it loaded, and returns the
+   * version to pass next time. A version stored in between becomes a replaced version.
+   */
+  saveEdit(loadedVersion: T, changes: Partial<RecordContent<T>>): T;
+  deleteRecord(id: string): void;
+  restoreRecord(id: string): void;
+  purgeRecord(id: string): void;
+}
+
+export function createSyncedCollection<T extends SyncedRecord>(
+  database: Database,
+  clock: Clock,
+  definition: CollectionDefinition<T>,
+): SyncedCollection<T> {
+  const versions = createCollection<T | PurgeMarker>(database, {
+    name: definition.name,
+    toolId: definition.toolId,
+    schema: z.union([definition.schema, purgeMarkerSchema]),
+  });
+  let liveRecords: readonly T[] | undefined;
+  versions.subscribe(() => {
+    liveRecords = undefined;
+  });
+
+  function isLive(version: T | PurgeMarker | undefined): version is T {
+    return version?.deleted === false;
+  }
+
+  function getRecord(id: string): T | undefined {
+    const version = versions.getRecord(id);
+    return isLive(version) ? version : undefined;
+  }
+
+  function getVersionWithContent(id: string): T | undefined {
+    const version = versions.getRecord(id);
+    return version && !isPurgeMarker(version) ? version : undefined;
+  }
+
+  function putNextVersion(
+    id: string,
+    content: RecordContent<T>,
+    deleted = false,
+  ): T {
+    const nowMs = clock.getWallTimeMs();
+    const version = {
+      ...content,
+      ...getNextVersionFields(versions.getRecord(id), {
+        deviceId: database.getDeviceId(),
+        nowMs,
+      }),
+      ...(deleted && { trashedAt: nowMs }),
+      id,
+      deleted,
+    } as T;
+    versions.putRecords([version]);
+    return version;
+  }
+
+  return {
+    definition,
+    versions,
+    ensureLoaded: versions.ensureLoaded,
+    getLoadStatus: versions.getLoadStatus,
+    subscribeToLoadStatus: versions.subscribeToLoadStatus,
+    subscribe: versions.subscribe,
+    getRecord,
+    getRecords: () => (liveRecords ??= versions.getRecords().filter(isLive)),
+    createRecord: (content, id = createId()) => putNextVersion(id, content),
+
+    updateRecord(id, changes) {
+      const stored = getVersionWithContent(id);
+      if (!stored) {
+        throw new Error(
+          `Collection "${definition.name}" has no record with id "${id}"`,
+        );
+      }
+      return putNextVersion(id, { ...getContent(stored), ...changes });
+    },
+
+    saveEdit(loadedVersion, changes) {
+      const stored = getVersionWithContent(loadedVersion.id);
+      const content = { ...getContent(loadedVersion), ...changes };
+      const isConflict =
+        stored &&
+        !isSameVersion(stored, loadedVersion) &&
+        !isEqual(getContent(stored), getContent(loadedVersion)) &&
+        !isEqual(getContent(stored), content);
+      if (isConflict) {
+        versions.putRecords([
+          createReplacedVersion(stored, clock.getWallTimeMs()),
+        ]);
+      }
+      return putNextVersion(loadedVersion.id, content);
+    },
+
+    deleteRecord(id) {
+      const record = getRecord(id);
+      if (record) {
+        putNextVersion(id, getContent(record), true);
+      }
+    },
+
+    restoreRecord(id) {
+      const tombstone = getVersionWithContent(id);
+      if (tombstone?.deleted) {
+        putNextVersion(id, getContent(tombstone));
+      }
+    },
+
+    purgeRecord(id) {
+      const version = getVersionWithContent(id);
+      if (version) {
+        versions.putRecords([
+          createPurgeMarker(version, database.getDeviceId()),
+        ]);
+      }
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { StoreContext } from '../context';
+
+// SCAFFOLD
+export interface BackupStore {}
+
+export function createBackupStore(_context: StoreContext): BackupStore {
+  return {};
+}

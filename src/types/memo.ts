@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { syncedRecordSchema, timestampSchema } from './record';
+
+export const memoSchema = syncedRecordSchema.extend({
+  title: z.string(),
+  body: z.string(),
+  createdAt: timestampSchema,
+});
+
+export type Memo = z.infer<typeof memoSchema>;
