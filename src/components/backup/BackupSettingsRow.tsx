@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function BackupSettingsRow(): null {
+  return null;
+}

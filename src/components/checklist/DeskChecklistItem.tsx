@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DeskChecklistItem(): null {
+  return null;
+}

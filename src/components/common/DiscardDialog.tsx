@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from './ConfirmDialog';
+
+type DiscardDialogProps = { onConfirm: () => void; onClosed: () => void };
+
+export function DiscardDialog(props: DiscardDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...props}
+      isDestructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { DiscardDialog } from './DiscardDialog';
+
+type DiscardGuardProps = { hasUnsavedInput: boolean };
+
+/** Asks before the user leaves a screen that has unsaved input. */
+export function DiscardGuard({
+  hasUnsavedInput,
+}: DiscardGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasUnsavedInput, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <DiscardDialog
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClosed={() => setBlockedAction(undefined)}
+    />
+  );
+}

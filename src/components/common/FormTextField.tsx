@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+/** An uncontrolled `TextField` that reports to a react-hook-form form and shows its error. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [initialValue] = useState<string>(field.value);
+  return (
+    <TextField
+      {...fieldProps}
+      ref={field.ref}
+      defaultValue={initialValue}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}

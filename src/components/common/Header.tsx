@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../constants/theme';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Text } from './Text';
+
+export type HeaderProps = { title: string; actions?: IconButtonProps[] };
+
+export function Header({ title, actions = [] }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.leading}>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+      </View>
+      <Text
+        role="heading"
+        variant="heading"
+        weight="bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View
+        style={[styles.trailing, { minWidth: actions.length * MIN_TOUCH_SIZE }]}
+      >
+        {actions.map(action => (
+          <IconButton key={action.label} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: 52,
+    paddingHorizontal: spacing.sm,
+  },
+  leading: { flex: 1, minWidth: MIN_TOUCH_SIZE },
+  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  trailing: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+});

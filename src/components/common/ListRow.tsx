@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import { spacing, type ColorName } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type ListRowProps = AccessibilityProps & {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  value?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. Pass null for nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+};
+
+/** A row of a `RowGroup`. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && (
+    <Icon name="chevron-forward" size={18} color="textMuted" />
+  ),
+  isDisabled,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      <View style={styles.divider} />
+      {leading}
+      <View style={styles.texts}>
+        <Text weight="medium" color={isDisabled ? 'textMuted' : titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+  if (onPress && !isDisabled) {
+    return (
+      <Touchable
+        {...accessibilityProps}
+        onPress={() => onPress()}
+        style={styles.row}
+      >
+        {content}
+      </Touchable>
+    );
+  }
+  // A disabled row is not faded, because its subtitle gives the reason.
+  return (
+    <View
+      accessible={isDisabled}
+      role={onPress && 'button'}
+      aria-disabled={isDisabled}
+      {...accessibilityProps}
+      style={styles.row}
+    >
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 54,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '55%' },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { spacing } from '../../constants/theme';
+import type { ModalController } from '../../hooks/useModal';
+import { ModalToastHost } from './ToastHost';
+
+type ModalFrameProps = {
+  modal: ModalController;
+  label: string;
+  position: 'bottom' | 'center';
+  /** Called for the backdrop, Android's back and the screen reader's escape gesture. */
+  onRequestClose: () => void;
+  children: ReactNode;
+};
+
+const ANIMATION_MS = 220;
+
+export function ModalFrame({
+  modal,
+  label,
+  position,
+  onRequestClose,
+  children,
+}: ModalFrameProps): ReactElement {
+  const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  // react-native-animatable replaces a duration of 0 with its default.
+  const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  return (
+    <Modal
+      isVisible={modal.isVisible}
+      accessibilityLabel={label}
+      onModalHide={modal.handleHidden}
+      onBackButtonPress={onRequestClose}
+      onAccessibilityEscape={onRequestClose}
+      animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropOpacity={0.45}
+      deviceWidth={width}
+      deviceHeight={height}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      statusBarTranslucent
+      useNativeDriver
+      style={styles.modal}
+    >
+      {/* A closing modal ignores touches, so that a double tap acts once. */}
+      <GestureHandlerRootView
+        style={[styles.root, !modal.isVisible && styles.closing]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          pointerEvents="box-none"
+          style={[styles[position], { paddingTop: top + spacing.sm }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        {modal.isVisible && <ModalToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  root: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

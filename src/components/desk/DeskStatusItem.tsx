@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+import {
+  COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../constants/theme';
+import { Text, Touchable } from '../common';
+
+type DeskStatusItemProps = AccessibilityProps & {
+  icon: ReactNode;
+  /** Text, or a component that renders text and updates by itself. */
+  value: ReactNode;
+  label: string;
+  onPress: () => void;
+};
+
+/** One tool's entry in the toolbar of the Desk display. */
+export function DeskStatusItem({
+  icon,
+  value,
+  label,
+  ...touchableProps
+}: DeskStatusItemProps): ReactElement {
+  return (
+    <Touchable {...touchableProps} style={styles.item}>
+      {icon}
+      <Text
+        weight="semibold"
+        isTabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {value}
+      </Text>
+      <Text
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: MIN_TOUCH_SIZE,
+    maxWidth: 240,
+    paddingHorizontal: 10,
+  },
+  label: { flexShrink: 1 },
+});

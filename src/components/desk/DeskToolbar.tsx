@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { DeskChecklistItem } from '../checklist/DeskChecklistItem';
+import { IconButton, KeepAwakeButton } from '../common';
+import { DeskNextEventItem } from '../schedule/DeskNextEventItem';
+import { DeskTimerItem } from '../timer/DeskTimerItem';
+import { DimButton } from './DimButton';
+
+type DeskToolbarProps = { onOpenMenu: () => void };
+
+export function DeskToolbar({ onOpenMenu }: DeskToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
+  return (
+    <View style={styles.toolbar}>
+      <KeepAwakeButton />
+      <View style={[styles.items, !isLandscape && styles.portraitItems]}>
+        <DeskTimerItem />
+        <DeskChecklistItem />
+        <DeskNextEventItem />
+        <IconButton
+          icon="apps"
+          label={t('desk.openMenu')}
+          onPress={onOpenMenu}
+        />
+      </View>
+      <DimButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  items: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  portraitItems: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../constants/theme';
+import { ChecklistSummaryCell } from '../checklist/ChecklistSummaryCell';
+import { ScrollContent, StatCard, StorageBanner, TopBar } from '../common';
+import { NextEventSummaryCell } from '../schedule/NextEventSummaryCell';
+import { SyncBanner } from '../sync/SyncBanner';
+import { TimerSummaryCell } from '../timer/TimerSummaryCell';
+import { MenuHeader } from './MenuHeader';
+import { ToolGrid } from './ToolGrid';
+
+export function MainMenu(): ReactElement {
+  const { top, right, left } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.menu,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <TopBar>
+        <MenuHeader />
+      </TopBar>
+      <StorageBanner />
+      <SyncBanner />
+      <ScrollContent contentContainerStyle={styles.content}>
+        <StatCard>
+          <ChecklistSummaryCell />
+          <TimerSummaryCell />
+          <NextEventSummaryCell />
+        </StatCard>
+        <ToolGrid />
+      </ScrollContent>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  content: { gap: spacing.md },
+});

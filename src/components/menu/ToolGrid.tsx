@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { spacing } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
+import { useStores } from '../../context/StoresContext';
+import { getVisibleToolIds } from '../../domain/menu';
+import { Card, IconBadge, Text } from '../common';
+
+const TILE_MARGIN = 5;
+const MIN_TILE_WIDTH = 120;
+const MIN_TABLET_SIZE = 600;
+
+export function ToolGrid(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toolIds = useStore(useStores().settings, useShallow(getVisibleToolIds));
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const fittingColumnCount = Math.floor(
+    width / (MIN_TILE_WIDTH * Math.max(1, fontScale)),
+  );
+  const columnCount = Math.min(
+    Math.max(fittingColumnCount, 2),
+    isTablet ? 4 : 5,
+  );
+  return (
+    <View style={styles.grid}>
+      {toolIds.map(toolId => (
+        <View key={toolId} style={{ width: `${100 / columnCount}%` }}>
+          <Card
+            variant="flush"
+            onPress={() => navigation.navigate(TOOLS[toolId].routeName)}
+            style={[styles.tile, isTablet && styles.tabletTile]}
+          >
+            <IconBadge
+              icon={TOOLS[toolId].icon}
+              accent={TOOLS[toolId].accent}
+              size={isTablet ? 72 : 48}
+            />
+            <Text
+              variant={isTablet ? 'body' : 'caption'}
+              weight="semibold"
+              align="center"
+            >
+              {t(`tools.${toolId}`)}
+            </Text>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 10,
+    margin: TILE_MARGIN,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
+  tabletTile: { gap: spacing.lg, paddingVertical: spacing.xxl },
+});

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SlideIntervalRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PremiumSettingsRows(): null {
+  return null;
+}

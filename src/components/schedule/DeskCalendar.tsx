@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DeskCalendar(): null {
+  return null;
+}

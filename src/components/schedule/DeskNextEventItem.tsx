@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DeskNextEventItem(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NextEventSummaryCell(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SyncSettingsRows(): null {
+  return null;
+}

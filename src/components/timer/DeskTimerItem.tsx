@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DeskTimerItem(): null {
+  return null;
+}

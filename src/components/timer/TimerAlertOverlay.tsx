@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TimerAlertOverlay(): null {
+  return null;
+}

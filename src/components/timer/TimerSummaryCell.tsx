@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TimerSummaryCell(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WeatherChip(): null {
+  return null;
+}

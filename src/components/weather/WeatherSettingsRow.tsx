@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WeatherSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { Alarm } from '../services/alarm';
+
+// SCAFFOLD
+export function createNativeAlarm(): Alarm {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Billing } from '../services/billing';
+
+// SCAFFOLD
+export function createNativeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Browser } from '../services/browser';
+
+// SCAFFOLD
+export function createNativeBrowser(): Browser {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Calendar } from '../services/calendar';
+
+// SCAFFOLD
+export function createNativeCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { CloudStore } from '../services/cloudStore';
+
+// SCAFFOLD
+export function createNativeCloudStore(): CloudStore {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { LocalAi } from '../services/localAi';
+
+// SCAFFOLD
+export function createNativeLocalAi(): LocalAi {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Location } from '../services/location';
+
+// SCAFFOLD
+export function createNativeLocation(): Location {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Maps } from '../services/maps';
+
+// SCAFFOLD
+export function createNativeMaps(): Maps {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Notifications } from '../services/notifications';
+
+// SCAFFOLD
+export function createNativeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Pdf } from '../services/pdf';
+
+// SCAFFOLD
+export function createNativePdf(): Pdf {
+  return {};
+}

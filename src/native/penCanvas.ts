@@ -1,0 +1,6 @@
+import type { PenCanvas } from '../services/penCanvas';
+
+// SCAFFOLD
+export function createNativePenCanvas(): PenCanvas {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { PhotoLibrary } from '../services/photoLibrary';
+
+// SCAFFOLD
+export function createNativePhotoLibrary(): PhotoLibrary {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { QrScanner } from '../services/qrScanner';
+
+// SCAFFOLD
+export function createNativeQrScanner(): QrScanner {
+  return {};
+}

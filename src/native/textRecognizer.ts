@@ -1,0 +1,6 @@
+import type { TextRecognizer } from '../services/textRecognizer';
+
+// SCAFFOLD
+export function createNativeTextRecognizer(): TextRecognizer {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { WeatherSource } from '../services/weatherSource';
+
+// SCAFFOLD
+export function createNativeWeatherSource(): WeatherSource {
+  return {};
+}

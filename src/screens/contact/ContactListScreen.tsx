@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common';
+
+// SCAFFOLD
+export function ContactListScreen(): ReactElement {
+  return <Screen title="ContactList">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common';
+
+// SCAFFOLD
+export function SlideshowScreen(): ReactElement {
+  return <Screen title="Slideshow">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common';
+
+// SCAFFOLD
+export function TimerScreen(): ReactElement {
+  return <Screen title="Timer">{null}</Screen>;
+}
