@@ -1,0 +1,4 @@
+import type { ControlGroup } from './controlGroup';
+
+// SCAFFOLD
+export const CLOUD_CONTROLS: ControlGroup[] = [];

@@ -1,0 +1,8 @@
+import type { Browser } from '../../src/services/browser';
+
+// SCAFFOLD
+export interface FakeBrowser extends Browser {}
+
+export function createFakeBrowser(): FakeBrowser {
+  return {};
+}

@@ -1,0 +1,9 @@
+import type { Calendar } from '../../src/services/calendar';
+import type { FakeMemory } from './memory';
+
+// SCAFFOLD
+export interface FakeCalendar extends Calendar {}
+
+export function createFakeCalendar(_memory: FakeMemory): FakeCalendar {
+  return {};
+}

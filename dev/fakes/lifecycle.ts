@@ -1,0 +1,19 @@
+import type { Lifecycle, LifecycleState } from '../../src/services/lifecycle';
+import { createEmitter } from '../../src/utils/emitter';
+
+export interface FakeLifecycle extends Lifecycle {
+  setState(state: LifecycleState): void;
+}
+
+export function createFakeLifecycle(): FakeLifecycle {
+  const emitter = createEmitter<LifecycleState>();
+  let state: LifecycleState = 'active';
+  return {
+    getState: () => state,
+    subscribe: emitter.subscribe,
+    setState(nextState) {
+      state = nextState;
+      emitter.emit(state);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import type { SampleContext } from './sampleContext';
+
+// SCAFFOLD
+export function addDrawingSamples(_context: SampleContext): void {}

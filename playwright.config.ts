@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PORT = 4173;
+
+// Set PREVIEW_URL to use a running `npm run dev` in place of a fresh build.
+const previewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    timezoneId: 'Asia/Tokyo',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `vite build -c dev/vite.config.mts -l warn && vite preview -c dev/vite.config.mts --port ${PORT} --strictPort`,
+        port: PORT,
+        timeout: 300_000,
+      },
+});

@@ -1,0 +1,6 @@
+export const scenes = {
+  empty: {},
+  filled: { sample: '1' },
+  desk: { link: '/desk', sample: '1' },
+  'desk-six-weeks': { link: '/desk', now: '2027-05-31T23:08:00+09:00' },
+};

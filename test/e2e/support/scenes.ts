@@ -1,0 +1,44 @@
+import { createInstance } from 'i18next';
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { getTranslation } from '../../../src/i18n/resources';
+import { openApp } from './phone';
+
+const SCENE_DIRECTORY = join(__dirname, '../scenes');
+
+/**
+ * Every screen and state. Each file in `scenes/` exports `scenes`, which maps a name to
+ * the options of `openApp` and an optional `prepareScene(page, t)`.
+ */
+export const SCENES = readdirSync(SCENE_DIRECTORY).flatMap(fileName =>
+  Object.entries(require(join(SCENE_DIRECTORY, fileName)).scenes).map(
+    ([name, scene]) => ({
+      name: `${basename(fileName, '.ts')}/${name}`,
+      scene,
+    }),
+  ),
+);
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+  landscape: { width: 844, height: 390 },
+};
+
+const ANIMATION_MS = 450;
+
+export async function openScene(page, { prepareScene, ...options }, language) {
+  await openApp(page, { ...options, lang: language });
+  const t = await createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: getTranslation(language) } },
+    interpolation: { escapeValue: false },
+  });
+  await prepareScene?.(page, t);
+}
+
+export async function resizeViewport(page, viewport) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(ANIMATION_MS);
+}
