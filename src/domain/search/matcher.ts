@@ -1,3 +1,5 @@
+import { extractPhoneDigits, parsePhoneFragment } from './phoneNumbers';
+
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -13,32 +15,56 @@ export function normalizeSearchText(text: string): string {
     );
 }
 
+/** A normalized word of the query. `phoneDigits` is set when it may be part of a phone number. */
+export type SearchTerm = { word: string; phoneDigits: string | undefined };
+
+export function parseQuery(query: string): SearchTerm[] {
+  const words = new Set(normalizeSearchText(query).match(/\S+/g));
+  return [...words].map(word => ({
+    word,
+    phoneDigits: parsePhoneFragment(word),
+  }));
+}
+
+/** `phoneDigits` is extracted on the first search for a number. */
+type IndexEntry = { text: string; phoneDigits?: string };
+
+function containsTerm(entry: IndexEntry, term: SearchTerm): boolean {
+  if (entry.text.includes(term.word)) {
+    return true;
+  }
+  if (term.phoneDigits === undefined) {
+    return false;
+  }
+  entry.phoneDigits ??= extractPhoneDigits(entry.text);
+  return entry.phoneDigits.includes(term.phoneDigits);
+}
+
 type RecordFilter<T> = (records: readonly T[], query: string) => readonly T[];
 
 /**
- * Creates a filter that keeps the records containing every word of the query.
- * Records are immutable, so each one's text is normalized once.
+ * Creates a filter that keeps the records containing every word of the query. A phone
+ * number matches with or without its separators. Records are immutable, so each one's
+ * text is normalized once.
  */
 export function createRecordFilter<T extends object>(
   getText: (record: T) => string,
 ): RecordFilter<T> {
-  const normalizedTexts = new WeakMap<T, string>();
+  const index = new WeakMap<T, IndexEntry>();
 
-  function getNormalizedText(record: T): string {
-    let text = normalizedTexts.get(record);
-    if (text === undefined) {
-      text = normalizeSearchText(getText(record));
-      normalizedTexts.set(record, text);
+  function getIndexEntry(record: T): IndexEntry {
+    let entry = index.get(record);
+    if (entry === undefined) {
+      entry = { text: normalizeSearchText(getText(record)) };
+      index.set(record, entry);
     }
-    return text;
+    return entry;
   }
 
-  return (records, query) => {
-    const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-    return terms.reduce(
+  return (records, query) =>
+    parseQuery(query).reduce(
       (matches, term) =>
-        matches.filter(record => getNormalizedText(record).includes(term)),
+        matches.filter(record => containsTerm(getIndexEntry(record), term)),
       records,
     );
-  };
 }
