@@ -8,3 +8,6 @@ export const memoSchema = syncedRecordSchema.extend({
 });
 
 export type Memo = z.infer<typeof memoSchema>;
+
+/** The fields that the user writes. */
+export type MemoText = Pick<Memo, 'title' | 'body'>;

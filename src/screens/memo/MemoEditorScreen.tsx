@@ -1,7 +1,44 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadGate, Screen, StateView } from '../../components/common';
+import { MemoEditor } from '../../components/memo/MemoEditor';
+import { TOOLS } from '../../constants/tools';
+import { useStores } from '../../context/StoresContext';
+import type { ScreenProps } from '../../types/navigation';
 
-// SCAFFOLD
-export function MemoEditorScreen(): ReactElement {
-  return <Screen title="MemoEditor">{null}</Screen>;
+export function MemoEditorScreen({
+  route,
+}: ScreenProps<'MemoEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { memos } = useStores().collections;
+  const memoId = route.params?.memoId;
+  return (
+    <LoadGate sources={[memos]} screenTitle={t('memo.editorTitle')}>
+      <LoadedEditor key={memoId} memoId={memoId} />
+    </LoadGate>
+  );
+}
+
+type LoadedEditorProps = { memoId: string | undefined };
+
+function LoadedEditor({ memoId }: LoadedEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { memos } = useStores().collections;
+  // Read once: the editor stays open, with its text, if sync deletes the memo.
+  const [initialMemo] = useState(() =>
+    memoId ? memos.getRecord(memoId) : undefined,
+  );
+  if (memoId && !initialMemo) {
+    return (
+      <Screen title={t('memo.editorTitle')}>
+        <StateView
+          icon="trash"
+          accent={TOOLS.memo.accent}
+          title={t('memo.missingTitle')}
+          message={t('memo.missingMessage')}
+        />
+      </Screen>
+    );
+  }
+  return <MemoEditor initialMemo={initialMemo} />;
 }

@@ -1,3 +1,4 @@
+import { summarizeMemo } from '../../domain/memo/text';
 import { memoSchema, type Memo } from '../../types/memo';
 import type { CollectionDefinition } from '../../types/record';
 
@@ -5,5 +6,5 @@ export const memoDefinition: CollectionDefinition<Memo> = {
   name: 'memos',
   toolId: 'memo',
   schema: memoSchema,
-  summarizeRecord: ({ title, body }) => ({ title, body }),
+  summarizeRecord: summarizeMemo,
 };

@@ -1,0 +1,33 @@
+import type { MemoText } from '../../types/memo';
+import type { RecordSummary } from '../../types/record';
+import { truncateText } from '../../utils/text';
+
+const MAX_DERIVED_TITLE_LENGTH = 60;
+const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** Counts code points, so that 𠮷 or 😀 is one character. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
+}
+
+export function isBlankMemo({ title, body }: MemoText): boolean {
+  return title.trim() === '' && body.trim() === '';
+}
+
+/** A missing title is derived from the first line, which stays in the body only if it was shortened. */
+export function summarizeMemo(memo: MemoText): RecordSummary {
+  const title = memo.title.trim();
+  const body = memo.body.trim();
+  if (title !== '') {
+    return { title, body };
+  }
+  const [firstLine] = body.split('\n', 1);
+  return firstLine.length > MAX_DERIVED_TITLE_LENGTH
+    ? { title: truncateText(firstLine, MAX_DERIVED_TITLE_LENGTH), body }
+    : { title: firstLine.trim(), body: body.slice(firstLine.length).trim() };
+}
+
+/** The whole memo as plain text. */
+export function formatMemoText({ title, body }: MemoText): string {
+  return [title, body].filter(text => text.trim() !== '').join('\n\n');
+}

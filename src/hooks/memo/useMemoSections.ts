@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import {
+  groupMemosByDate,
+  sortMemos,
+  type MemoSection,
+} from '../../domain/memo/sections';
+import { formatMemoText } from '../../domain/memo/text';
+import { createRecordFilter } from '../../domain/search/matcher';
+import { getNextMidnightMs } from '../../domain/time/boundaries';
+import type { Memo } from '../../types/memo';
+import { useLocale } from '../useLocale';
+import { useNow } from '../useNow';
+
+const filterMemos = createRecordFilter<Memo>(formatMemoText);
+
+/** The memos that match `query`, newest first and grouped by date. */
+export function useMemoSections(
+  memos: readonly Memo[],
+  query: string,
+): MemoSection[] {
+  const { firstWeekday } = useLocale();
+  const nowMs = useNow(getNextMidnightMs);
+  const sortedMemos = useMemo(() => sortMemos(memos), [memos]);
+  return useMemo(
+    () =>
+      groupMemosByDate(filterMemos(sortedMemos, query), nowMs, firstWeekday),
+    [sortedMemos, query, nowMs, firstWeekday],
+  );
+}
