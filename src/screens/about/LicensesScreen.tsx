@@ -1,7 +1,45 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import {
+  LicenseCard,
+  type PackageLicense,
+} from '../../components/about/LicenseCard';
+import {
+  NoResultsView,
+  Screen,
+  SearchBar,
+  TopBar,
+} from '../../components/common';
+import licenses from '../../constants/licenses.generated.json';
+import { createRecordFilter } from '../../domain/search/matcher';
+import { useContentStyle } from '../../hooks/useContentStyle';
 
-// SCAFFOLD
+const filterLicenses = createRecordFilter<PackageLicense>(
+  ({ name, license }) => `${name} ${license}`,
+);
+
 export function LicensesScreen(): ReactElement {
-  return <Screen title="Licenses">{null}</Screen>;
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const [query, setQuery] = useState('');
+  const matches = filterLicenses(licenses, query);
+  return (
+    <Screen title={t('settings.licenses')}>
+      <TopBar>
+        <SearchBar label={t('about.searchLicenses')} onChangeQuery={setQuery} />
+      </TopBar>
+      {matches.length === 0 ? (
+        <NoResultsView query={query} />
+      ) : (
+        <FlatList
+          data={matches}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item }) => <LicenseCard {...item} />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        />
+      )}
+    </Screen>
+  );
 }
