@@ -1,6 +1,15 @@
 import type { CloudStore } from '../services/cloudStore';
+import { createDriveStore } from './cloud/driveStore';
+import { createICloudStore } from './cloud/iCloudStore';
+import NativeDriveToken from './specs/NativeDriveToken';
+import NativeICloud from './specs/NativeICloud';
 
-// SCAFFOLD
 export function createNativeCloudStore(): CloudStore {
-  return {};
+  if (NativeICloud) {
+    return createICloudStore(NativeICloud);
+  }
+  if (NativeDriveToken) {
+    return createDriveStore(NativeDriveToken);
+  }
+  throw new Error('Neither FudebakoICloud nor FudebakoDriveToken is linked');
 }

@@ -4,7 +4,9 @@ import {
   createPurgeMarker,
   createReplacedVersion,
   getContent,
+  getFilePaths,
   getNextVersionFields,
+  hasEqualContent,
   isPurgeMarker,
   isSameVersion,
 } from '../domain/sync/versions';
@@ -16,6 +18,11 @@ import {
   type RecordContent,
   type SyncedRecord,
 } from '../types/record';
+import {
+  createEmitter,
+  type Subscribe,
+  type Unsubscribe,
+} from '../utils/emitter';
 import { createId } from '../utils/id';
 import {
   createCollection,
@@ -42,6 +49,14 @@ export interface SyncedCollection<
   deleteRecord(id: string): void;
   restoreRecord(id: string): void;
   purgeRecord(id: string): void;
+  /** Stores versions as a change made on this device. */
+  putEdits(edits: readonly (T | PurgeMarker)[]): void;
+  /** Fires for a change made on this device, and not for a load or a download. */
+  subscribeToEdits: Subscribe;
+  /** Keeps `paths` in use from writing the files until their record is stored. */
+  reserveFilePaths(paths: readonly string[]): Unsubscribe;
+  /** The reserved paths and those of every stored version. Any other file may be removed. */
+  getFilePathsInUse(): Set<string>;
 }
 
 export function createSyncedCollection<T extends SyncedRecord>(
@@ -54,6 +69,8 @@ export function createSyncedCollection<T extends SyncedRecord>(
     toolId: definition.toolId,
     schema: z.union([definition.schema, purgeMarkerSchema]),
   });
+  const editEmitter = createEmitter();
+  const reservations = new Set<readonly string[]>();
   let liveRecords: readonly T[] | undefined;
   versions.subscribe(() => {
     liveRecords = undefined;
@@ -73,6 +90,11 @@ export function createSyncedCollection<T extends SyncedRecord>(
     return version && !isPurgeMarker(version) ? version : undefined;
   }
 
+  function putEdits(edits: readonly (T | PurgeMarker)[]): void {
+    versions.putRecords(edits);
+    editEmitter.emit();
+  }
+
   function putNextVersion(
     id: string,
     content: RecordContent<T>,
@@ -89,7 +111,7 @@ export function createSyncedCollection<T extends SyncedRecord>(
       id,
       deleted,
     } as T;
-    versions.putRecords([version]);
+    putEdits([version]);
     return version;
   }
 
@@ -100,6 +122,8 @@ export function createSyncedCollection<T extends SyncedRecord>(
     getLoadStatus: versions.getLoadStatus,
     subscribeToLoadStatus: versions.subscribeToLoadStatus,
     subscribe: versions.subscribe,
+    subscribeToEdits: editEmitter.subscribe,
+    putEdits,
     getRecord,
     getRecords: () => (liveRecords ??= versions.getRecords().filter(isLive)),
     createRecord: (content, id = createId()) => putNextVersion(id, content),
@@ -120,7 +144,7 @@ export function createSyncedCollection<T extends SyncedRecord>(
       const isConflict =
         stored &&
         !isSameVersion(stored, loadedVersion) &&
-        !isEqual(getContent(stored), getContent(loadedVersion)) &&
+        !hasEqualContent(stored, loadedVersion) &&
         !isEqual(getContent(stored), content);
       if (isConflict) {
         versions.putRecords([
@@ -147,10 +171,21 @@ export function createSyncedCollection<T extends SyncedRecord>(
     purgeRecord(id) {
       const version = getVersionWithContent(id);
       if (version) {
-        versions.putRecords([
-          createPurgeMarker(version, database.getDeviceId()),
-        ]);
+        putEdits([createPurgeMarker(version, database.getDeviceId())]);
       }
     },
+
+    reserveFilePaths(paths) {
+      reservations.add(paths);
+      return () => reservations.delete(paths);
+    },
+
+    getFilePathsInUse: () =>
+      new Set([
+        ...[...reservations].flat(),
+        ...versions
+          .getRecords()
+          .flatMap(version => getFilePaths(definition, version)),
+      ]),
   };
 }

@@ -1,0 +1,5 @@
+import type { Settings } from '../../types/settings';
+
+export function isSyncActive({ premium, syncEnabled }: Settings): boolean {
+  return premium && syncEnabled;
+}

@@ -1,0 +1,25 @@
+import { createDriveClient } from '../../api/drive/client';
+import type { CloudStore } from '../../services/cloudStore';
+import type { Spec } from '../specs/NativeDriveToken';
+import { getErrorCode, throwCloudError } from './errors';
+
+export function createDriveStore(tokenModule: Spec): CloudStore {
+  return {
+    provider: 'googleDrive',
+    ...createDriveClient(fetch, {
+      getAccessToken: () =>
+        tokenModule.getAccessToken(false).catch(throwCloudError),
+      clearAccessToken: accessToken =>
+        tokenModule.clearAccessToken(accessToken).catch(throwCloudError),
+    }),
+    async signIn() {
+      try {
+        await tokenModule.getAccessToken(true);
+      } catch (error) {
+        if (getErrorCode(error) !== 'cancelled') {
+          throwCloudError(error);
+        }
+      }
+    },
+  };
+}
