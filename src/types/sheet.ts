@@ -1,9 +1,36 @@
 import { z } from 'zod';
 import { syncedRecordSchema } from './record';
 
+export const MAX_DECIMAL_PLACES = 10;
+
+/** A1-style, in upper case and without `$`. */
+export type CellRef = string;
+
+/** The raw input of each cell. */
+export type Cells = Record<CellRef, string>;
+
+const cellFormatSchema = z.object({
+  /** Without it, a number has the format that was typed or that its formula inherits. */
+  type: z
+    .enum(['number', 'currency', 'percent', 'date', 'time', 'duration'])
+    .optional(),
+  decimalPlaces: z.int().min(0).max(MAX_DECIMAL_PLACES).optional(),
+  currencySymbol: z.string().optional(),
+  isBold: z.boolean().optional(),
+  alignment: z.enum(['left', 'center', 'right']).optional(),
+});
+
+export type CellFormat = z.infer<typeof cellFormatSchema>;
+
+export type CellFormats = Record<CellRef, CellFormat>;
+
 export const sheetSchema = syncedRecordSchema.extend({
   name: z.string(),
   cells: z.record(z.string(), z.string()),
+  cellFormats: z.record(z.string(), cellFormatSchema),
+  /** In points, by column name. A missing column has the default width. */
+  columnWidths: z.record(z.string(), z.number().positive()),
+  frozenRowCount: z.int().min(0).max(1),
 });
 
 export type Sheet = z.infer<typeof sheetSchema>;

@@ -1,0 +1,83 @@
+import DecimalJs from 'decimal.js';
+
+/** The significant digits that arithmetic keeps, as in IEEE 754 decimal128. */
+const PRECISION = 34;
+
+/** The digits after these are guard digits, which absorb the rounding error of division. */
+export const RELIABLE_DIGIT_COUNT = 20;
+
+const MAX_EXPONENT = 308;
+
+export type Decimal = DecimalJs;
+
+export type RoundingMode = DecimalJs.Rounding;
+
+export const Decimal = DecimalJs.clone({
+  precision: PRECISION,
+  rounding: DecimalJs.ROUND_HALF_UP,
+  modulo: DecimalJs.ROUND_FLOOR,
+  minE: -MAX_EXPONENT,
+});
+
+export const ZERO = new Decimal(0);
+export const ONE = new Decimal(1);
+
+const MAX_MAGNITUDE = new Decimal(`1e${MAX_EXPONENT}`);
+
+/** `literal` must be validated first: decimal.js also accepts `0x10` and `Infinity`. */
+export function parseDecimal(literal: string): Decimal {
+  const value = new Decimal(literal);
+  return literal.length > PRECISION ? value.toSignificantDigits() : value;
+}
+
+/** False for NaN, an infinity and a magnitude past 1e308. */
+export function isRepresentable(value: Decimal): boolean {
+  return value.e < MAX_EXPONENT || value.abs().lte(MAX_MAGNITUDE);
+}
+
+/** Drops the guard digits, so that 1/3*3 is 1. Call it before rounding or comparing. */
+export function removeResidue(value: Decimal): Decimal {
+  return value.precision() > RELIABLE_DIGIT_COUNT
+    ? value.toSignificantDigits(RELIABLE_DIGIT_COUNT)
+    : value;
+}
+
+/** Returns 0 when the operands cancelled and `result` consists of guard digits only. */
+function snapToZero(result: Decimal, left: Decimal, right: Decimal): Decimal {
+  const cancelledExponent = result.e + RELIABLE_DIGIT_COUNT;
+  return cancelledExponent < left.e && cancelledExponent < right.e
+    ? ZERO
+    : result;
+}
+
+export function addDecimals(left: Decimal, right: Decimal): Decimal {
+  return snapToZero(left.plus(right), left, right);
+}
+
+export function subtractDecimals(left: Decimal, right: Decimal): Decimal {
+  return snapToZero(left.minus(right), left, right);
+}
+
+export function compareDecimals(left: Decimal, right: Decimal): number {
+  return removeResidue(left).comparedTo(removeResidue(right));
+}
+
+/** A negative `decimalPlaces` rounds to tens, hundreds and so on. */
+export function roundDecimal(
+  value: Decimal,
+  decimalPlaces: number,
+  mode: RoundingMode = Decimal.ROUND_HALF_UP,
+): Decimal {
+  const digitCount = Math.min(
+    Math.abs(decimalPlaces),
+    MAX_EXPONENT + PRECISION,
+  );
+  return decimalPlaces >= 0
+    ? removeResidue(value).toDecimalPlaces(digitCount, mode)
+    : removeResidue(value).toNearest(`1e${digitCount}`, mode);
+}
+
+/** Inserts thousands separators into the first run of digits in `text`. */
+export function groupThousands(text: string): string {
+  return text.replace(/\d+/, digits => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+}

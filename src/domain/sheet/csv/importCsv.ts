@@ -1,0 +1,105 @@
+import { range } from 'es-toolkit';
+import Papa from 'papaparse';
+import type { Cells } from '../../../types/sheet';
+import { decodeText } from '../../../utils/decodeText';
+import { COLUMN_COUNT, formatCellRef, ROW_COUNT } from '../../formula/grid';
+import {
+  getSheetSizeBytes,
+  MAX_CELL_LENGTH,
+  MAX_SHEET_SIZE_BYTES,
+} from '../limits';
+import { escapeInput } from '../values/input';
+import { CsvImportError } from './csvImportError';
+import { convertDecimalComma, detectDecimalComma } from './decimalComma';
+import { chooseDelimiter } from './delimiter';
+import { removeFormulaGuard } from './formulaGuard';
+import { getColumnCount, trimTable } from './table';
+
+/** Excel's optional first line, which names the delimiter. */
+const DELIMITER_LINE_PATTERN = /^sep=([,;|\t])\n/i;
+
+type Table = { rows: string[][]; delimiter: string };
+
+/** Throws a CsvImportError. Call it before reading a file, so that a huge one is never loaded. */
+export function assertCsvFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_SHEET_SIZE_BYTES) {
+    throw new CsvImportError({ reason: 'tooLarge', sizeBytes });
+  }
+}
+
+function parseTable(fileText: string): Table {
+  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  const delimiter =
+    DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? chooseDelimiter(text);
+  const { data, errors } = Papa.parse<string[]>(
+    text.replace(DELIMITER_LINE_PATTERN, ''),
+    { delimiter },
+  );
+  if (errors.length > 0) {
+    throw new CsvImportError({
+      reason: 'malformedQuotes',
+      rowNumber: (errors[0].row ?? 0) + 1,
+    });
+  }
+  return { rows: trimTable(data), delimiter };
+}
+
+function assertTableSize(rows: string[][]): void {
+  const columnCount = getColumnCount(rows);
+  if (columnCount === 0) {
+    throw new CsvImportError({ reason: 'empty' });
+  }
+  if (rows.length > ROW_COUNT || columnCount > COLUMN_COUNT) {
+    throw new CsvImportError({
+      reason: 'tooManyCells',
+      rowCount: rows.length,
+      columnCount,
+    });
+  }
+}
+
+/**
+ * The fields by column, with decimal points. A column's own numbers decide how
+ * it reads `1,234`; failing that the file's do, and then its delimiter.
+ */
+function readColumns({ rows, delimiter }: Table): string[][] {
+  const isCommaFile =
+    delimiter !== ',' && (detectDecimalComma(rows.flat()) ?? delimiter === ';');
+  return range(getColumnCount(rows)).map(columnIndex => {
+    const fields = rows.map(row => row[columnIndex] ?? '');
+    return (detectDecimalComma(fields) ?? isCommaFile)
+      ? fields.map(convertDecimalComma)
+      : fields;
+  });
+}
+
+/** Throws a CsvImportError that names the cause. A file is never cut to fit. */
+export function importCsv(bytes: Uint8Array): Cells {
+  assertCsvFileSize(bytes.length);
+  const text = decodeText(bytes);
+  if (text === undefined) {
+    throw new CsvImportError({ reason: 'notText' });
+  }
+  const table = parseTable(text);
+  assertTableSize(table.rows);
+  const cells: Cells = {};
+  readColumns(table).forEach((fields, columnIndex) =>
+    fields.forEach((field, rowIndex) => {
+      const cellRef = formatCellRef({ rowIndex, columnIndex });
+      const input = escapeInput(removeFormulaGuard(field));
+      if (input.length > MAX_CELL_LENGTH) {
+        throw new CsvImportError({
+          reason: 'cellTooLong',
+          cellRef,
+          length: input.length,
+        });
+      }
+      if (input.trim() !== '') {
+        cells[cellRef] = input;
+      }
+    }),
+  );
+  // Text can grow when it is converted to UTF-8.
+  assertCsvFileSize(getSheetSizeBytes(cells));
+  return cells;
+}

@@ -1,0 +1,188 @@
+import type { AstNode, CallNode, OperationNode } from '../../formula/ast';
+import { Decimal, ONE } from '../../formula/decimal';
+import {
+  createRange,
+  formatCellRef,
+  type CellPosition,
+  type CellRange,
+} from '../../formula/grid';
+import { FUNCTION_DEFINITIONS } from '../functions';
+import { acceptsArgumentCount, getParameter } from '../functions/definition';
+import { CellError, recoverCellError } from '../values/cellError';
+import { createNumberValue, type CellValue } from '../values/cellValue';
+import { ZERO_VALUE } from '../values/coercion';
+import {
+  createMatrixFromRows,
+  getElement,
+  isMatrix,
+  unwrapSingle,
+  type Matrix,
+  type Operand,
+} from '../values/matrix';
+import {
+  attributeToDivisor,
+  attributeToTextCell,
+  isUnattributedError,
+} from './attribution';
+import { addElementCount, type EvaluationContext } from './context';
+import { callFunction } from './functionCall';
+import { applyOperator } from './operators';
+
+const LITERAL_ERRORS: Record<string, CellError> = {
+  '#DIV/0': new CellError('divisionByZero'),
+  '#N/A': new CellError('noMatch'),
+  '#NAME': new CellError('unknownName', { subject: '#NAME' }),
+  '#NUM': new CellError('invalidNumber'),
+  '#REF': new CellError('deletedReference'),
+  '#VALUE': new CellError('invalidArgument'),
+};
+
+function readRange(range: CellRange, context: EvaluationContext): Matrix {
+  const rowCount = range.bottom - range.top + 1;
+  const columnCount = range.right - range.left + 1;
+  addElementCount(context, rowCount * columnCount);
+  return {
+    kind: 'matrix',
+    rowCount,
+    columnCount,
+    getValue: (rowIndex, columnIndex) =>
+      context.getValue(range.top + rowIndex, range.left + columnIndex),
+    aggregate: reduce => context.aggregateRange(range, reduce),
+  };
+}
+
+function evaluateOperation(
+  { first, steps }: OperationNode,
+  context: EvaluationContext,
+): Operand {
+  let result = evaluateNode(first, context);
+  for (let index = 0; index < steps.length; index += 1) {
+    const { operator, operand } = steps[index];
+    const left = result;
+    result = applyOperator(
+      operator,
+      left,
+      evaluateNode(operand, context),
+      context,
+    );
+    if (isUnattributedError(result) && result !== left) {
+      const error = attributeToTextCell(result, [first, operand], context);
+      result = operator === '/' ? attributeToDivisor(error, operand) : error;
+    }
+  }
+  return result;
+}
+
+function evaluateCall(
+  { name, args }: CallNode,
+  context: EvaluationContext,
+): Operand {
+  const definition = FUNCTION_DEFINITIONS.get(name);
+  if (!definition) {
+    return new CellError('unknownName', { subject: name });
+  }
+  if (!acceptsArgumentCount(definition, args.length)) {
+    throw new CellError('argumentCount', { subject: name });
+  }
+  const operands = args.map((node, index) =>
+    node.type === 'cell' && getParameter(definition, index).kind === 'range'
+      ? readRange(createRange(node.position), context)
+      : evaluateNode(node, context),
+  );
+  const result = callFunction(definition, operands, context);
+  return isUnattributedError(result)
+    ? attributeToTextCell(result, args, context)
+    : result;
+}
+
+function evaluateScaled(
+  operand: AstNode,
+  factor: Decimal,
+  context: EvaluationContext,
+): Operand {
+  return evaluateOperation(
+    {
+      type: 'operation',
+      first: operand,
+      steps: [{ operator: '*', operand: { type: 'number', value: factor } }],
+    },
+    context,
+  );
+}
+
+/**
+ * Returns an error that IFERROR may handle, and throws one that invalidates the
+ * whole formula, such as a wrong number of arguments.
+ */
+function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
+  switch (node.type) {
+    case 'cell':
+      return context.getValue(
+        node.position.rowIndex,
+        node.position.columnIndex,
+      );
+    case 'number':
+      return createNumberValue(node.value);
+    case 'operation':
+      return evaluateOperation(node, context);
+    case 'call':
+      return evaluateCall(node, context);
+    case 'range':
+      return readRange(node.range, context);
+    case 'string':
+    case 'boolean':
+      return node.value;
+    case 'sign':
+      return evaluateScaled(
+        node.operand,
+        node.isNegative ? ONE.negated() : ONE,
+        context,
+      );
+    case 'percent':
+      return evaluateScaled(
+        node.operand,
+        new Decimal(`1e-${2 * node.signCount}`),
+        context,
+      );
+    case 'array':
+      return createMatrixFromRows(
+        node.rows.map(row =>
+          row.map(item => getElement(evaluateNode(item, context), 0, 0)),
+        ),
+      );
+    case 'omitted':
+      return null;
+    case 'error':
+      return LITERAL_ERRORS[node.code];
+    case 'outsideGrid':
+    case 'unknownName':
+      return new CellError(node.type, { subject: node.text });
+  }
+}
+
+function evaluateToValue(ast: AstNode, context: EvaluationContext): CellValue {
+  context.elementCount = 0;
+  try {
+    const result = unwrapSingle(evaluateNode(ast, context));
+    return isMatrix(result)
+      ? new CellError('multipleValues')
+      : (result ?? ZERO_VALUE);
+  } catch (thrown) {
+    return recoverCellError(thrown);
+  }
+}
+
+/** Evaluates the formula of the cell at `position`. Its precedents must be up to date. */
+export function evaluateFormula(
+  ast: AstNode,
+  position: CellPosition,
+  context: EvaluationContext,
+): CellValue {
+  const value = evaluateToValue(ast, context);
+  return isUnattributedError(value)
+    ? new CellError(value.cause, {
+        cellRef: formatCellRef(position),
+        subject: value.subject,
+      })
+    : value;
+}

@@ -1,0 +1,17 @@
+import { removeResidue, type Decimal } from '../../formula/decimal';
+import { CellError } from './cellError';
+
+export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
+  if (divisor.isZero()) {
+    throw new CellError('divisionByZero');
+  }
+  return dividend.dividedBy(divisor);
+}
+
+export function raiseToPower(base: Decimal, exponent: Decimal): Decimal {
+  if (base.isZero() && exponent.lte(0)) {
+    throw new CellError(exponent.isZero() ? 'invalidNumber' : 'divisionByZero');
+  }
+  const rounded = removeResidue(exponent);
+  return base.toPower(rounded.isInteger() ? rounded : exponent);
+}

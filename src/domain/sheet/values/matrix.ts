@@ -1,0 +1,92 @@
+import type { Aggregate, Reducer } from './aggregate';
+import { CellError } from './cellError';
+import type { CellValue } from './cellValue';
+
+export type MatrixSize = { rowCount: number; columnCount: number };
+
+/** A range of the sheet, or an array that a formula computed. */
+export type Matrix = MatrixSize & {
+  kind: 'matrix';
+  getValue(rowIndex: number, columnIndex: number): CellValue;
+  /** On a range of the sheet: aggregates it from cached partial results. */
+  aggregate?(reduce: Reducer): Aggregate;
+};
+
+/** What an expression evaluates to. */
+export type Operand = CellValue | Matrix;
+
+export function isMatrix(operand: Operand): operand is Matrix {
+  return typeof operand === 'object' && operand?.kind === 'matrix';
+}
+
+export function createMatrix(
+  rowCount: number,
+  columnCount: number,
+  getValue: Matrix['getValue'],
+): Matrix {
+  return { kind: 'matrix', rowCount, columnCount, getValue };
+}
+
+export function createMatrixFromRows(rows: CellValue[][]): Matrix {
+  return createMatrix(
+    rows.length,
+    rows[0].length,
+    (rowIndex, columnIndex) => rows[rowIndex][columnIndex],
+  );
+}
+
+export function countElements(operand: Operand): number {
+  return isMatrix(operand) ? operand.rowCount * operand.columnCount : 1;
+}
+
+/** Row by row. */
+export function listValues(operand: Operand): CellValue[] {
+  if (!isMatrix(operand)) {
+    return [operand];
+  }
+  const values: CellValue[] = [];
+  for (let rowIndex = 0; rowIndex < operand.rowCount; rowIndex += 1) {
+    for (
+      let columnIndex = 0;
+      columnIndex < operand.columnCount;
+      columnIndex += 1
+    ) {
+      values.push(operand.getValue(rowIndex, columnIndex));
+    }
+  }
+  return values;
+}
+
+/** Replaces a 1×1 matrix with its value. */
+export function unwrapSingle(operand: Operand): Operand {
+  return isMatrix(operand) && countElements(operand) === 1
+    ? operand.getValue(0, 0)
+    : operand;
+}
+
+/** Broadcasts as Excel does: a single value, row or column repeats, and a missing element is #N/A. */
+export function getElement(
+  operand: Operand,
+  rowIndex: number,
+  columnIndex: number,
+): CellValue {
+  if (!isMatrix(operand)) {
+    return operand;
+  }
+  const row = operand.rowCount === 1 ? 0 : rowIndex;
+  const column = operand.columnCount === 1 ? 0 : columnIndex;
+  return row < operand.rowCount && column < operand.columnCount
+    ? operand.getValue(row, column)
+    : new CellError('missingElement');
+}
+
+export function assertSameSize([first, ...others]: MatrixSize[]): void {
+  if (
+    others.some(
+      ({ rowCount, columnCount }) =>
+        rowCount !== first.rowCount || columnCount !== first.columnCount,
+    )
+  ) {
+    throw new CellError('sizeMismatch');
+  }
+}
