@@ -28,7 +28,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `vite build -c dev/vite.config.mts -l warn && vite preview -c dev/vite.config.mts --port ${PORT} --strictPort`,
+        command: `vite build -c dev/vite.config.mts -l error && vite preview -c dev/vite.config.mts --port ${PORT} --strictPort`,
         port: PORT,
         timeout: 300_000,
       },
