@@ -1,17 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import type { ReadableCollection } from '../storage/collection';
-import type { Subscribe } from '../utils/emitter';
+import { useFocusedSnapshot } from './useFocusedSnapshot';
 
-const ignoreChanges: Subscribe = () => () => {};
-
-/** A covered screen does not subscribe, so that saving in an editor does not render its list. */
-export function useRecords<T>(collection: ReadableCollection<T>): readonly T[] {
-  const isFocused = useIsFocused();
-  return useSyncExternalStore(
-    isFocused ? collection.subscribe : ignoreChanges,
-    collection.getRecords,
-  );
+export function useRecords<T>(
+  collection: Pick<ReadableCollection<T>, 'subscribe' | 'getRecords'>,
+): readonly T[] {
+  return useFocusedSnapshot(collection.subscribe, collection.getRecords);
 }
 
 export function useRecord<T>(

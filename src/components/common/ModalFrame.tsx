@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
+import { ModalOverlayContext } from '../../context/ModalOverlayContext';
 import type { ModalController } from '../../hooks/useModal';
 import { ModalToastHost } from './ToastHost';
 
@@ -30,6 +31,7 @@ export function ModalFrame({
   onRequestClose,
   children,
 }: ModalFrameProps): ReactElement {
+  const overlay = useContext(ModalOverlayContext);
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   // react-native-animatable replaces a duration of 0 with its default.
@@ -73,6 +75,7 @@ export function ModalFrame({
         >
           {children}
         </KeyboardAvoidingView>
+        {modal.isVisible && overlay}
         {modal.isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>

@@ -12,6 +12,8 @@ type RecordCardProps = {
   title: string;
   subtitle: string;
   leading: ReactNode;
+  /** Shown at the end of the title's line. */
+  badge?: ReactNode;
   /** Further controls, such as a drag handle. */
   trailing?: ReactNode;
   onPress: () => void;
@@ -24,6 +26,7 @@ export function RecordCard({
   title,
   subtitle,
   leading,
+  badge,
   trailing,
   onPress,
   onShowActions,
@@ -38,9 +41,12 @@ export function RecordCard({
       >
         {leading}
         <View style={styles.texts}>
-          <Text weight="semibold" numberOfLines={2}>
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text weight="semibold" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </View>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
@@ -72,4 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   texts: { flex: 1, gap: 3 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

@@ -1,9 +1,16 @@
-import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import { useServices } from '../../context/ServicesContext';
 import { DragHandle } from './DragHandle';
 
@@ -11,6 +18,7 @@ type SortableListProps<T> = Omit<
   DraggableFlatListProps<T>,
   'renderItem' | 'keyExtractor' | 'onDragEnd'
 > & {
+  ref?: Ref<FlatList<T>>;
   /** Keep its identity, and that of `getTitle`, between renders: a new one renders every row. */
   renderRow: (item: T, dragHandle: ReactElement) => ReactElement;
   getTitle: (item: T) => string;

@@ -6,7 +6,15 @@ type ControlColors = {
 };
 
 export type ControlVariant =
-  'primary' | 'tinted' | 'surface' | 'muted' | 'danger' | 'link' | 'plain';
+  | 'primary'
+  | 'tinted'
+  | 'surface'
+  | 'muted'
+  | 'danger'
+  | 'link'
+  | 'plain'
+  | 'alarm'
+  | 'onAlarm';
 
 /** The colours of buttons, icon buttons, chips and keys. */
 export const CONTROL_VARIANTS: Record<ControlVariant, ControlColors> = {
@@ -17,4 +25,6 @@ export const CONTROL_VARIANTS: Record<ControlVariant, ControlColors> = {
   danger: { background: 'danger', foreground: 'onPrimary' },
   link: { background: undefined, foreground: 'primary' },
   plain: { background: undefined, foreground: 'text' },
+  alarm: { background: 'alarmControl', foreground: 'onAlarmSurface' },
+  onAlarm: { background: 'onAlarmSurface', foreground: 'alarmControl' },
 };
