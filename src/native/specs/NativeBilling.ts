@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 /**
- * - `owned`: a verified purchase exists, and has been finished or acknowledged.
+ * - `owned`: a completed purchase exists. The module finishes or acknowledges it.
  * - `pending`: Android only. The payment has not completed.
  * - `revoked`: iOS only. The purchase was refunded.
  * - `notOwned`: on Android the query succeeded and holds no purchase, which is
