@@ -10,7 +10,9 @@ const USUAL_MEMO_COUNT = 500;
 const RECENT_AGES_MINUTES = [29, 61, 1010, 2750, 5600];
 const INTERVAL_MINUTES = 1733;
 
-const TEXTS: Record<Language, [title: string, body: string][]> = {
+type SampleText = [title: string, body: string];
+
+const RECENT_TEXTS: Record<Language, SampleText[]> = {
   en: [
     [
       'Review agenda',
@@ -86,6 +88,73 @@ const TEXTS: Record<Language, [title: string, body: string][]> = {
   ],
 };
 
+/** The list lengths are coprime, so that the combinations do not repeat soon. */
+const TEXT_PARTS = {
+  en: {
+    subjects: [
+      'Spring catalogue',
+      'Office move',
+      'Website',
+      'Trade fair',
+      'New notebook line',
+      'Hiring',
+      'Packaging',
+      'Customer survey',
+      'Shop window',
+      'Year-end party',
+      'Stocktaking',
+    ],
+    topics: [' plan', ' meeting notes', ' budget', ' questions', ' review'],
+    sentences: [
+      'The first draft is due on Friday.',
+      'Ask two more suppliers for a quote.',
+      'Everyone preferred the simpler option.',
+      'Check the figures with accounting.',
+      'We are a week behind, so the plan needs another look.',
+      'Book a room for the next meeting.',
+      'Samples arrive at the end of the month.',
+    ],
+    sentenceSeparator: ' ',
+  },
+  ja: {
+    subjects: [
+      '春のカタログ',
+      'オフィス移転',
+      'ウェブサイト',
+      '展示会',
+      '新作ノート',
+      '採用',
+      'パッケージ',
+      '顧客アンケート',
+      '店頭ディスプレイ',
+      '忘年会',
+      '棚卸し',
+    ],
+    topics: ['の計画', 'のミーティング', 'の予算', 'の確認事項', 'の振り返り'],
+    sentences: [
+      '初稿の締め切りは金曜日。',
+      'あと2社に見積もりを依頼する。',
+      '全員がシンプルな案に賛成。',
+      '経理に数字を確認する。',
+      '1週間遅れているので、計画を見直す。',
+      '次回の会議室を予約する。',
+      'サンプルは月末に届く予定。',
+    ],
+    sentenceSeparator: '',
+  },
+};
+
+function composeText(language: Language, index: number): SampleText {
+  const { subjects, topics, sentences, sentenceSeparator } =
+    TEXT_PARTS[language];
+  return [
+    subjects[index % subjects.length] + topics[index % topics.length],
+    [0, 2, 5]
+      .map(offset => sentences[(index + offset) % sentences.length])
+      .join(sentenceSeparator),
+  ];
+}
+
 /** Newest first. The search benchmark uses them too. */
 export function buildSampleMemos(
   {
@@ -95,9 +164,9 @@ export function buildSampleMemos(
   }: Pick<SampleContext, 'language' | 'nowMs' | 'scale'>,
   deviceId: string,
 ): Memo[] {
-  const texts = TEXTS[language];
   return Array.from({ length: USUAL_MEMO_COUNT * scale }, (_, index) => {
-    const [title, body] = texts[index % texts.length];
+    const [title, body] =
+      RECENT_TEXTS[language][index] ?? composeText(language, index);
     const ageMinutes = RECENT_AGES_MINUTES[index] ?? index * INTERVAL_MINUTES;
     const createdAt = nowMs - ageMinutes * MINUTE_MS;
     return {

@@ -16,7 +16,11 @@ test('IME composition continues across an autosave', async ({ page }) => {
   const body = page.getByLabel('Text', { exact: true });
   await body.focus();
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.imeSetComposition', { text: 'かいぎ', selectionStart: 3, selectionEnd: 3 });
+  await session.send('Input.imeSetComposition', {
+    text: 'かいぎ',
+    selectionStart: 3,
+    selectionEnd: 3,
+  });
   await page.getByText(/Jan 8, 2027/).waitFor();
   await session.send('Input.insertText', { text: '会議' });
   await expect(body).toHaveValue('会議');

@@ -44,31 +44,25 @@ export const MemoCard = memo(function MemoCardView({
     >
       <View style={styles.header}>
         <ExcerptText
+          variant="title"
           text={title || t('common.untitled')}
           query={query}
-          weight="semibold"
-          style={styles.title}
         />
         <Text isTabular variant="caption" color="textMuted">
           {formatDate(record.updatedAt, DATE_STYLES[period])}
         </Text>
       </View>
-      {body !== '' && (
-        <ExcerptText
-          text={body}
-          query={query}
-          variant="label"
-          color="textMuted"
-          style={styles.body}
-        />
-      )}
+      <ExcerptText variant="body" text={body} query={query} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, marginBottom: 10 },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  title: { flex: 1 },
-  body: { lineHeight: 20 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
 });

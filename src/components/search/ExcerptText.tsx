@@ -1,28 +1,37 @@
 import { useMemo, type ReactElement } from 'react';
-import { createExcerpt } from '../../domain/search/excerpt';
 import { createStylesHook } from '../../context/ThemeContext';
-import { Text, type TextProps } from '../common';
+import { createExcerpt } from '../../domain/search/excerpt';
+import { Text } from '../common';
 
-type ExcerptTextProps = Omit<TextProps, 'children'> & {
+type ExcerptTextProps = {
+  variant: 'title' | 'body';
   text: string;
   query: string;
 };
 
+const TEXT_PROPS = {
+  title: { variant: 'body', weight: 'semibold' },
+  body: { variant: 'label', color: 'textMuted' },
+} as const;
+
 /** Two lines of `text` that include the first match of `query`, with every match highlighted. */
 export function ExcerptText({
+  variant,
   text,
   query,
-  ...textProps
-}: ExcerptTextProps): ReactElement {
+}: ExcerptTextProps): ReactElement | null {
   const styles = useStyles();
   const segments = useMemo(() => createExcerpt(text, query), [text, query]);
+  if (text.trim() === '') {
+    return null;
+  }
   return (
-    <Text numberOfLines={2} {...textProps}>
+    <Text {...TEXT_PROPS[variant]} numberOfLines={2} style={styles[variant]}>
       {segments.map((segment, index) =>
         segment.isMatch ? (
           <Text
             key={index}
-            variant={textProps.variant}
+            {...TEXT_PROPS[variant]}
             weight="semibold"
             color="onWarningSurface"
             style={styles.match}
@@ -38,5 +47,7 @@ export function ExcerptText({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  title: { flexShrink: 1 },
+  body: { lineHeight: 20 },
   match: { backgroundColor: colors.warningSurface },
 }));

@@ -30,19 +30,11 @@ export const SearchResultCard = memo(function SearchResultCardView({
       <IconBadge icon={icon} accent={accent} size={38} />
       <View style={styles.texts}>
         <ExcerptText
+          variant="title"
           text={title || t('common.untitled')}
           query={query}
-          weight="semibold"
         />
-        {body.trim() !== '' && (
-          <ExcerptText
-            text={body}
-            query={query}
-            variant="label"
-            color="textMuted"
-            style={styles.body}
-          />
-        )}
+        <ExcerptText variant="body" text={body} query={query} />
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </Card>
@@ -58,5 +50,4 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  body: { lineHeight: 20 },
 });

@@ -8,11 +8,6 @@ type PeriodStart = { period: MemoPeriod; startMs: number };
 
 export type MemoSection = PeriodStart & { key: string; data: Memo[] };
 
-/** Newest first. */
-export function sortMemos(memos: readonly Memo[]): Memo[] {
-  return [...memos].sort((first, second) => second.updatedAt - first.updatedAt);
-}
-
 function getMonthStartMs(timeMs: number): number {
   return moment(timeMs).startOf('month').valueOf();
 }
@@ -33,7 +28,7 @@ function getRecentPeriodStarts(
   ];
 }
 
-/** Groups the result of `sortMemos` by last update. `firstWeekday` is 0 for Sunday. */
+/** Groups `sortedMemos`, which are newest first, by `updatedAt`. `firstWeekday` is 0 for Sunday. */
 export function groupMemosByDate(
   sortedMemos: readonly Memo[],
   nowMs: number,

@@ -86,7 +86,7 @@ function findExcerptStart(characters: TextSegment[]): number {
   let width = 0;
   for (let index = matchIndex; index > 0; index -= 1) {
     const { text } = characters[index - 1];
-    if (text === ' ') {
+    if (text === ' ' && index < matchIndex) {
       wordStart = index;
     }
     width += text.charCodeAt(0) < FIRST_FULL_WIDTH_CODE ? 1 : 2;

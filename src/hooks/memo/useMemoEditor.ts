@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
+import { isBlankMemo } from '../../domain/memo/text';
 import {
   createMemoDraft,
   type MemoDraftState,
@@ -54,12 +55,11 @@ export function useMemoEditor(
     () =>
       navigation.addListener('beforeRemove', () => {
         flushSave();
-        // With invalid input the user is asked first, and may stay.
-        if (!hasInvalidInput) {
-          draft.closeDraft(deleteWithUndo);
+        if (isBlankMemo(draft.state.getState().text)) {
+          draft.deleteMemo(deleteWithUndo);
         }
       }),
-    [navigation, draft, flushSave, deleteWithUndo, hasInvalidInput],
+    [navigation, draft, flushSave, deleteWithUndo],
   );
 
   // Navigates after the render that has cleared hasInvalidInput, so that no dialog asks.
@@ -90,11 +90,7 @@ export function useMemoEditor(
     restoreMemo: draft.saveDraft,
     deleteMemo() {
       flushSave();
-      draft.closeDraft(deleteWithUndo);
-      const { savedVersion } = draft.state.getState();
-      if (savedVersion && memos.getRecord(savedVersion.id)) {
-        deleteWithUndo(savedVersion);
-      }
+      draft.deleteMemo(deleteWithUndo);
       setIsClosing(true);
     },
   };

@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
-import {
-  groupMemosByDate,
-  sortMemos,
-  type MemoSection,
-} from '../../domain/memo/sections';
+import { groupMemosByDate, type MemoSection } from '../../domain/memo/sections';
 import { formatMemoText } from '../../domain/memo/text';
 import { createRecordFilter } from '../../domain/search/matcher';
+import { createRecencySorter } from '../../domain/search/recency';
 import { getNextMidnightMs } from '../../domain/time/boundaries';
 import type { Memo } from '../../types/memo';
 import { useLocale } from '../useLocale';
 import { useNow } from '../useNow';
 
+const sortByRecency = createRecencySorter<Memo>();
 const filterMemos = createRecordFilter<Memo>(formatMemoText);
 
 /** The memos that match `query`, newest first and grouped by date. */
@@ -20,7 +18,7 @@ export function useMemoSections(
 ): MemoSection[] {
   const { firstWeekday } = useLocale();
   const nowMs = useNow(getNextMidnightMs);
-  const sortedMemos = useMemo(() => sortMemos(memos), [memos]);
+  const sortedMemos = sortByRecency(memos);
   return useMemo(
     () =>
       groupMemosByDate(filterMemos(sortedMemos, query), nowMs, firstWeekday),

@@ -26,10 +26,10 @@ type MemoDraft = {
   /** Loads a version that sync has stored, unless that would discard input. */
   reloadDraft(): void;
   /**
-   * Call when the editor closes. A memo left blank is purged if it was loaded with no
-   * text. Otherwise it gets its loaded text back and is passed to `deleteMemo`.
+   * Deletes the saved memo through `moveToTrash`. A blank one gets its loaded text back
+   * first, so that Undo restores that text, and is purged if it had none.
    */
-  closeDraft(deleteMemo: (memo: Memo) => void): void;
+  deleteMemo(moveToTrash: (memo: Memo) => void): void;
 };
 
 function createInitialState(memo: Memo | undefined): MemoDraftState {
@@ -51,6 +51,7 @@ export function createMemoDraft(
   initialMemo: Memo | undefined,
 ): MemoDraft {
   const state = createStore(() => createInitialState(initialMemo));
+  // Per field, the latest input that passed validation.
   let validText = state.getState().text;
 
   function getStoredVersion(): Memo | undefined {
@@ -102,19 +103,21 @@ export function createMemoDraft(
     }
   }
 
-  function closeDraft(deleteMemo: (memo: Memo) => void): void {
+  function deleteMemo(moveToTrash: (memo: Memo) => void): void {
     const { loadedVersion } = state.getState();
     const stored = getStoredVersion();
-    if (!stored || !isBlankMemo(stored)) {
+    if (!stored) {
       return;
     }
-    if (loadedVersion && !isBlankMemo(loadedVersion)) {
+    if (!isBlankMemo(stored)) {
+      moveToTrash(stored);
+    } else if (loadedVersion && !isBlankMemo(loadedVersion)) {
       const { title, body } = loadedVersion;
-      deleteMemo(memos.updateRecord(stored.id, { title, body }));
+      moveToTrash(memos.updateRecord(stored.id, { title, body }));
     } else {
       memos.purgeRecord(stored.id);
     }
   }
 
-  return { state, changeField, saveDraft, reloadDraft, closeDraft };
+  return { state, changeField, saveDraft, reloadDraft, deleteMemo };
 }

@@ -10,8 +10,21 @@ test.each([
 
 test.each([
   ['body', 'Write something first.', { title: ' ', body: '\n' }],
-  ['body', 'Use 200,000 characters or fewer.', { title: '', body: 'a'.repeat(200_001) }],
-  ['title', 'Use 200 characters or fewer.', { title: 'a'.repeat(201), body: '' }],
-])('memoFormSchema gives the %s the error "%s"', (fieldName, message, input) => {
-  expect(memoFormSchema.safeParse(input).error.issues).toMatchObject([{ path: [fieldName], message }]);
-});
+  [
+    'body',
+    'Use 200,000 characters or fewer.',
+    { title: '', body: 'a'.repeat(200_001) },
+  ],
+  [
+    'title',
+    'Use 200 characters or fewer.',
+    { title: 'a'.repeat(201), body: '' },
+  ],
+])(
+  'memoFormSchema gives the %s the error "%s"',
+  (fieldName, message, input) => {
+    expect(memoFormSchema.safeParse(input).error.issues).toMatchObject([
+      { path: [fieldName], message },
+    ]);
+  },
+);

@@ -1,11 +1,14 @@
-import { groupMemosByDate, sortMemos } from '../../../src/domain/memo/sections';
+import { groupMemosByDate } from '../../../src/domain/memo/sections';
 
 const SUNDAY = 0;
 const MONDAY = 1;
 
 function groupTimes(localTimes, now, firstWeekday) {
-  const memos = localTimes.map(time => ({ id: time, updatedAt: Date.parse(time) }));
-  return groupMemosByDate(sortMemos(memos), Date.parse(now), firstWeekday);
+  const memos = localTimes.map(time => ({
+    id: time,
+    updatedAt: Date.parse(time),
+  }));
+  return groupMemosByDate(memos, Date.parse(now), firstWeekday);
 }
 
 test.each([
@@ -16,18 +19,30 @@ test.each([
   ['2027-01-03T12:00', MONDAY, 'thisMonth'],
   ['2027-01-03T12:00', SUNDAY, 'thisWeek'],
   ['2026-12-31T23:59', MONDAY, 'month'],
-])('on Friday 2027-01-08, %s with firstWeekday %i is in %s', (time, firstWeekday, expected) => {
-  expect(groupTimes([time], '2027-01-08T09:41', firstWeekday)[0].period).toBe(expected);
-});
+])(
+  'on Friday 2027-01-08, %s with firstWeekday %i is in %s',
+  (time, firstWeekday, expected) => {
+    expect(groupTimes([time], '2027-01-08T09:41', firstWeekday)[0].period).toBe(
+      expected,
+    );
+  },
+);
 
 test('yesterday keeps its section across the start of a week and a month', () => {
-  const sections = groupTimes(['2027-01-31T12:00', '2027-01-30T12:00'], '2027-02-01T09:00', MONDAY);
-  expect(sections.map(section => section.period)).toEqual(['yesterday', 'month']);
+  const sections = groupTimes(
+    ['2027-01-31T12:00', '2027-01-30T12:00'],
+    '2027-02-01T09:00',
+    MONDAY,
+  );
+  expect(sections.map(section => section.period)).toEqual([
+    'yesterday',
+    'month',
+  ]);
 });
 
-test('older memos have one section a month, newest first', () => {
+test('older memos have one section a month', () => {
   const sections = groupTimes(
-    ['2026-11-30T12:00', '2026-12-01T00:00', '2026-12-20T12:00'],
+    ['2026-12-20T12:00', '2026-12-01T00:00', '2026-11-30T12:00'],
     '2027-01-08T09:41',
     MONDAY,
   );

@@ -1,17 +1,36 @@
-import { countCharacters, formatMemoText, summarizeMemo } from '../../../src/domain/memo/text';
+import {
+  countCharacters,
+  formatMemoText,
+  summarizeMemo,
+} from '../../../src/domain/memo/text';
 
 test.each([
-  [{ title: 'Agenda', body: 'Budget' }, { title: 'Agenda', body: 'Budget' }],
-  [{ title: '', body: 'Gifts\nInk' }, { title: 'Gifts', body: 'Ink' }],
-  [{ title: ' ', body: '\n Gifts \r\n\r\nInk' }, { title: 'Gifts', body: 'Ink' }],
-  [{ title: '', body: '' }, { title: '', body: '' }],
+  [
+    { title: 'Agenda', body: 'Budget' },
+    { title: 'Agenda', body: 'Budget' },
+  ],
+  [
+    { title: '', body: 'Gifts\nInk' },
+    { title: 'Gifts', body: 'Ink' },
+  ],
+  [
+    { title: ' ', body: '\n Gifts \r\n\r\nInk' },
+    { title: 'Gifts', body: 'Ink' },
+  ],
+  [
+    { title: '', body: '' },
+    { title: '', body: '' },
+  ],
 ])('summarizeMemo turns %j into %j', (memo, expected) => {
   expect(summarizeMemo(memo)).toEqual(expected);
 });
 
 test('a first line that is too long for a title stays in the body', () => {
   const body = 'a'.repeat(61);
-  expect(summarizeMemo({ title: '', body })).toEqual({ title: `${'a'.repeat(60)}…`, body });
+  expect(summarizeMemo({ title: '', body })).toEqual({
+    title: `${'a'.repeat(60)}…`,
+    body,
+  });
 });
 
 test('countCharacters counts a surrogate pair once', () => {

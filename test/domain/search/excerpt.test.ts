@@ -33,22 +33,38 @@ test('an excerpt starts at a word shortly before a late match', () => {
 });
 
 test('full-width characters count double in the context before a match', () => {
-  expect(formatExcerpt(`${'あ'.repeat(1000)}資料`, '資料')).toBe(`…${'あ'.repeat(14)}[資料]`);
+  expect(formatExcerpt(`${'あ'.repeat(1000)}資料`, '資料')).toBe(
+    `…${'あ'.repeat(14)}[資料]`,
+  );
 });
 
 test('an excerpt ends after 240 characters', () => {
-  expect(formatExcerpt(`z${'a'.repeat(1000)}`, 'z')).toBe(`[z]${'a'.repeat(239)}…`);
+  expect(formatExcerpt(`z${'a'.repeat(1000)}`, 'z')).toBe(
+    `[z]${'a'.repeat(239)}…`,
+  );
 });
 
 test('a match is highlighted exactly after any text that changes length', () => {
   const prefixes = fc.string({
-    unit: fc.constantFrom('ｶﾞ', '㈱', '㌔', '😀', 'İ', 'e\u0301', 'a', ' ', '\n'),
+    unit: fc.constantFrom(
+      'ｶﾞ',
+      '㈱',
+      '㌔',
+      '😀',
+      'İ',
+      'e\u0301',
+      'a',
+      ' ',
+      '\n',
+    ),
     maxLength: 700,
     size: 'max',
   });
   fc.assert(
     fc.property(prefixes, prefix => {
-      expect(formatExcerpt(`${prefix}ﾐｰﾃｨﾝｸﾞ資料`, 'みーてぃんぐ')).toContain('[ﾐｰﾃｨﾝｸﾞ]資料');
+      expect(formatExcerpt(`${prefix}ﾐｰﾃｨﾝｸﾞ資料`, 'みーてぃんぐ')).toContain(
+        '[ﾐｰﾃｨﾝｸﾞ]資料',
+      );
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -1,7 +1,9 @@
 import { createRecordFilter } from '../../../src/domain/search/matcher';
 
 function isMatch(text, query) {
-  return createRecordFilter(record => record.text)([{ text }], query).length === 1;
+  return (
+    createRecordFilter(record => record.text)([{ text }], query).length === 1
+  );
 }
 
 test.each([

@@ -1,7 +1,9 @@
 import { createRankedSearch } from '../../../src/domain/search/ranking';
 
 function findIds(records, query) {
-  return createRankedSearch(record => record)(records, query).map(record => record.id);
+  return createRankedSearch(record => record)(records, query).map(
+    record => record.id,
+  );
 }
 
 test('a title match comes before a newer body match', () => {
@@ -12,14 +14,19 @@ test('a title match comes before a newer body match', () => {
   expect(findIds(records, 'budget')).toEqual(['title', 'body']);
 });
 
-test.each(['updatedAt', 'at', 'openedAt'])('title matches are ordered by the latest %s', fieldName => {
-  const records = [
-    { id: 'older', title: 'Budget', body: '', [fieldName]: 1 },
-    { id: 'newer', title: 'Budget', body: '', [fieldName]: 2 },
-  ];
-  expect(findIds(records, 'budget')).toEqual(['newer', 'older']);
-});
+test.each(['updatedAt', 'at', 'openedAt'])(
+  'title matches are ordered by the latest %s',
+  fieldName => {
+    const records = [
+      { id: 'older', title: 'Budget', body: '', [fieldName]: 1 },
+      { id: 'newer', title: 'Budget', body: '', [fieldName]: 2 },
+    ];
+    expect(findIds(records, 'budget')).toEqual(['newer', 'older']);
+  },
+);
 
 test('the words of a query may be split between title and body', () => {
-  expect(findIds([{ id: 'memo', title: 'Agenda', body: 'Budget' }], 'budget agenda')).toEqual(['memo']);
+  expect(
+    findIds([{ id: 'memo', title: 'Agenda', body: 'Budget' }], 'budget agenda'),
+  ).toEqual(['memo']);
 });

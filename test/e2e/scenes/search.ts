@@ -18,5 +18,9 @@ export const scenes = {
     sample: '1',
     prepareScene: (page, t) => enterQuery(page, t, '030000'),
   },
+  'many-tools': {
+    sample: '1',
+    prepareScene: (page, t) => enterQuery(page, t, '2'),
+  },
   'no-results': { prepareScene: (page, t) => enterQuery(page, t, 'zeppelin') },
 };

@@ -1,6 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  advanceClock, applyChange, enterText, finishAnimations, pressButton, pressInModal, renderApp, restartApp, rotateDevice, setLifecycleState,
+  advanceClock,
+  applyChange,
+  enterText,
+  finishAnimations,
+  pressButton,
+  pressInModal,
+  renderApp,
+  restartApp,
+  rotateDevice,
+  setLifecycleState,
 } from '../../support/app';
 
 const AGENDA = { title: 'Agenda', body: 'Budget first', createdAt: 0 };
@@ -66,20 +75,27 @@ describe('saving', () => {
     const setMany = jest.spyOn(services.keyValueStorage, 'setMany');
     await enterText('Text', 'H');
     await enterAndSave('Text', 'Hi');
-    expect(setMany.mock.calls).toEqual([[{ 'memos/agenda': expect.any(String) }]]);
+    expect(setMany.mock.calls).toEqual([
+      [{ 'memos/agenda': expect.any(String) }],
+    ]);
   });
 
   test('opening a memo does not change updatedAt', async () => {
     const { memos } = await openAgenda();
     await pressButton('Back');
-    expect(memos.getRecord('agenda').updatedAt).toBe(Date.parse('2027-01-08T09:41:00+09:00'));
+    expect(memos.getRecord('agenda').updatedAt).toBe(
+      Date.parse('2027-01-08T09:41:00+09:00'),
+    );
   });
 
   test('a save sends no text back to the input, which would end IME composition', async () => {
     await openAgenda();
     await enterAndSave('Text', 'かいぎ');
-    const { value, defaultValue, maxLength } = screen.getByLabelText('Text').props;
-    expect({ value, defaultValue, maxLength }).toEqual({ defaultValue: 'Budget first' });
+    const { value, defaultValue, maxLength } =
+      screen.getByLabelText('Text').props;
+    expect({ value, defaultValue, maxLength }).toEqual({
+      defaultValue: 'Budget first',
+    });
   });
 });
 
@@ -118,14 +134,19 @@ describe('length', () => {
   test('text beyond the limit shows a message', async () => {
     await openAgenda();
     await enterText('Text', OVERLONG_BODY);
-    expect(screen.getByText(/Use 200,000 characters or fewer/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Use 200,000 characters or fewer/),
+    ).toBeOnTheScreen();
   });
 
   test('only the title is saved while the text is beyond the limit', async () => {
     const { memos } = await openAgenda();
     await enterText('Text', OVERLONG_BODY);
     await enterAndSave('Title', 'Minutes');
-    expect(memos.getRecord('agenda')).toMatchObject({ title: 'Minutes', body: 'Budget first' });
+    expect(memos.getRecord('agenda')).toMatchObject({
+      title: 'Minutes',
+      body: 'Budget first',
+    });
   });
 
   test('leaving with text beyond the limit asks first', async () => {
@@ -157,7 +178,10 @@ describe('the menu', () => {
     await pressButton('More');
     await pressInModal('Delete');
     await advanceClock(1000);
-    expect(memos.versions.getRecord('agenda')).toMatchObject({ deleted: true, body: 'Hiring' });
+    expect(memos.versions.getRecord('agenda')).toMatchObject({
+      deleted: true,
+      body: 'Hiring',
+    });
   });
 
   test('Delete returns to the list even with text beyond the limit', async () => {

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { DAY_MS } from '../../../src/constants/time';
-import { applyChange, enterText, pressButton, pressInModal, renderApp } from '../../support/app';
+import {
+  applyChange,
+  enterText,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
 
 const MEMOS = [
   { title: 'Printer', body: 'Tray 2', time: '2027-01-06T10:00' },
@@ -39,7 +45,12 @@ test('an empty list shows a hint', async () => {
 
 test('memos are grouped by date, newest first', async () => {
   await renderList();
-  expect(getHeadings()).toEqual(['Memos', 'Today', 'Earlier this week', 'December 2026']);
+  expect(getHeadings()).toEqual([
+    'Memos',
+    'Today',
+    'Earlier this week',
+    'December 2026',
+  ]);
 });
 
 test('the groups follow a change of date', async () => {
@@ -90,6 +101,15 @@ test('Undo returns a deleted memo to the list', async () => {
   await chooseAction('Printer', 'Delete');
   await pressButton('Undo');
   expect(screen.getByText('Tray 2')).toBeOnTheScreen();
+});
+
+test('a memo that sync deletes during the tap says that it was deleted', async () => {
+  const { memos } = (await renderList([MEMOS[0]])).stores.collections;
+  await applyChange(() => {
+    fireEvent.press(screen.getByText('Printer'));
+    memos.deleteRecord(memos.getRecords()[0].id);
+  });
+  expect(screen.getByText('This memo was deleted')).toBeOnTheScreen();
 });
 
 test('a list of 5,000 memos mounts fewer than 50 rows', async () => {

@@ -1,9 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { applyChange, enterText, pressButton, pressControl, renderApp } from '../../support/app';
+import {
+  applyChange,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/app';
 
-const MEMO = { title: '明日のミーティング資料', body: 'Budget first', createdAt: 0 };
-const CONTACT = { name: 'Aya Mihon', reading: '', phones: ['03-0000-1234'], emails: [], note: 'Budget owner' };
+const MEMO = {
+  title: '明日のミーティング資料',
+  body: 'Budget first',
+  createdAt: 0,
+};
+const CONTACT = {
+  name: 'Aya Mihon',
+  reading: '',
+  phones: ['03-0000-1234'],
+  emails: [],
+  note: 'Budget owner',
+};
 
 async function searchRecords(query, { memoCount = 1 } = {}) {
   const app = await renderApp({
@@ -41,7 +57,9 @@ test.each([
   ['0300001234', '03-0000-1234'],
 ])('%s highlights %s', async (query, expectedText) => {
   await searchRecords(query);
-  expect(screen.getByText(expectedText)).toHaveStyle({ backgroundColor: '#FEF3C7' });
+  expect(screen.getByText(expectedText)).toHaveStyle({
+    backgroundColor: '#FEF3C7',
+  });
 });
 
 test('a result opens its record', async () => {
