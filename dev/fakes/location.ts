@@ -1,9 +1,21 @@
 import type { Location } from '../../src/services/location';
-import type { FakeMemory } from './memory';
+import type { Position } from '../../src/types/weather';
+import { createSystemValue, type FakeMemory } from './memory';
 
-// SCAFFOLD
-export interface FakeLocation extends Location {}
+export const TOKYO: Position = { latitude: 35.6812, longitude: 139.7671 };
+export const PARIS: Position = { latitude: 48.8566, longitude: 2.3522 };
 
-export function createFakeLocation(_memory: FakeMemory): FakeLocation {
-  return {};
+export interface FakeLocation extends Location {
+  /** Undefined is a device that cannot find its position. The default is `TOKYO`. */
+  setPosition(position: Position | undefined): void;
+}
+
+export function createFakeLocation(memory: FakeMemory): FakeLocation {
+  const state = createSystemValue<{ position?: Position }>(memory, 'location', {
+    position: TOKYO,
+  });
+  return {
+    setPosition: position => state.setValue({ position }),
+    getPosition: async () => state.getValue().position,
+  };
 }

@@ -1,6 +1,9 @@
+import { createOpenMeteoClient } from '../api/openMeteo';
 import type { WeatherSource } from '../services/weatherSource';
+import NativeBuildSettings from './specs/NativeBuildSettings';
 
-// SCAFFOLD
 export function createNativeWeatherSource(): WeatherSource {
-  return {};
+  return createOpenMeteoClient(
+    NativeBuildSettings.getOpenMeteoApiKey() ?? undefined,
+  );
 }
