@@ -5,11 +5,13 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/native';
+import { setBackgroundEventHandler } from './src/native/notifications';
 import { createStores } from './src/stores';
 
 const services = createNativeServices();
 const stores = createStores(services);
 stores.startup.startApp();
+setBackgroundEventHandler(stores.notification.handleEvent);
 
 function Root() {
   return <App services={services} stores={stores} />;

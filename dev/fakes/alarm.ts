@@ -1,8 +1,21 @@
 import type { Alarm } from '../../src/services/alarm';
 
-// SCAFFOLD
-export interface FakeAlarm extends Alarm {}
+export interface FakeAlarm extends Alarm {
+  isSounding(): boolean;
+  getStartCount(): number;
+}
 
 export function createFakeAlarm(): FakeAlarm {
-  return {};
+  let startCount = 0;
+  let stopCount = 0;
+  return {
+    isSounding: () => startCount > stopCount,
+    getStartCount: () => startCount,
+    startAlarm() {
+      startCount += 1;
+      return () => {
+        stopCount += 1;
+      };
+    },
+  };
 }
