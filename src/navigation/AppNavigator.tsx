@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenErrorBoundary } from '../components/app/ScreenErrorBoundary';
 import { TimerAlertOverlay } from '../components/timer/TimerAlertOverlay';
+import { ModalOverlayContext } from '../context/ModalOverlayContext';
 import { useTheme } from '../context/ThemeContext';
 import type { RouteParams } from '../types/navigation';
 import { SCREENS } from './screens';
@@ -13,6 +14,8 @@ import { useDeepLinks } from './useDeepLinks';
 const Stack = createStackNavigator<RouteParams>();
 
 const ROUTES = Object.entries(SCREENS) as [keyof RouteParams, ComponentType][];
+
+const MODAL_OVERLAY = <TimerAlertOverlay isInModal />;
 
 export function AppNavigator(): ReactElement | null {
   const { colors, isDark } = useTheme();
@@ -28,19 +31,21 @@ export function AppNavigator(): ReactElement | null {
   };
   return (
     <NavigationContainer {...containerProps} theme={theme}>
-      <Stack.Navigator
-        initialRouteName="Home"
-        screenLayout={ScreenErrorBoundary}
-        screenOptions={{
-          headerShown: false,
-          cardStyle: styles.card,
-          animation,
-        }}
-      >
-        {ROUTES.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <ModalOverlayContext value={MODAL_OVERLAY}>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenLayout={ScreenErrorBoundary}
+          screenOptions={{
+            headerShown: false,
+            cardStyle: styles.card,
+            animation,
+          }}
+        >
+          {ROUTES.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </ModalOverlayContext>
       <TimerAlertOverlay />
     </NavigationContainer>
   );

@@ -1,0 +1,143 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  COMPACT_FONT_SCALE,
+  fontSizes,
+  radii,
+  spacing,
+} from '../../constants/theme';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { useStores } from '../../context/StoresContext';
+import { createStylesHook } from '../../context/ThemeContext';
+import type { Alert } from '../../domain/timer/alerts';
+import { formatOvertime, formatWholeMinutes } from '../../domain/timer/format';
+import { useMonotonicTime } from '../../hooks/timer/useMonotonicTime';
+import { useIsAppVisible } from '../../hooks/useIsAppVisible';
+import { Button, Icon, Text } from '../common';
+
+type AlertCardProps = {
+  alert: Alert;
+  /** Puts the icon beside the text, to cover less of a screen. */
+  isCompact: boolean;
+  /** The number of further alerts that wait behind this one. */
+  queuedCount?: number;
+};
+
+type OvertimeProps = { deadlineMs: number; fontSize: number };
+
+const LARGE_FONT_SIZE = 52;
+
+export function AlertCard({
+  alert,
+  isCompact,
+  queuedCount = 0,
+}: AlertCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dispatchAction } = useStores().timer;
+  const { targetId: id, title, deadlineMs, idlePhaseKind } = alert;
+  return (
+    <View style={styles.card}>
+      <View style={[styles.summary, isCompact && styles.compactSummary]}>
+        <Icon name="notifications" size={30} color="onAlarmSurface" />
+        <View style={isCompact ? styles.compactTexts : styles.summary}>
+          <Text
+            role="heading"
+            variant="heading"
+            weight="semibold"
+            color="onAlarmSurface"
+            align={isCompact ? 'left' : 'center'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          <Overtime
+            deadlineMs={deadlineMs}
+            fontSize={isCompact ? fontSizes.display : LARGE_FONT_SIZE}
+          />
+          {queuedCount > 0 && (
+            <Text
+              variant="caption"
+              color="onAlarmSurface"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {t('timer.alert.more', { value: queuedCount })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          variant="alarm"
+          label={t('timer.alert.extend')}
+          onPress={() => dispatchAction({ type: 'extend', id })}
+          style={styles.button}
+        />
+        <Button
+          variant={idlePhaseKind ? 'alarm' : 'onAlarm'}
+          label={t('timer.alert.dismiss')}
+          onPress={() => dispatchAction({ type: 'dismiss', id })}
+          style={styles.button}
+        />
+      </View>
+      {idlePhaseKind && (
+        <Button
+          variant="onAlarm"
+          icon="play"
+          label={t(`timer.alert.startPhase.${idlePhaseKind}`)}
+          onPress={() => dispatchAction({ type: 'start', id })}
+        />
+      )}
+    </View>
+  );
+}
+
+function Overtime({ deadlineMs, fontSize }: OvertimeProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useMonotonicTime({
+    originMs: deadlineMs,
+    intervalMs: SECOND_MS,
+    isVisible: useIsAppVisible(),
+  });
+  const overtimeMs = nowMs - deadlineMs;
+  return (
+    <>
+      <Text
+        weight="semibold"
+        color="onAlarmSurface"
+        isTabular
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize }}
+      >
+        {formatOvertime(overtimeMs)}
+      </Text>
+      {overtimeMs >= MINUTE_MS && (
+        <Text
+          variant="label"
+          color="onAlarmSurface"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {t('timer.endedAgo', { duration: formatWholeMinutes(overtimeMs) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.alarmSurface,
+  },
+  summary: { alignItems: 'center', gap: spacing.xs },
+  compactSummary: { flexDirection: 'row', gap: spacing.md },
+  compactTexts: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+}));

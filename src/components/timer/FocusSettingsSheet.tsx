@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { mapValues } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/StoresContext';
+import { focusSettingsFormSchema } from '../../domain/timer/input';
+import { useTimerState } from '../../hooks/timer/useTimerState';
+import { useFormSheet } from '../../hooks/useFormSheet';
+import { FormSheet, RowGroup, SwitchRow, Text } from '../common';
+import { NumberFieldRow } from './NumberFieldRow';
+
+type FocusSettingsSheetProps = { onClosed: () => void };
+
+const FIELD_ROWS = [
+  ['workMinutes', 'roundCount'],
+  ['shortBreakMinutes', 'longBreakMinutes'],
+] as const;
+
+export function FocusSettingsSheet({
+  onClosed,
+}: FocusSettingsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { dispatchAction } = useStores().timer;
+  const { isAutoStart, ...numbers } = useTimerState().focus.settings;
+  const form = useForm({
+    resolver: zodResolver(focusSettingsFormSchema),
+    defaultValues: { isAutoStart, ...mapValues(numbers, String) },
+  });
+  const { field: autoStartField } = useController({
+    control: form.control,
+    name: 'isAutoStart',
+  });
+  const controller = useFormSheet(form, {
+    onSubmit: settings =>
+      dispatchAction({ type: 'setFocusSettings', settings }),
+    onClosed,
+  });
+  return (
+    <FormSheet controller={controller} title={t('timer.focus.settings')}>
+      {FIELD_ROWS.map(names => (
+        <NumberFieldRow
+          key={names[0]}
+          control={form.control}
+          fields={names.map(name => ({
+            name,
+            label: t(`timer.focus.${name}`),
+          }))}
+        />
+      ))}
+      <Text variant="caption" color="textMuted">
+        {t('timer.focus.settingsHint')}
+      </Text>
+      <RowGroup variant="inset">
+        <SwitchRow
+          title={t('timer.focus.autoStart')}
+          subtitle={t('timer.focus.autoStartHint')}
+          isOn={autoStartField.value}
+          onChange={autoStartField.onChange}
+        />
+      </RowGroup>
+    </FormSheet>
+  );
+}

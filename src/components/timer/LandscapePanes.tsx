@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../constants/theme';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { DigitBounds } from './Digits';
+
+type LandscapePanesProps = {
+  renderDisplay: (bounds: DigitBounds) => ReactNode;
+  sideWidth: number;
+  /** The content of the side pane. */
+  children: ReactNode;
+};
+
+const INITIAL_SIZE = { width: 280, height: 200 };
+
+/** The height of the lines of text above and below the digits. */
+const CAPTIONS_HEIGHT = 56;
+const LINE_HEIGHT_EM = 1.2;
+const MIN_FONT_SIZE = 32;
+
+/** Digits that read across a desk, beside a pane of controls. */
+export function LandscapePanes({
+  renderDisplay,
+  sideWidth,
+  children,
+}: LandscapePanesProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [{ width, height } = INITIAL_SIZE, handleLayout] = useLayoutSize();
+  const maxFontSize = Math.max(
+    (height - CAPTIONS_HEIGHT) / LINE_HEIGHT_EM,
+    MIN_FONT_SIZE,
+  );
+  return (
+    <View style={styles.panes}>
+      <View
+        onLayout={handleLayout}
+        style={[styles.display, { marginBottom: bottom + spacing.sm }]}
+      >
+        {renderDisplay({ maxWidth: width, maxFontSize })}
+      </View>
+      <View style={[styles.side, { width: sideWidth }]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', paddingLeft: spacing.lg },
+  display: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  side: { maxWidth: '58%' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { formatDuration } from '../../domain/timer/format';
+import { useTimerState } from '../../hooks/timer/useTimerState';
+import type { Preset } from '../../types/timer';
+import { truncateText } from '../../utils/text';
+import { Chip } from '../common';
+
+type PresetChipsProps = { onSelect: (preset: Preset) => void };
+
+const MAX_CHIP_LABEL_LENGTH = 16;
+
+function formatPreset({ label, durationMs }: Preset): string {
+  const duration = formatDuration(durationMs);
+  return label
+    ? `${truncateText(label, MAX_CHIP_LABEL_LENGTH)} · ${duration}`
+    : duration;
+}
+
+export function PresetChips({ onSelect }: PresetChipsProps): ReactElement {
+  const { presets } = useTimerState();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {presets.map(preset => (
+        <Chip
+          key={preset.id}
+          label={formatPreset(preset)}
+          onPress={() => onSelect(preset)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    alignSelf: 'stretch',
+    marginHorizontal: -spacing.lg,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { mapValues } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/StoresContext';
+import { DURATION_UNITS, splitDuration } from '../../domain/timer/format';
+import { presetFormSchema } from '../../domain/timer/input';
+import { useFormSheet } from '../../hooks/useFormSheet';
+import type { Preset } from '../../types/timer';
+import { createId } from '../../utils/id';
+import { FormSheet, FormTextField } from '../common';
+import { NumberFieldRow } from './NumberFieldRow';
+
+type PresetFormSheetProps = {
+  /** Undefined adds a preset. */
+  preset?: Preset;
+  onClosed: () => void;
+};
+
+export function PresetFormSheet({
+  preset,
+  onClosed,
+}: PresetFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { dispatchAction } = useStores().timer;
+  const form = useForm({
+    resolver: zodResolver(presetFormSchema),
+    defaultValues: {
+      label: preset?.label ?? '',
+      ...mapValues(splitDuration(preset?.durationMs ?? 0), String),
+    },
+  });
+  const controller = useFormSheet(form, {
+    onSubmit: values =>
+      dispatchAction({
+        type: 'savePreset',
+        preset: { id: preset?.id ?? createId(), ...values },
+      }),
+    onClosed,
+  });
+  return (
+    <FormSheet
+      controller={controller}
+      title={t(preset ? 'timer.presets.edit' : 'timer.presets.add')}
+    >
+      <NumberFieldRow
+        control={form.control}
+        fields={DURATION_UNITS.map(name => ({
+          name,
+          label: t(`timer.fields.${name}`),
+        }))}
+      />
+      <FormTextField
+        control={form.control}
+        name="label"
+        label={t('timer.label')}
+        placeholder={t('timer.labelPlaceholder')}
+        onSubmitEditing={controller.submitForm}
+      />
+    </FormSheet>
+  );
+}
