@@ -26,7 +26,8 @@ export const VIEWPORTS = {
   landscape: { width: 844, height: 390 },
 };
 
-const ANIMATION_MS = 450;
+const LAYOUT_FRAME_COUNT = 4;
+const ANIMATION_MS = 400;
 
 export async function openScene(page, { prepareScene, ...options }, language) {
   await openApp(page, { ...options, lang: language });
@@ -40,5 +41,11 @@ export async function openScene(page, { prepareScene, ...options }, language) {
 
 export async function resizeViewport(page, viewport) {
   await page.setViewportSize(viewport);
+  // Frames, not milliseconds: onLayout and the render after it take longer on a busy machine.
+  await page.evaluate(async frameCount => {
+    for (let frame = 0; frame < frameCount; frame += 1) {
+      await document.body.animate([], 1).finished;
+    }
+  }, LAYOUT_FRAME_COUNT);
   await page.waitForTimeout(ANIMATION_MS);
 }
