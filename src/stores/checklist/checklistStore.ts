@@ -1,16 +1,20 @@
 import type { StoreContext } from '../context';
 import type { NotificationSource } from '../notification/source';
+import { createChecklistCommands, type ChecklistCommands } from './checklistCommands';
+import { createChecklistQueries, type ChecklistQueries } from './checklistQueries';
+import { createItemCommands, type ItemCommands } from './itemCommands';
+import { createReminderSource } from './reminderSource';
 
-// SCAFFOLD
-export interface ChecklistStore {
+export interface ChecklistStore extends ChecklistQueries, ChecklistCommands, ItemCommands {
   notificationSource: NotificationSource;
 }
 
-export function createChecklistStore(_context: StoreContext): ChecklistStore {
+export function createChecklistStore(context: StoreContext): ChecklistStore {
+  const queries = createChecklistQueries(context);
   return {
-    notificationSource: {
-      planNotifications: async () => [],
-      subscribe: () => () => {},
-    },
+    ...queries,
+    ...createChecklistCommands(context, queries),
+    ...createItemCommands(context, queries),
+    notificationSource: createReminderSource(context, queries),
   };
 }

@@ -1,0 +1,85 @@
+import {
+  createCompletionEntries,
+  getPeriodAt,
+  getToday,
+  isDoneInPeriod,
+  joinLines,
+  parseItemTexts,
+  validateItemText,
+  validateNewItems,
+  type EpochDay,
+  type ItemError,
+} from '../../domain/checklist';
+import { getNextOrder } from '../../domain/ordering';
+import type { ChecklistItem } from '../../types/checklist';
+import type { StoreContext } from '../context';
+import type { ChecklistQueries } from './checklistQueries';
+
+export interface ItemCommands {
+  /** Adds one item per line of `input`. On an error, it adds none. */
+  addItems(checklistId: string, input: string): ItemError | undefined;
+  renameItem(itemId: string, input: string): ItemError | undefined;
+  /**
+   * Checks or unchecks an item in the period that contains `day`, by default the
+   * current one. Returns whether that changed anything.
+   */
+  setItemDone(item: ChecklistItem, done: boolean, day?: EpochDay): boolean;
+}
+
+export function createItemCommands(
+  { collections, database, services: { clock } }: StoreContext,
+  { getItems, getLogs }: ChecklistQueries,
+): ItemCommands {
+  const { checklists, checklistItems, completionLogs } = collections;
+  return {
+    addItems(checklistId, input) {
+      const items = getItems(checklistId);
+      const texts = parseItemTexts(input);
+      const error = validateNewItems(texts, items.length);
+      if (!error) {
+        const firstOrder = getNextOrder(items);
+        const createdAt = clock.getWallTimeMs();
+        texts.forEach((text, index) =>
+          checklistItems.createRecord({ checklistId, text, createdAt, order: firstOrder + index }),
+        );
+      }
+      return error;
+    },
+
+    renameItem(itemId, input) {
+      const item = checklistItems.getRecord(itemId);
+      const text = joinLines(input);
+      const error = validateItemText(text);
+      if (!error && item && item.text !== text) {
+        checklistItems.updateRecord(itemId, { text });
+      }
+      return error;
+    },
+
+    setItemDone({ id: itemId, checklistId }, done, day) {
+      const checklist = checklists.getRecord(checklistId);
+      if (!checklist || !checklistItems.getRecord(itemId)) {
+        return false;
+      }
+      const nowMs = clock.getWallTimeMs();
+      const today = getToday(checklist, nowMs);
+      const period = getPeriodAt(checklist, day ?? today);
+      const logs = getLogs(itemId);
+      if (isDoneInPeriod(logs, period, today) === done) {
+        return false;
+      }
+      const logId = `${itemId}-${database.getDeviceId()}`;
+      const log = completionLogs.getRecord(logId);
+      const entries = {
+        ...log?.entries,
+        ...createCompletionEntries(logs, { done, period, today, nowMs }),
+      };
+      if (log) {
+        completionLogs.updateRecord(logId, { entries });
+      } else {
+        completionLogs.createRecord({ checklistId, itemId, entries }, logId);
+      }
+      return true;
+    },
+  };
+}
