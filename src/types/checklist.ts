@@ -6,9 +6,11 @@ export const PERIODS = ['daily', 'weekly', 'monthly'] as const;
 
 export type Period = (typeof PERIODS)[number];
 
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const dateSchema = z.iso.date();
 const minuteOfDaySchema = z.int().min(0).max(1439);
-/** ISO numbering: 1 is Monday and 7 is Sunday. */
 const weekdaySchema = z.int().min(1).max(7);
 
 export const resetScheduleSchema = z.object({
@@ -21,9 +23,7 @@ export const resetScheduleSchema = z.object({
 
 export type ResetSchedule = z.infer<typeof resetScheduleSchema>;
 
-/** The fields of the checklist form. */
-export const checklistSettingsSchema = resetScheduleSchema.extend({
-  title: z.string(),
+export const scheduleSettingsSchema = resetScheduleSchema.extend({
   /** Applies to a daily checklist. */
   activeWeekdays: z.array(weekdaySchema),
   /** Absent when the reminder is off. */
@@ -31,6 +31,11 @@ export const checklistSettingsSchema = resetScheduleSchema.extend({
   /** Applies to a weekly or monthly checklist. */
   reminderDaysBeforeReset: z.int().positive(),
 });
+
+export type ScheduleSettings = z.infer<typeof scheduleSettingsSchema>;
+
+/** The fields of the checklist form. */
+export const checklistSettingsSchema = scheduleSettingsSchema.extend({ title: z.string() });
 
 export type ChecklistSettings = z.infer<typeof checklistSettingsSchema>;
 
@@ -40,7 +45,7 @@ export const DEFAULT_CHECKLIST_SETTINGS: ChecklistSettings = {
   resetMinuteOfDay: 0,
   resetWeekday: 1,
   resetDayOfMonth: 1,
-  activeWeekdays: [1, 2, 3, 4, 5, 6, 7],
+  activeWeekdays: ISO_WEEKDAYS,
   reminderDaysBeforeReset: 1,
 };
 

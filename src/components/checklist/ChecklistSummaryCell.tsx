@@ -1,4 +1,33 @@
-// SCAFFOLD
-export function ChecklistSummaryCell(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getOverallProgress, isDue, isExempt } from '../../domain/checklist';
+import { useAllChecklistStates } from '../../hooks/checklist/useAllChecklistStates';
+import { StatCell } from '../common';
+import { ACCENT } from './accent';
+import { formatFraction } from './formatting';
+
+export function ChecklistSummaryCell(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const states = useAllChecklistStates();
+
+  function getTexts(): { value: string; label: string } {
+    if (!states) {
+      return { value: '–', label: t('checklist.summary.emptyLabel') };
+    }
+    const progress = getOverallProgress(states.filter(isDue));
+    if (progress) {
+      return { value: formatFraction(progress), label: t(`checklist.summary.${progress.period}`) };
+    }
+    const kind = states.some(({ result }) => isExempt(result)) ? 'free' : 'empty';
+    return {
+      value: t(`checklist.summary.${kind}Value`),
+      label: t(`checklist.summary.${kind}Label`),
+    };
+  }
+
+  return (
+    <StatCell {...getTexts()} accent={ACCENT} onPress={() => navigation.navigate('ChecklistList')} />
+  );
 }

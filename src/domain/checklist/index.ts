@@ -1,5 +1,6 @@
 export * from './completions';
 export * from './epochDay';
+export * from './heatMap';
 export * from './history';
 export * from './itemText';
 export * from './overview';

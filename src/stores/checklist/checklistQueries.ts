@@ -17,6 +17,7 @@ import { createRecordIndex } from './recordIndex';
 export interface ChecklistQueries {
   /** Must have loaded before any query or command is used. */
   sources: readonly Loadable[];
+  /** Fires when a record or the load status of `sources` changes. */
   subscribe(listener: () => void): Unsubscribe;
   /** In the user's order. */
   getItems(checklistId: string): readonly ChecklistItem[];
@@ -62,6 +63,6 @@ export function createChecklistQueries({ collections }: StoreContext): Checklist
     getLogs,
     getState,
     subscribe: listener =>
-      combineUnsubscribes(...sources.map(source => source.subscribe(listener))),
+      combineUnsubscribes(...sources.map(source => source.subscribe(listener)), ...sources.map(source => source.subscribeToLoadStatus(listener))),
   };
 }

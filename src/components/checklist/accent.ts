@@ -1,0 +1,3 @@
+import { TOOLS } from '../../constants/tools';
+
+export const ACCENT = TOOLS.checklist.accent;

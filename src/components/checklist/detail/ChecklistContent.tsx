@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useStores } from '../../../context/StoresContext';
+import type { EpochDay } from '../../../domain/checklist';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import { useFocusedSnapshot } from '../../../hooks/useRecords';
+import type { Checklist } from '../../../types/checklist';
+import { StateView } from '../../common';
+import { ACCENT } from '../accent';
+import { AddItemBar } from './AddItemBar';
+import { ChecklistSummary } from './ChecklistSummary';
+import { ItemList } from './ItemList';
+
+type ChecklistContentProps = { checklist: Checklist; today: EpochDay; isEditMode: boolean };
+
+/** The summary scrolls with the items in portrait, and stands beside them in landscape. */
+export function ChecklistContent(props: ChecklistContentProps): ReactElement {
+  const { checklist } = props;
+  const { t } = useTranslation();
+  const { subscribe, getItems } = useStores().checklist;
+  const isLandscape = useIsLandscape();
+  const hasItems = useFocusedSnapshot(subscribe, () => getItems(checklist.id).length > 0);
+  const [additionCount, setAdditionCount] = useState(0);
+  const summary = <ChecklistSummary checklist={checklist} />;
+  return (
+    <>
+      {hasItems ? (
+        <View style={styles.panes}>
+          {isLandscape && (
+            <View style={styles.summaryPane}>
+              <ScrollView contentContainerStyle={styles.summaryContent}>{summary}</ScrollView>
+            </View>
+          )}
+          <ItemList {...props} header={isLandscape ? undefined : summary} additionCount={additionCount} />
+        </View>
+      ) : (
+        <StateView
+          icon="list"
+          accent={ACCENT}
+          title={t('checklist.detail.emptyTitle')}
+          message={t('checklist.detail.emptyMessage')}
+        />
+      )}
+      <AddItemBar checklistId={checklist.id} onAdded={() => setAdditionCount(count => count + 1)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  summaryPane: { width: '48%', maxWidth: 400 },
+  summaryContent: { paddingTop: spacing.xs, paddingLeft: spacing.lg },
+});

@@ -1,0 +1,97 @@
+import { getButton } from '../support/phone';
+
+const DAILY_TITLE = /^(Morning desk|朝のデスク)$/;
+const WEEKLY_TITLE = /^(Friday wrap-up|金曜のしめくくり)$/;
+const MONTHLY_TITLE = /^(Bills and receipts|支払いと領収書)$/;
+const LONG_TEXT =
+  'Go through everything left over from the quarterly planning meeting 📎 四半期計画会議の積み残しをすべて確認する';
+
+const tapText = text => page => page.getByText(text).tap();
+const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
+const tapRow = key => (page, t) => getButton(page, new RegExp(`^${t(key)}: `)).tap();
+const tapPeriod = period => (page, t) =>
+  page.getByRole('tab', { name: t(`checklist.periods.${period}`) }).tap();
+const fillField = (key, text) => (page, t) =>
+  page.getByRole('textbox', { name: t(key) }).fill(text);
+
+function createScene(steps, options = { link: '/checklist', sample: 1 }) {
+  return {
+    ...options,
+    async prepareScene(page, t) {
+      for (const runStep of steps) {
+        await runStep(page, t);
+      }
+    },
+  };
+}
+
+async function checkRemainingItems(page) {
+  for (const index of [3, 4, 5]) {
+    await page.getByRole('checkbox').nth(index).tap();
+  }
+}
+
+const openForm = tapButton('checklist.list.add');
+const openHistory = tapButton('checklist.history.title');
+const OPEN_MENU = [tapText(DAILY_TITLE), tapButton('common.more')];
+const CREATE_LONG_LIST = [
+  openForm,
+  fillField('checklist.form.title', LONG_TEXT),
+  tapButton('checklist.form.create'),
+];
+
+export const scenes = {
+  empty: { link: '/checklist' },
+  list: createScene([]),
+  'list-long-title': createScene([
+    ...CREATE_LONG_LIST,
+    fillField('checklist.detail.addField', `${LONG_TEXT}\n`),
+    tapButton('common.back'),
+  ]),
+  reorder: createScene([page => page.getByRole('switch').tap()]),
+  form: createScene([openForm, tapPeriod('weekly')]),
+  'form-error': createScene([openForm, tapButton('checklist.form.create')]),
+  'form-time': createScene([openForm, tapRow('checklist.form.time')]),
+  'form-weekdays': createScene([openForm, tapRow('checklist.form.activeDays')]),
+  'form-day-of-month': createScene([openForm, tapPeriod('monthly'), tapRow('checklist.form.day')]),
+  'form-reminder-denied': createScene([
+    page => page.evaluate(() => window.preview.services.permissions.setStatus('notifications', 'denied')),
+    openForm,
+    tapPeriod('monthly'),
+    tapRow('checklist.reminder.title'),
+    page => getButton(page, /09:00/).tap(),
+  ]),
+  detail: createScene([tapText(DAILY_TITLE)]),
+  'detail-weekly': createScene([tapText(WEEKLY_TITLE)]),
+  'detail-empty': createScene(CREATE_LONG_LIST),
+  'detail-long-text': createScene([
+    ...CREATE_LONG_LIST,
+    fillField('checklist.detail.addField', `${LONG_TEXT}\nTea`),
+    fillField('checklist.detail.addField', LONG_TEXT.repeat(6)),
+    tapButton('common.add'),
+  ]),
+  'detail-finished': createScene([tapText(DAILY_TITLE), checkRemainingItems]),
+  'detail-actions': createScene(OPEN_MENU),
+  'detail-rename': createScene([
+    ...OPEN_MENU,
+    tapButton('checklist.actions.editItems'),
+    (page, t) => getButton(page, new RegExp(t('checklist.detail.renameItem', { text: '.+' }))).nth(1).tap(),
+  ]),
+  'detail-skipped-hidden': createScene([
+    ...OPEN_MENU,
+    tapButton('checklist.actions.hideDone'),
+    tapButton('common.more'),
+    tapButton('checklist.actions.skip.daily'),
+  ]),
+  'detail-deleted': { link: '/checklist/unknown' },
+  history: createScene([tapText(DAILY_TITLE), openHistory]),
+  'history-weekly': createScene([tapText(WEEKLY_TITLE), openHistory]),
+  'history-monthly': createScene([tapText(MONTHLY_TITLE), openHistory]),
+  'history-empty': createScene([...CREATE_LONG_LIST, openHistory]),
+  'history-correction': createScene([
+    tapText(DAILY_TITLE),
+    openHistory,
+    page => getButton(page, /December 26|12月26日/).tap(),
+  ]),
+  'desk-panel': createScene([tapRow('tools.checklist')], { link: '/desk', sample: 1 }),
+};
