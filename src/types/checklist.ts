@@ -35,7 +35,9 @@ export const scheduleSettingsSchema = resetScheduleSchema.extend({
 export type ScheduleSettings = z.infer<typeof scheduleSettingsSchema>;
 
 /** The fields of the checklist form. */
-export const checklistSettingsSchema = scheduleSettingsSchema.extend({ title: z.string() });
+export const checklistSettingsSchema = scheduleSettingsSchema.extend({
+  title: z.string(),
+});
 
 export type ChecklistSettings = z.infer<typeof checklistSettingsSchema>;
 

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import { radii } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { applyOpacity } from '../../utils/color';

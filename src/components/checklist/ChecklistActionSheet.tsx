@@ -68,7 +68,11 @@ export function ChecklistActionSheet({
     onPress: handleUncheckAll,
   };
   const actions: MenuAction[] = [
-    { icon: 'options-outline', label: t('checklist.actions.edit'), onPress: onEdit },
+    {
+      icon: 'options-outline',
+      label: t('checklist.actions.edit'),
+      onPress: onEdit,
+    },
     ...screenActions,
     ...(state.result.doneCount > 0 ? [uncheckAction] : []),
     {
@@ -83,8 +87,23 @@ export function ChecklistActionSheet({
       label: t('checklist.actions.share'),
       onPress: () => shareText(formatChecklistText(state)),
     },
-    { icon: 'copy-outline', label: t('common.duplicate'), onPress: handleDuplicate },
-    { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: handleDelete },
+    {
+      icon: 'copy-outline',
+      label: t('common.duplicate'),
+      onPress: handleDuplicate,
+    },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: handleDelete,
+    },
   ];
-  return <ActionSheet title={checklist.title} actions={actions} onClosed={onClosed} />;
+  return (
+    <ActionSheet
+      title={checklist.title}
+      actions={actions}
+      onClosed={onClosed}
+    />
+  );
 }

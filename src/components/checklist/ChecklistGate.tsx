@@ -13,13 +13,19 @@ type ChecklistGateProps = {
 };
 
 /** Renders the screen of one checklist, or its loading, error or deleted state. */
-export function ChecklistGate({ checklistId, children }: ChecklistGateProps): ReactElement {
+export function ChecklistGate({
+  checklistId,
+  children,
+}: ChecklistGateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = useStores();
   const checklist = useRecord(stores.collections.checklists, checklistId);
   return (
-    <LoadGate sources={stores.checklist.sources} screenTitle={t('tools.checklist')}>
+    <LoadGate
+      sources={stores.checklist.sources}
+      screenTitle={t('tools.checklist')}
+    >
       {checklist ? (
         children(checklist)
       ) : (
@@ -31,7 +37,8 @@ export function ChecklistGate({ checklistId, children }: ChecklistGateProps): Re
             message={t('checklist.detail.missingMessage')}
             action={{
               label: t('checklist.detail.openList'),
-              onPress: () => navigation.dispatch(StackActions.popTo('ChecklistList')),
+              onPress: () =>
+                navigation.dispatch(StackActions.popTo('ChecklistList')),
             }}
           />
         </Screen>

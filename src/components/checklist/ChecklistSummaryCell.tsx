@@ -14,20 +14,29 @@ export function ChecklistSummaryCell(): ReactElement {
 
   function getTexts(): { value: string; label: string } {
     if (!states) {
-      return { value: '–', label: t('checklist.summary.emptyLabel') };
+      return { value: '–', label: t('checklist.summary.label') };
     }
     const progress = getOverallProgress(states.filter(isDue));
     if (progress) {
-      return { value: formatFraction(progress), label: t(`checklist.summary.${progress.period}`) };
+      return {
+        value: formatFraction(progress),
+        label: t(`checklist.summary.${progress.period}`),
+      };
     }
-    const kind = states.some(({ result }) => isExempt(result)) ? 'free' : 'empty';
+    const kind = states.some(({ result }) => isExempt(result))
+      ? 'free'
+      : 'empty';
     return {
       value: t(`checklist.summary.${kind}Value`),
-      label: t(`checklist.summary.${kind}Label`),
+      label: t('checklist.summary.label'),
     };
   }
 
   return (
-    <StatCell {...getTexts()} accent={ACCENT} onPress={() => navigation.navigate('ChecklistList')} />
+    <StatCell
+      {...getTexts()}
+      accent={ACCENT}
+      onPress={() => navigation.navigate('ChecklistList')}
+    />
   );
 }

@@ -25,7 +25,10 @@ export function DeskChecklistItem(): ReactElement {
         />
       )}
       {isPanelOpen && (
-        <DeskChecklistPanel states={dueStates} onClosed={() => setIsPanelOpen(false)} />
+        <DeskChecklistPanel
+          states={dueStates}
+          onClosed={() => setIsPanelOpen(false)}
+        />
       )}
     </>
   );

@@ -9,21 +9,33 @@ import { BottomSheet, Text } from '../common';
 import { formatFraction } from './formatting';
 import { ItemCheckbox } from './ItemCheckbox';
 
-type DeskChecklistPanelProps = { states: readonly ChecklistState[]; onClosed: () => void };
+type DeskChecklistPanelProps = {
+  states: readonly ChecklistState[];
+  onClosed: () => void;
+};
 
-export function DeskChecklistPanel({ states, onClosed }: DeskChecklistPanelProps): ReactElement {
+export function DeskChecklistPanel({
+  states,
+  onClosed,
+}: DeskChecklistPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const modal = useModal(onClosed);
-  const sections = states.map(({ history: { checklist, items, today }, result }) => ({
-    key: checklist.id,
-    data: items.map(({ item }) => item),
-    checklist,
-    today,
-    result,
-  }));
+  const sections = states.map(
+    ({ history: { checklist, items, today }, result }) => ({
+      key: checklist.id,
+      data: items.map(({ item }) => item),
+      checklist,
+      today,
+      result,
+    }),
+  );
   return (
-    <BottomSheet modal={modal} title={t('tools.checklist')} isScrollable={false}>
+    <BottomSheet
+      modal={modal}
+      title={t('tools.checklist')}
+      isScrollable={false}
+    >
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled
@@ -31,10 +43,19 @@ export function DeskChecklistPanel({ states, onClosed }: DeskChecklistPanelProps
         contentContainerStyle={styles.content}
         renderSectionHeader={({ section: { checklist, result } }) => (
           <View style={styles.header}>
-            <Text role="heading" weight="semibold" numberOfLines={1} style={styles.title}>
+            <Text
+              role="heading"
+              weight="semibold"
+              numberOfLines={1}
+              style={styles.title}
+            >
               {checklist.title}
             </Text>
-            <Text variant="label" isTabular color={result.status === 'complete' ? 'success' : 'textMuted'}>
+            <Text
+              variant="label"
+              isTabular
+              color={result.status === 'complete' ? 'success' : 'textMuted'}
+            >
               {`${t(`checklist.periods.${checklist.period}`)} · ${formatFraction(result)}`}
             </Text>
           </View>

@@ -21,7 +21,12 @@ export const ItemCheckbox = memo(function ItemCheckboxView({
   style,
   ...touchableProps
 }: ItemCheckboxProps): ReactElement {
-  const [isDone, toggleItem] = useItemCompletion({ checklist, item, today, day });
+  const [isDone, toggleItem] = useItemCompletion({
+    checklist,
+    item,
+    today,
+    day,
+  });
   return (
     <Touchable
       {...touchableProps}
@@ -32,7 +37,10 @@ export const ItemCheckbox = memo(function ItemCheckboxView({
       style={[styles.row, style]}
     >
       <CheckMark isChecked={isDone} />
-      <Text color={isDone ? 'textMuted' : 'text'} style={[styles.text, isDone && styles.doneText]}>
+      <Text
+        color={isDone ? 'textMuted' : 'text'}
+        style={[styles.text, isDone && styles.doneText]}
+      >
         {item.text}
       </Text>
     </Touchable>

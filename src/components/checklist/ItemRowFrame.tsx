@@ -1,4 +1,9 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -6,14 +11,26 @@ import { createStylesHook } from '../../context/ThemeContext';
 type ItemRowFrameProps = { itemId: string; children: ReactNode };
 
 /** A context, so that adding an item renders the frames and not the rows inside them. */
-export const EdgeItemsContext = createContext<{ firstId?: string; lastId?: string }>({});
+export const EdgeItemsContext = createContext<{
+  firstId?: string;
+  lastId?: string;
+}>({});
 
 /** Makes the rows of a virtualized list look like one card. */
-export function ItemRowFrame({ itemId, children }: ItemRowFrameProps): ReactElement {
+export function ItemRowFrame({
+  itemId,
+  children,
+}: ItemRowFrameProps): ReactElement {
   const styles = useStyles();
   const { firstId, lastId } = useContext(EdgeItemsContext);
   return (
-    <View style={[styles.frame, itemId === firstId && styles.first, itemId === lastId && styles.last]}>
+    <View
+      style={[
+        styles.frame,
+        itemId === firstId && styles.first,
+        itemId === lastId && styles.last,
+      ]}
+    >
       {children}
       {itemId !== firstId && <View style={styles.divider} />}
     </View>
@@ -23,7 +40,10 @@ export function ItemRowFrame({ itemId, children }: ItemRowFrameProps): ReactElem
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   divider: {
     position: 'absolute',
     top: 0,

@@ -17,5 +17,11 @@ export function ReminderPermissionBanner(): ReactElement | null {
     status === 'undetermined'
       ? { label: t('checklist.reminder.allow'), onPress: requestPermission }
       : { label: t('common.openSettings'), onPress: permissions.openSettings };
-  return <Banner icon="notifications-off" message={t('checklist.reminder.denied')} action={action} />;
+  return (
+    <Banner
+      icon="notifications-off"
+      message={t('checklist.reminder.denied')}
+      action={action}
+    />
+  );
 }

@@ -1,5 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { getProgressRatio, isExempt, type PeriodResult } from '../../domain/checklist';
+import {
+  getProgressRatio,
+  isExempt,
+  type PeriodResult,
+} from '../../domain/checklist';
 import { Icon, ProgressRing } from '../common';
 import { ACCENT } from './accent';
 
@@ -10,16 +14,28 @@ type ResultRingProps = {
   children?: ReactNode;
 };
 
-export function ResultRing({ result, size, children }: ResultRingProps): ReactElement {
+export function ResultRing({
+  result,
+  size,
+  children,
+}: ResultRingProps): ReactElement {
   function renderCenter(): ReactNode {
     if (result.status === 'complete') {
       return <Icon name="checkmark" size={size * 0.5} accent={ACCENT} />;
     }
-    return isExempt(result) ? <Icon name="moon" size={size * 0.38} color="textMuted" /> : children;
+    return isExempt(result) ? (
+      <Icon name="moon" size={size * 0.38} color="textMuted" />
+    ) : (
+      children
+    );
   }
 
   return (
-    <ProgressRing progress={getProgressRatio(result)} accent={ACCENT} size={size}>
+    <ProgressRing
+      progress={getProgressRatio(result)}
+      accent={ACCENT}
+      size={size}
+    >
       {renderCenter()}
     </ProgressRing>
   );

@@ -42,19 +42,28 @@ export function formatTimeToReset(checklist: Checklist, nowMs: number): string {
   const resetMs = getNextPeriodStart(checklist, nowMs);
   const remainingMs = resetMs - nowMs;
   if (remainingMs < HOUR_MS) {
-    return i18n.t('checklist.resets.inMinutes', { minutes: Math.ceil(remainingMs / MINUTE_MS) });
+    return i18n.t('checklist.resets.inMinutes', {
+      minutes: Math.ceil(remainingMs / MINUTE_MS),
+    });
   }
   if (remainingMs <= DAY_MS) {
-    return i18n.t('checklist.resets.inHours', { hours: Math.floor(remainingMs / HOUR_MS) });
+    return i18n.t('checklist.resets.inHours', {
+      hours: Math.floor(remainingMs / HOUR_MS),
+    });
   }
-  const isWithinWeek = getLocalDay(resetMs) - getLocalDay(nowMs) < DAYS_PER_WEEK;
+  const isWithinWeek =
+    getLocalDay(resetMs) - getLocalDay(nowMs) < DAYS_PER_WEEK;
   return i18n.t('checklist.resets.onDay', {
     day: formatDate(resetMs, isWithinWeek ? 'weekday' : 'shortMonthDay'),
   });
 }
 
 /** "3/6 done", or the reason that the period does not count. */
-export function formatResult({ status, doneCount, itemCount }: PeriodResult): string {
+export function formatResult({
+  status,
+  doneCount,
+  itemCount,
+}: PeriodResult): string {
   return status === 'skipped' || status === 'inactive'
     ? i18n.t(`checklist.statuses.${status}`)
     : i18n.t('checklist.progress', { doneCount, itemCount });
@@ -73,5 +82,7 @@ export function formatPeriodDates({ startDay, endDay }: DayRange): string {
 /** The screen reader's name for a period. */
 export function formatPeriodLabel(result: PeriodResult): string {
   const label = `${formatPeriodDates(result)}: ${formatResult(result)}`;
-  return result.status === 'missed' ? `${label}, ${i18n.t('checklist.statuses.missed')}` : label;
+  return result.status === 'missed'
+    ? `${label}, ${i18n.t('checklist.statuses.missed')}`
+    : label;
 }

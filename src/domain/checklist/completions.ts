@@ -11,7 +11,10 @@ import { MAX_DAYS_AHEAD } from './periods';
 export type ItemLogs = readonly CompletionLog[];
 
 /** The latest `changedAt` wins, then the log id, which ends with the device id. */
-function getWinningEntry(logs: ItemLogs, day: EpochDay): CompletionEntry | undefined {
+function getWinningEntry(
+  logs: ItemLogs,
+  day: EpochDay,
+): CompletionEntry | undefined {
   const date = formatEpochDay(day);
   let winner: CompletionEntry | undefined;
   let winnerLogId = '';

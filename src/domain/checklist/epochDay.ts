@@ -9,7 +9,6 @@ export type DayRange = { startDay: EpochDay; endDay: EpochDay };
 
 export const DAYS_PER_WEEK = 7;
 
-
 const EPOCH_ISO_WEEKDAY = 4;
 
 /** Returns `YYYY-MM-DD`. Memoized, because statistics look up each date once per item. */

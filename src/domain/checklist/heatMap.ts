@@ -20,12 +20,18 @@ export function getHeatMapRange(
 ): DayRange {
   if (checklist.period === 'daily') {
     const dayCount = weekCount * DAYS_PER_WEEK;
-    const endDay = getWeekStartDay(today, firstWeekday) + DAYS_PER_WEEK - pageIndex * dayCount;
+    const endDay =
+      getWeekStartDay(today, firstWeekday) +
+      DAYS_PER_WEEK -
+      pageIndex * dayCount;
     return { startDay: endDay - dayCount, endDay };
   }
   const periods = [getPeriodAt(checklist, today)];
   while (periods.length < (pageIndex + 1) * PERIODS_PER_PAGE) {
     periods.unshift(getPeriodAt(checklist, periods[0].startDay - 1));
   }
-  return { startDay: periods[0].startDay, endDay: periods[PERIODS_PER_PAGE - 1].endDay };
+  return {
+    startDay: periods[0].startDay,
+    endDay: periods[PERIODS_PER_PAGE - 1].endDay,
+  };
 }

@@ -29,7 +29,8 @@ export type ChecklistHistory = {
  * - `inactive`: a weekday outside `activeWeekdays`.
  * - `open`: unfinished, and the period has not ended.
  */
-type PeriodStatus = 'empty' | 'complete' | 'skipped' | 'inactive' | 'open' | 'missed';
+type PeriodStatus =
+  'empty' | 'complete' | 'skipped' | 'inactive' | 'open' | 'missed';
 
 export type Progress = { doneCount: number; itemCount: number };
 
@@ -68,7 +69,10 @@ export function createHistory(
 }
 
 /** The current items that had been created by the end of `period`. */
-export function getPeriodItems(history: ChecklistHistory, period: DayRange): HistoryItem[] {
+export function getPeriodItems(
+  history: ChecklistHistory,
+  period: DayRange,
+): HistoryItem[] {
   return history.items.filter(({ firstDay }) => firstDay < period.endDay);
 }
 
@@ -110,9 +114,15 @@ export function getPeriodResult(
 ): PeriodResult {
   const period = getPeriodAt(history.checklist, day);
   const items = getPeriodItems(history, period);
-  const doneItems = items.filter(({ logs }) => isDoneInPeriod(logs, period, history.today));
+  const doneItems = items.filter(({ logs }) =>
+    isDoneInPeriod(logs, period, history.today),
+  );
   const progress = { doneCount: doneItems.length, itemCount: items.length };
-  return { ...period, ...progress, status: getPeriodStatus(history, period, progress) };
+  return {
+    ...period,
+    ...progress,
+    status: getPeriodStatus(history, period, progress),
+  };
 }
 
 /** The results of `periodCount` consecutive periods, oldest first. The last one contains `lastDay`. */

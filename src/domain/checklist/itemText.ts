@@ -24,7 +24,9 @@ export function joinLines(text: string): string {
 export function parseItemTexts(input: string): string[] {
   return input
     .split(LINE_BREAK_PATTERN)
-    .map(line => line.trim().replace(BULLET_PATTERN, '').replace(CHECKBOX_PATTERN, ''))
+    .map(line =>
+      line.trim().replace(BULLET_PATTERN, '').replace(CHECKBOX_PATTERN, ''),
+    )
     .filter(text => text !== '');
 }
 
@@ -51,9 +53,13 @@ export function validateNewItems(
 }
 
 /** The title, then one line per item. `parseItemTexts` reads those lines back. */
-export function formatChecklistText({ history, result }: ChecklistState): string {
+export function formatChecklistText({
+  history,
+  result,
+}: ChecklistState): string {
   const lines = history.items.map(
-    ({ item, logs }) => `${isDoneInPeriod(logs, result, history.today) ? '☑' : '☐'} ${item.text}`,
+    ({ item, logs }) =>
+      `${isDoneInPeriod(logs, result, history.today) ? '☑' : '☐'} ${item.text}`,
   );
   return [history.checklist.title, ...lines].join('\n');
 }

@@ -6,15 +6,22 @@ import type { ChecklistHistory, PeriodResult, Progress } from './history';
 export type ChecklistGroup = { period: Period; checklists: Checklist[] };
 
 /** A checklist's history and the result of its current period. */
-export type ChecklistState = { history: ChecklistHistory; result: PeriodResult };
+export type ChecklistState = {
+  history: ChecklistHistory;
+  result: PeriodResult;
+};
 
 export type OverallProgress = Progress & { period: Period };
 
 /** The non-empty groups, shortest period first, each in the user's order. */
-export function groupByPeriod(checklists: readonly Checklist[]): ChecklistGroup[] {
+export function groupByPeriod(
+  checklists: readonly Checklist[],
+): ChecklistGroup[] {
   return PERIODS.map(period => ({
     period,
-    checklists: sortByOrder(checklists.filter(checklist => checklist.period === period)),
+    checklists: sortByOrder(
+      checklists.filter(checklist => checklist.period === period),
+    ),
   })).filter(group => group.checklists.length > 0);
 }
 
@@ -27,7 +34,9 @@ export function getOverallProgress(
   dueStates: readonly ChecklistState[],
 ): OverallProgress | undefined {
   return PERIODS.map(period => {
-    const states = dueStates.filter(({ history }) => history.checklist.period === period);
+    const states = dueStates.filter(
+      ({ history }) => history.checklist.period === period,
+    );
     return {
       period,
       doneCount: sumBy(states, ({ result }) => result.doneCount),

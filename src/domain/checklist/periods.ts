@@ -32,14 +32,19 @@ export function getScheduleDay(
 }
 
 /** The next instant at which `getToday` can change. */
-export function getNextDayStart(schedule: ResetSchedule, nowMs: number): number {
+export function getNextDayStart(
+  schedule: ResetSchedule,
+  nowMs: number,
+): number {
   return getLocalTimeMs(
     getScheduleDay(schedule, nowMs) + 1,
     schedule.resetMinuteOfDay,
   );
 }
 
-function getTransitionRange({ transitionPeriod }: Schedule): DayRange | undefined {
+function getTransitionRange({
+  transitionPeriod,
+}: Schedule): DayRange | undefined {
   return (
     transitionPeriod && {
       startDay: parseEpochDay(transitionPeriod.startDate),
@@ -63,7 +68,10 @@ function getMonthlyResetDay(
 ): EpochDay {
   const month = moment.utc(day * DAY_MS).add(monthOffset, 'months');
   // Clamp resetDayOfMonth to daysInMonth so that 31 resolves to February 28.
-  return month.date(Math.min(resetDayOfMonth, month.daysInMonth())).valueOf() / DAY_MS;
+  return (
+    month.date(Math.min(resetDayOfMonth, month.daysInMonth())).valueOf() /
+    DAY_MS
+  );
 }
 
 function getRegularPeriod(
@@ -80,8 +88,14 @@ function getRegularPeriod(
     case 'monthly': {
       const resetDay = getMonthlyResetDay(day, 0, resetDayOfMonth);
       return day < resetDay
-        ? { startDay: getMonthlyResetDay(day, -1, resetDayOfMonth), endDay: resetDay }
-        : { startDay: resetDay, endDay: getMonthlyResetDay(day, 1, resetDayOfMonth) };
+        ? {
+            startDay: getMonthlyResetDay(day, -1, resetDayOfMonth),
+            endDay: resetDay,
+          }
+        : {
+            startDay: resetDay,
+            endDay: getMonthlyResetDay(day, 1, resetDayOfMonth),
+          };
     }
   }
 }
@@ -129,5 +143,8 @@ export function getTransitionPeriod(
     next,
     Math.max(startDay, getScheduleDay(next, nowMs)),
   );
-  return { startDate: formatEpochDay(startDay), endDate: formatEpochDay(endDay) };
+  return {
+    startDate: formatEpochDay(startDay),
+    endDate: formatEpochDay(endDay),
+  };
 }

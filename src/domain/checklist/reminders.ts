@@ -3,9 +3,17 @@ import { getLocalTimeMs, type DayRange, type EpochDay } from './epochDay';
 import { getPeriodResult, type ChecklistHistory } from './history';
 
 /** How many periods are planned, so that reminders continue while the app stays closed. */
-const PLANNED_PERIOD_COUNTS: Record<Period, number> = { daily: 60, weekly: 26, monthly: 12 };
+const PLANNED_PERIOD_COUNTS: Record<Period, number> = {
+  daily: 60,
+  weekly: 26,
+  monthly: 12,
+};
 
-type Reminder = { periodStartDay: EpochDay; fireAtMs: number; remainingCount: number };
+type Reminder = {
+  periodStartDay: EpochDay;
+  fireAtMs: number;
+  remainingCount: number;
+};
 
 /** The calendar day of the reminder, which always falls inside `period`. */
 function getReminderDay(
@@ -22,7 +30,10 @@ function getReminderDay(
 }
 
 /** One reminder after `nowMs` for each period that is neither complete, skipped nor inactive. */
-export function planReminders(history: ChecklistHistory, nowMs: number): Reminder[] {
+export function planReminders(
+  history: ChecklistHistory,
+  nowMs: number,
+): Reminder[] {
   const { checklist } = history;
   const minuteOfDay = checklist.reminderMinuteOfDay;
   if (minuteOfDay === undefined) {
@@ -36,7 +47,10 @@ export function planReminders(history: ChecklistHistory, nowMs: number): Reminde
     .filter(result => result.status === 'open')
     .map(result => ({
       periodStartDay: result.startDay,
-      fireAtMs: getLocalTimeMs(getReminderDay(checklist, result, minuteOfDay), minuteOfDay),
+      fireAtMs: getLocalTimeMs(
+        getReminderDay(checklist, result, minuteOfDay),
+        minuteOfDay,
+      ),
       remainingCount: result.itemCount - result.doneCount,
     }))
     .filter(reminder => reminder.fireAtMs > nowMs);

@@ -8,7 +8,11 @@ import {
 } from './history';
 
 /** How many recent periods a completion rate covers. */
-export const RATE_PERIOD_COUNTS: Record<Period, number> = { daily: 30, weekly: 12, monthly: 12 };
+export const RATE_PERIOD_COUNTS: Record<Period, number> = {
+  daily: 30,
+  weekly: 12,
+  monthly: 12,
+};
 
 /** A rate is 0..1, and undefined until a period has been completed or missed. */
 export type ItemRate = { item: ChecklistItem; rate: number | undefined };
@@ -54,7 +58,9 @@ export function getStatistics(history: ChecklistHistory): Statistics {
   ).filter(({ status }) => status === 'complete' || status === 'missed');
   const itemCounts = history.items.map(({ item, logs, firstDay }) => {
     const duePeriods = ratedPeriods.filter(({ endDay }) => firstDay < endDay);
-    const donePeriods = duePeriods.filter(period => isDoneInPeriod(logs, period, history.today));
+    const donePeriods = duePeriods.filter(period =>
+      isDoneInPeriod(logs, period, history.today),
+    );
     return { item, doneCount: donePeriods.length, dueCount: duePeriods.length };
   });
   return {

@@ -16,7 +16,10 @@ export function useAllChecklistStates(): ChecklistState[] | undefined {
   const nowMs = useResetClock(checklists);
 
   useEffect(() => {
-    const timeout = setTimeout(() => startLoading(store.sources), LOAD_DELAY_MS);
+    const timeout = setTimeout(
+      () => startLoading(store.sources),
+      LOAD_DELAY_MS,
+    );
     return () => clearTimeout(timeout);
   }, [store]);
 

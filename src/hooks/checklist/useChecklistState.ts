@@ -4,7 +4,10 @@ import type { Checklist } from '../../types/checklist';
 import { useFocusedSnapshot } from '../useRecords';
 
 /** Renders again only when this checklist's items or completions change. */
-export function useChecklistState(checklist: Checklist, nowMs: number): ChecklistState {
+export function useChecklistState(
+  checklist: Checklist,
+  nowMs: number,
+): ChecklistState {
   const { subscribe, getState } = useStores().checklist;
   return useFocusedSnapshot(subscribe, () => getState(checklist, nowMs));
 }

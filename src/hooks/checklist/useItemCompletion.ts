@@ -1,7 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { getPeriodAt, isDoneInPeriod, type EpochDay } from '../../domain/checklist';
+import {
+  getPeriodAt,
+  isDoneInPeriod,
+  type EpochDay,
+} from '../../domain/checklist';
 import type { Checklist, ChecklistItem } from '../../types/checklist';
 
 export type ItemCompletionOptions = {
@@ -20,7 +24,10 @@ export function useItemCompletion({
 }: ItemCompletionOptions): [isDone: boolean, toggleItem: () => void] {
   const { clock, haptics } = useServices();
   const store = useStores().checklist;
-  const period = useMemo(() => getPeriodAt(checklist, day ?? today), [checklist, day, today]);
+  const period = useMemo(
+    () => getPeriodAt(checklist, day ?? today),
+    [checklist, day, today],
+  );
   const isDone = useSyncExternalStore(store.subscribe, () =>
     isDoneInPeriod(store.getLogs(item.id), period, today),
   );

@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useStores } from '../../context/StoresContext';
-import { getPeriodAt, isDoneInPeriod, type EpochDay } from '../../domain/checklist';
+import {
+  getPeriodAt,
+  isDoneInPeriod,
+  type EpochDay,
+} from '../../domain/checklist';
 import type { Checklist, ChecklistItem } from '../../types/checklist';
 import { useFocusedSnapshot } from '../useRecords';
 
@@ -14,7 +18,10 @@ type VisibleItems = {
 };
 
 /** Unless `hidesDoneItems` is set, a toggle does not render the caller. */
-export function useVisibleItems(checklist: Checklist, today: EpochDay): VisibleItems {
+export function useVisibleItems(
+  checklist: Checklist,
+  today: EpochDay,
+): VisibleItems {
   const { subscribe, getItems, getLogs } = useStores().checklist;
   const items = useFocusedSnapshot(subscribe, () => getItems(checklist.id));
   const getIdsToHide = useShallow<void, string[]>(() => {
@@ -22,7 +29,9 @@ export function useVisibleItems(checklist: Checklist, today: EpochDay): VisibleI
       return [];
     }
     const period = getPeriodAt(checklist, today);
-    return items.map(item => item.id).filter(id => isDoneInPeriod(getLogs(id), period, today));
+    return items
+      .map(item => item.id)
+      .filter(id => isDoneInPeriod(getLogs(id), period, today));
   });
   const idsToHide = useFocusedSnapshot(subscribe, getIdsToHide);
   const [hiddenIds, setHiddenIds] = useState(idsToHide);
@@ -34,6 +43,9 @@ export function useVisibleItems(checklist: Checklist, today: EpochDay): VisibleI
 
   return useMemo(() => {
     const hiddenIdSet = new Set(hiddenIds);
-    return { items, visibleItems: items.filter(item => !hiddenIdSet.has(item.id)) };
+    return {
+      items,
+      visibleItems: items.filter(item => !hiddenIdSet.has(item.id)),
+    };
   }, [hiddenIds, items]);
 }

@@ -3,14 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ACCENT } from '../../components/checklist/accent';
 import { ChecklistGate } from '../../components/checklist/ChecklistGate';
-import { formatPeriodCount, formatRate } from '../../components/checklist/formatting';
+import {
+  formatPeriodCount,
+  formatRate,
+} from '../../components/checklist/formatting';
 import { HeatMapCard } from '../../components/checklist/history/HeatMapCard';
 import { ItemRateRow } from '../../components/checklist/history/ItemRateRow';
 import { PeriodSheet } from '../../components/checklist/history/PeriodSheet';
 import { EdgeItemsContext } from '../../components/checklist/ItemRowFrame';
-import { Screen, SectionTitle, StatCard, StatCell, StateView } from '../../components/common';
+import {
+  Screen,
+  SectionTitle,
+  StatCard,
+  StatCell,
+  StateView,
+} from '../../components/common';
 import { accents } from '../../constants/theme';
-import { getStatistics, RATE_PERIOD_COUNTS, type EpochDay } from '../../domain/checklist';
+import {
+  getStatistics,
+  RATE_PERIOD_COUNTS,
+  type EpochDay,
+} from '../../domain/checklist';
 import { useChecklistState } from '../../hooks/checklist/useChecklistState';
 import { useResetClock } from '../../hooks/checklist/useResetClock';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -19,7 +32,9 @@ import type { ScreenProps } from '../../types/navigation';
 
 type HistoryContentProps = { checklist: Checklist };
 
-export function ChecklistHistoryScreen({ route }: ScreenProps<'ChecklistHistory'>): ReactElement {
+export function ChecklistHistoryScreen({
+  route,
+}: ScreenProps<'ChecklistHistory'>): ReactElement {
   const { t } = useTranslation();
   return (
     <ChecklistGate checklistId={route.params.checklistId}>
@@ -57,19 +72,38 @@ function HistoryContent({ checklist }: HistoryContentProps): ReactElement {
   const header = (
     <>
       <StatCard>
-        <StatCell value={formatPeriodCount(period, currentStreak)} label={t('checklist.history.streak')} accent={accents.orange} />
-        <StatCell value={formatPeriodCount(period, bestStreak)} label={t('checklist.history.best')} accent={accents.amber} />
-        <StatCell value={formatRate(completionRate)} label={t('checklist.history.completion')} accent={ACCENT} />
+        <StatCell
+          value={formatPeriodCount(period, currentStreak)}
+          label={t('checklist.history.streak')}
+          accent={accents.orange}
+        />
+        <StatCell
+          value={formatPeriodCount(period, bestStreak)}
+          label={t('checklist.history.best')}
+          accent={accents.amber}
+        />
+        <StatCell
+          value={formatRate(completionRate)}
+          label={t('checklist.history.completion')}
+          accent={ACCENT}
+        />
       </StatCard>
       <HeatMapCard history={history} onSelectDay={setSelectedDay} />
       <SectionTitle
-        title={t('checklist.history.byItem', { length: formatPeriodCount(period, RATE_PERIOD_COUNTS[period]) })}
+        title={t('checklist.history.byItem', {
+          length: formatPeriodCount(period, RATE_PERIOD_COUNTS[period]),
+        })}
       />
     </>
   );
 
   return (
-    <EdgeItemsContext value={{ firstId: itemRates.at(0)?.item.id, lastId: itemRates.at(-1)?.item.id }}>
+    <EdgeItemsContext
+      value={{
+        firstId: itemRates.at(0)?.item.id,
+        lastId: itemRates.at(-1)?.item.id,
+      }}
+    >
       <FlatList
         data={itemRates}
         keyExtractor={({ item }) => item.id}
@@ -78,7 +112,11 @@ function HistoryContent({ checklist }: HistoryContentProps): ReactElement {
         contentContainerStyle={contentStyle}
       />
       {selectedDay !== undefined && (
-        <PeriodSheet history={history} day={selectedDay} onClosed={() => setSelectedDay(undefined)} />
+        <PeriodSheet
+          history={history}
+          day={selectedDay}
+          onClosed={() => setSelectedDay(undefined)}
+        />
       )}
     </EdgeItemsContext>
   );

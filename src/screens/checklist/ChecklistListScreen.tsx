@@ -6,7 +6,13 @@ import { ChecklistFormSheet } from '../../components/checklist/form/ChecklistFor
 import { ChecklistCard } from '../../components/checklist/list/ChecklistCard';
 import { ChecklistReorderView } from '../../components/checklist/list/ChecklistReorderView';
 import { ChecklistSections } from '../../components/checklist/list/ChecklistSections';
-import { AddButton, LoadGate, Screen, StateView, type IconButtonProps } from '../../components/common';
+import {
+  AddButton,
+  LoadGate,
+  Screen,
+  StateView,
+  type IconButtonProps,
+} from '../../components/common';
 import { useStores } from '../../context/StoresContext';
 import { groupByPeriod } from '../../domain/checklist';
 import { getNextMinuteMs } from '../../domain/time/boundaries';
@@ -17,7 +23,9 @@ import type { ScreenProps } from '../../types/navigation';
 
 type OpenSheet = { kind: 'create' | 'actions' | 'edit'; checklistId?: string };
 
-export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>): ReactElement {
+export function ChecklistListScreen({
+  navigation,
+}: ScreenProps<'ChecklistList'>): ReactElement {
   const { t } = useTranslation();
   const { checklist: store, collections } = useStores();
   const nowMs = useNow(getNextMinuteMs);
@@ -25,9 +33,15 @@ export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>
   const groups = useMemo(() => groupByPeriod(checklists), [checklists]);
   const [isReordering, setIsReordering] = useState(false);
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
-  const selectedChecklist = useRecord(collections.checklists, openSheet?.checklistId);
+  const selectedChecklist = useRecord(
+    collections.checklists,
+    openSheet?.checklistId,
+  );
 
-  const showActions = useCallback((checklistId: string) => setOpenSheet({ kind: 'actions', checklistId }), []);
+  const showActions = useCallback(
+    (checklistId: string) => setOpenSheet({ kind: 'actions', checklistId }),
+    [],
+  );
   const renderCard = useCallback(
     (checklist: Checklist, dragHandle?: ReactElement) => (
       <ChecklistCard
@@ -45,7 +59,10 @@ export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>
   }
 
   function renderContent(): ReactElement {
-    const addAction = { label: t('checklist.list.add'), onPress: () => setOpenSheet({ kind: 'create' }) };
+    const addAction = {
+      label: t('checklist.list.add'),
+      onPress: () => setOpenSheet({ kind: 'create' }),
+    };
     if (groups.length === 0) {
       return (
         <StateView
@@ -67,7 +84,8 @@ export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>
     );
   }
 
-  const canReorder = isReordering || groups.some(group => group.checklists.length > 1);
+  const canReorder =
+    isReordering || groups.some(group => group.checklists.length > 1);
   const reorderAction: IconButtonProps = {
     icon: isReordering ? 'checkmark' : 'swap-vertical',
     label: t('checklist.list.reorder'),
@@ -76,16 +94,24 @@ export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>
   };
 
   return (
-    <Screen title={t('tools.checklist')} actions={canReorder ? [reorderAction] : []}>
+    <Screen
+      title={t('tools.checklist')}
+      actions={canReorder ? [reorderAction] : []}
+    >
       <LoadGate sources={store.sources}>{renderContent()}</LoadGate>
       {openSheet?.kind === 'create' && (
         <ChecklistFormSheet
-          onCreated={checklistId => navigation.navigate('ChecklistDetail', { checklistId })}
+          onCreated={checklistId =>
+            navigation.navigate('ChecklistDetail', { checklistId })
+          }
           onClosed={closeSheet}
         />
       )}
       {openSheet?.kind === 'edit' && selectedChecklist && (
-        <ChecklistFormSheet checklist={selectedChecklist} onClosed={closeSheet} />
+        <ChecklistFormSheet
+          checklist={selectedChecklist}
+          onClosed={closeSheet}
+        />
       )}
       {openSheet?.kind === 'actions' && selectedChecklist && (
         <ChecklistActionSheet

@@ -16,7 +16,9 @@ import {
 import type { StoreContext } from '../context';
 import type { ChecklistQueries } from './checklistQueries';
 
-type ChecklistChanges = Partial<ChecklistSettings & Pick<Checklist, 'hidesDoneItems'>>;
+type ChecklistChanges = Partial<
+  ChecklistSettings & Pick<Checklist, 'hidesDoneItems'>
+>;
 
 /** A command that takes `checklistId` does nothing once that checklist has been deleted. */
 export interface ChecklistCommands {
@@ -25,11 +27,18 @@ export interface ChecklistCommands {
   updateChecklist(checklistId: string, changes: ChecklistChanges): void;
   /** Copies the settings and the items, without their history. */
   duplicateChecklist(checklist: Checklist, title: string): Checklist;
-  setPeriodSkipped(checklistId: string, day: EpochDay, isSkipped: boolean): void;
+  setPeriodSkipped(
+    checklistId: string,
+    day: EpochDay,
+    isSkipped: boolean,
+  ): void;
 }
 
 export function createChecklistCommands(
-  { collections: { checklists, checklistItems }, services: { clock } }: StoreContext,
+  {
+    collections: { checklists, checklistItems },
+    services: { clock },
+  }: StoreContext,
   { getItems }: ChecklistQueries,
 ): ChecklistCommands {
   function createChecklist(settings: ChecklistSettings): Checklist {
@@ -63,7 +72,12 @@ export function createChecklistCommands(
       const copy = createChecklist({ ...settings, title });
       const createdAt = clock.getWallTimeMs();
       for (const { text, order } of getItems(checklist.id)) {
-        checklistItems.createRecord({ checklistId: copy.id, text, order, createdAt });
+        checklistItems.createRecord({
+          checklistId: copy.id,
+          text,
+          order,
+          createdAt,
+        });
       }
       return copy;
     },
@@ -76,7 +90,9 @@ export function createChecklistCommands(
           date => !containsDay(period, parseEpochDay(date)),
         );
         checklists.updateRecord(checklistId, {
-          skippedDates: isSkipped ? [...otherDates, formatEpochDay(day)] : otherDates,
+          skippedDates: isSkipped
+            ? [...otherDates, formatEpochDay(day)]
+            : otherDates,
         });
       }
     },

@@ -25,10 +25,16 @@ export interface ChecklistQueries {
   getState(checklist: Checklist, nowMs: number): ChecklistState;
 }
 
-export function createChecklistQueries({ collections }: StoreContext): ChecklistQueries {
+export function createChecklistQueries({
+  collections,
+}: StoreContext): ChecklistQueries {
   const { checklists, checklistItems, completionLogs } = collections;
   const sources = [checklists, checklistItems, completionLogs];
-  const getItems = createRecordIndex(checklistItems, item => item.checklistId, sortByOrder);
+  const getItems = createRecordIndex(
+    checklistItems,
+    item => item.checklistId,
+    sortByOrder,
+  );
   const getLogs = createRecordIndex(completionLogs, log => log.itemId);
   const cachedStates = new WeakMap<Checklist, Map<EpochDay, ChecklistState>>();
 
@@ -37,7 +43,8 @@ export function createChecklistQueries({ collections }: StoreContext): Checklist
     return (
       items.length === history.items.length &&
       history.items.every(
-        ({ item, logs }, index) => item === items[index] && logs === getLogs(item.id),
+        ({ item, logs }, index) =>
+          item === items[index] && logs === getLogs(item.id),
       )
     );
   }
@@ -45,12 +52,16 @@ export function createChecklistQueries({ collections }: StoreContext): Checklist
   function getState(checklist: Checklist, nowMs: number): ChecklistState {
     const today = getToday(checklist, nowMs);
     // Keyed by day, because a covered screen keeps the time at which it was last visible.
-    const statesByDay = cachedStates.get(checklist) ?? new Map<EpochDay, ChecklistState>();
+    const statesByDay =
+      cachedStates.get(checklist) ?? new Map<EpochDay, ChecklistState>();
     const cachedState = statesByDay.get(today);
     if (cachedState && isUpToDate(cachedState)) {
       return cachedState;
     }
-    const loggedItems = getItems(checklist.id).map(item => ({ item, logs: getLogs(item.id) }));
+    const loggedItems = getItems(checklist.id).map(item => ({
+      item,
+      logs: getLogs(item.id),
+    }));
     const history = createHistory(checklist, loggedItems, today);
     const state = { history, result: getPeriodResult(history) };
     cachedStates.set(checklist, statesByDay.set(today, state));
@@ -63,6 +74,9 @@ export function createChecklistQueries({ collections }: StoreContext): Checklist
     getLogs,
     getState,
     subscribe: listener =>
-      combineUnsubscribes(...sources.map(source => source.subscribe(listener)), ...sources.map(source => source.subscribeToLoadStatus(listener))),
+      combineUnsubscribes(
+        ...sources.map(source => source.subscribe(listener)),
+        ...sources.map(source => source.subscribeToLoadStatus(listener)),
+      ),
   };
 }

@@ -1,11 +1,18 @@
 import type { StoreContext } from '../context';
 import type { NotificationSource } from '../notification/source';
-import { createChecklistCommands, type ChecklistCommands } from './checklistCommands';
-import { createChecklistQueries, type ChecklistQueries } from './checklistQueries';
+import {
+  createChecklistCommands,
+  type ChecklistCommands,
+} from './checklistCommands';
+import {
+  createChecklistQueries,
+  type ChecklistQueries,
+} from './checklistQueries';
 import { createItemCommands, type ItemCommands } from './itemCommands';
 import { createReminderSource } from './reminderSource';
 
-export interface ChecklistStore extends ChecklistQueries, ChecklistCommands, ItemCommands {
+export interface ChecklistStore
+  extends ChecklistQueries, ChecklistCommands, ItemCommands {
   notificationSource: NotificationSource;
 }
 

@@ -40,7 +40,12 @@ export function createItemCommands(
         const firstOrder = getNextOrder(items);
         const createdAt = clock.getWallTimeMs();
         texts.forEach((text, index) =>
-          checklistItems.createRecord({ checklistId, text, createdAt, order: firstOrder + index }),
+          checklistItems.createRecord({
+            checklistId,
+            text,
+            createdAt,
+            order: firstOrder + index,
+          }),
         );
       }
       return error;

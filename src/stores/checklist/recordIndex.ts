@@ -30,7 +30,10 @@ export function createRecordIndex<T>(
   return key => {
     const ids = idsByKey.get(key);
     if (ids && !groups.has(key)) {
-      groups.set(key, sortRecords([...ids].flatMap(id => collection.getRecord(id) ?? [])));
+      groups.set(
+        key,
+        sortRecords([...ids].flatMap(id => collection.getRecord(id) ?? [])),
+      );
     }
     return groups.get(key) ?? NO_RECORDS;
   };

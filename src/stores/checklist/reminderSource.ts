@@ -2,7 +2,11 @@ import { delay, memoize } from 'es-toolkit';
 import { formatEpochDay, planReminders } from '../../domain/checklist';
 import { i18n } from '../../i18n';
 import type { SyncedCollection } from '../../storage/syncedCollection';
-import type { Checklist, ChecklistItem, CompletionLog } from '../../types/checklist';
+import type {
+  Checklist,
+  ChecklistItem,
+  CompletionLog,
+} from '../../types/checklist';
 import type { PlannedNotification } from '../../types/notification';
 import { combineUnsubscribes, type Unsubscribe } from '../../utils/emitter';
 import type { StoreContext } from '../context';
@@ -22,9 +26,13 @@ export function createReminderSource(
 ): NotificationSource {
   const { checklists, checklistItems, completionLogs } = collections;
 
-  function planChecklistNotifications(checklist: Checklist): PlannedNotification[] {
+  function planChecklistNotifications(
+    checklist: Checklist,
+  ): PlannedNotification[] {
     const nowMs = clock.getWallTimeMs();
-    const formatBody = memoize((count: number) => i18n.t('checklist.reminder.body', { count }));
+    const formatBody = memoize((count: number) =>
+      i18n.t('checklist.reminder.body', { count }),
+    );
     return planReminders(getState(checklist, nowMs).history, nowMs).map(
       ({ periodStartDay, fireAtMs, remainingCount }) => ({
         id: `checklist-${checklist.id}-${formatEpochDay(periodStartDay)}`,
@@ -39,7 +47,9 @@ export function createReminderSource(
 
   /** Ignores changes to the checklists that have no reminder. */
   function subscribeToChildRecords(
-    { versions }: SyncedCollection<ChecklistItem> | SyncedCollection<CompletionLog>,
+    {
+      versions,
+    }: SyncedCollection<ChecklistItem> | SyncedCollection<CompletionLog>,
     listener: () => void,
   ): Unsubscribe {
     function affectsReminder(id: string): boolean {
@@ -65,7 +75,10 @@ export function createReminderSource(
         await delay(LAUNCH_DELAY_MS);
       }
       await Promise.all(sources.map(source => source.ensureLoaded()));
-      return checklists.getRecords().filter(hasReminder).flatMap(planChecklistNotifications);
+      return checklists
+        .getRecords()
+        .filter(hasReminder)
+        .flatMap(planChecklistNotifications);
     },
 
     subscribe: listener =>

@@ -8,7 +8,8 @@ const LONG_TEXT =
 
 const tapText = text => page => page.getByText(text).tap();
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
-const tapRow = key => (page, t) => getButton(page, new RegExp(`^${t(key)}: `)).tap();
+const tapRow = key => (page, t) =>
+  getButton(page, new RegExp(`^${t(key)}: `)).tap();
 const tapPeriod = period => (page, t) =>
   page.getByRole('tab', { name: t(`checklist.periods.${period}`) }).tap();
 const fillField = (key, text) => (page, t) =>
@@ -53,9 +54,19 @@ export const scenes = {
   'form-error': createScene([openForm, tapButton('checklist.form.create')]),
   'form-time': createScene([openForm, tapRow('checklist.form.time')]),
   'form-weekdays': createScene([openForm, tapRow('checklist.form.activeDays')]),
-  'form-day-of-month': createScene([openForm, tapPeriod('monthly'), tapRow('checklist.form.day')]),
+  'form-day-of-month': createScene([
+    openForm,
+    tapPeriod('monthly'),
+    tapRow('checklist.form.day'),
+  ]),
   'form-reminder-denied': createScene([
-    page => page.evaluate(() => window.preview.services.permissions.setStatus('notifications', 'denied')),
+    page =>
+      page.evaluate(() =>
+        window.preview.services.permissions.setStatus(
+          'notifications',
+          'denied',
+        ),
+      ),
     openForm,
     tapPeriod('monthly'),
     tapRow('checklist.reminder.title'),
@@ -75,7 +86,13 @@ export const scenes = {
   'detail-rename': createScene([
     ...OPEN_MENU,
     tapButton('checklist.actions.editItems'),
-    (page, t) => getButton(page, new RegExp(t('checklist.detail.renameItem', { text: '.+' }))).nth(1).tap(),
+    (page, t) =>
+      getButton(
+        page,
+        new RegExp(t('checklist.detail.renameItem', { text: '.+' })),
+      )
+        .nth(1)
+        .tap(),
   ]),
   'detail-skipped-hidden': createScene([
     ...OPEN_MENU,
@@ -93,5 +110,8 @@ export const scenes = {
     openHistory,
     page => getButton(page, /December 26|12月26日/).tap(),
   ]),
-  'desk-panel': createScene([tapRow('tools.checklist')], { link: '/desk', sample: 1 }),
+  'desk-panel': createScene([tapRow('tools.checklist')], {
+    link: '/desk',
+    sample: 1,
+  }),
 };

@@ -5,12 +5,20 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { hasLineBreak, type ItemError } from '../../../domain/checklist';
-import { BottomBar, IconButton, TextInput, type TextInputHandle } from '../../common';
+import {
+  BottomBar,
+  IconButton,
+  TextInput,
+  type TextInputHandle,
+} from '../../common';
 import { ItemErrorText } from './ItemErrorText';
 
 type AddItemBarProps = { checklistId: string; onAdded: () => void };
 
-export function AddItemBar({ checklistId, onAdded }: AddItemBarProps): ReactElement {
+export function AddItemBar({
+  checklistId,
+  onAdded,
+}: AddItemBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const store = useStores().checklist;
@@ -60,7 +68,12 @@ export function AddItemBar({ checklistId, onAdded }: AddItemBarProps): ReactElem
             onSubmitEditing={submitText}
             style={styles.input}
           />
-          <IconButton icon="arrow-up" variant="primary" label={t('common.add')} onPress={submitText} />
+          <IconButton
+            icon="arrow-up"
+            variant="primary"
+            label={t('common.add')}
+            onPress={submitText}
+          />
         </View>
       </View>
     </BottomBar>

@@ -50,10 +50,25 @@ function Particle({ index, progress }: ParticleProps): ReactElement {
     ],
   }));
   const backgroundColor = COLORS[index % COLORS.length];
-  return <Animated.View style={[styles.particle, { backgroundColor }, motionStyle]} />;
+  return (
+    <Animated.View
+      style={[styles.particle, { backgroundColor }, motionStyle]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  origin: { position: 'absolute', top: '50%', left: '50%', pointerEvents: 'none' },
-  particle: { position: 'absolute', width: 6, height: 6, margin: -3, borderRadius: radii.round },
+  origin: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    pointerEvents: 'none',
+  },
+  particle: {
+    position: 'absolute',
+    width: 6,
+    height: 6,
+    margin: -3,
+    borderRadius: radii.round,
+  },
 });

@@ -13,7 +13,11 @@ import { AddItemBar } from './AddItemBar';
 import { ChecklistSummary } from './ChecklistSummary';
 import { ItemList } from './ItemList';
 
-type ChecklistContentProps = { checklist: Checklist; today: EpochDay; isEditMode: boolean };
+type ChecklistContentProps = {
+  checklist: Checklist;
+  today: EpochDay;
+  isEditMode: boolean;
+};
 
 /** The summary scrolls with the items in portrait, and stands beside them in landscape. */
 export function ChecklistContent(props: ChecklistContentProps): ReactElement {
@@ -21,7 +25,10 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
   const { t } = useTranslation();
   const { subscribe, getItems } = useStores().checklist;
   const isLandscape = useIsLandscape();
-  const hasItems = useFocusedSnapshot(subscribe, () => getItems(checklist.id).length > 0);
+  const hasItems = useFocusedSnapshot(
+    subscribe,
+    () => getItems(checklist.id).length > 0,
+  );
   const [additionCount, setAdditionCount] = useState(0);
   const summary = <ChecklistSummary checklist={checklist} />;
   return (
@@ -30,10 +37,16 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
         <View style={styles.panes}>
           {isLandscape && (
             <View style={styles.summaryPane}>
-              <ScrollView contentContainerStyle={styles.summaryContent}>{summary}</ScrollView>
+              <ScrollView contentContainerStyle={styles.summaryContent}>
+                {summary}
+              </ScrollView>
             </View>
           )}
-          <ItemList {...props} header={isLandscape ? undefined : summary} additionCount={additionCount} />
+          <ItemList
+            {...props}
+            header={isLandscape ? undefined : summary}
+            additionCount={additionCount}
+          />
         </View>
       ) : (
         <StateView
@@ -43,7 +56,10 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
           message={t('checklist.detail.emptyMessage')}
         />
       )}
-      <AddItemBar checklistId={checklist.id} onAdded={() => setAdditionCount(count => count + 1)} />
+      <AddItemBar
+        checklistId={checklist.id}
+        onAdded={() => setAdditionCount(count => count + 1)}
+      />
     </>
   );
 }

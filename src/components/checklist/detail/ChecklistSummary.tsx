@@ -7,11 +7,15 @@ import { ProgressCard } from './ProgressCard';
 
 type ChecklistSummaryProps = { checklist: Checklist };
 
-export function ChecklistSummary({ checklist }: ChecklistSummaryProps): ReactElement {
+export function ChecklistSummary({
+  checklist,
+}: ChecklistSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
       <ProgressCard checklist={checklist} />
-      {checklist.reminderMinuteOfDay !== undefined && <ReminderPermissionBanner />}
+      {checklist.reminderMinuteOfDay !== undefined && (
+        <ReminderPermissionBanner />
+      )}
     </View>
   );
 }

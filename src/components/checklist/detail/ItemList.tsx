@@ -32,7 +32,13 @@ type ItemListProps = {
 /** `scrollToEnd` needs the measured height of the new rows. */
 const LAYOUT_DELAY_MS = 100;
 
-export function ItemList({ checklist, today, isEditMode, header, additionCount }: ItemListProps): ReactElement {
+export function ItemList({
+  checklist,
+  today,
+  isEditMode,
+  header,
+  additionCount,
+}: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const { checklist: store, collections } = useStores();
   const contentStyle = useContentStyle();
@@ -41,7 +47,10 @@ export function ItemList({ checklist, today, isEditMode, header, additionCount }
   const listRef = useRef<FlatList<ChecklistItem>>(null);
   const hiddenCount = items.length - visibleItems.length;
   const edgeItems = useMemo(
-    () => ({ firstId: visibleItems.at(0)?.id, lastId: visibleItems.at(-1)?.id }),
+    () => ({
+      firstId: visibleItems.at(0)?.id,
+      lastId: visibleItems.at(-1)?.id,
+    }),
     [visibleItems],
   );
 
@@ -49,9 +58,15 @@ export function ItemList({ checklist, today, isEditMode, header, additionCount }
     if (additionCount === 0) {
       return undefined;
     }
-    const timeout = setTimeout(() => listRef.current?.scrollToEnd(), LAYOUT_DELAY_MS);
+    const timeout = setTimeout(
+      () => listRef.current?.scrollToEnd(),
+      LAYOUT_DELAY_MS,
+    );
     return () => clearTimeout(timeout);
   }, [additionCount]);
+
+  // Leaving edit mode unmounts the rename field, which saves its text.
+  useEffect(() => setRenamingId(undefined), [isEditMode]);
 
   // The list shrinks when the keyboard opens, which can cover the field being edited.
   function revealRenamingItem(): void {
@@ -66,7 +81,9 @@ export function ItemList({ checklist, today, isEditMode, header, additionCount }
       items,
       items.indexOf(visibleItems[fromIndex]),
       items.indexOf(visibleItems[toIndex]),
-    ).forEach(({ id, order }) => collections.checklistItems.updateRecord(id, { order }));
+    ).forEach(({ id, order }) =>
+      collections.checklistItems.updateRecord(id, { order }),
+    );
   }
 
   const renderRow = useCallback(
@@ -105,7 +122,9 @@ export function ItemList({ checklist, today, isEditMode, header, additionCount }
             <Button
               variant="link"
               label={t('checklist.detail.showHidden', { count: hiddenCount })}
-              onPress={() => store.updateChecklist(checklist.id, { hidesDoneItems: false })}
+              onPress={() =>
+                store.updateChecklist(checklist.id, { hidesDoneItems: false })
+              }
             />
           ) : undefined
         }

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
@@ -15,7 +21,10 @@ import { ItemErrorText } from './ItemErrorText';
 type ItemRenameFieldProps = { item: ChecklistItem; onFinished: () => void };
 
 /** Saves on Return, on blur, when it unmounts and when the user leaves the app. */
-export function ItemRenameField({ item, onFinished }: ItemRenameFieldProps): ReactElement {
+export function ItemRenameField({
+  item,
+  onFinished,
+}: ItemRenameFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { lifecycle } = useServices();
@@ -25,12 +34,19 @@ export function ItemRenameField({ item, onFinished }: ItemRenameFieldProps): Rea
   const [error, setError] = useState<ItemError>();
 
   const saveText = useCallback(
-    () => (editedTextRef.current === undefined ? undefined : renameItem(item.id, editedTextRef.current)),
+    () =>
+      editedTextRef.current === undefined
+        ? undefined
+        : renameItem(item.id, editedTextRef.current),
     [item.id, renameItem],
   );
 
   useEffect(
-    () => combineUnsubscribes(subscribeToDeactivation(lifecycle, saveText), saveText),
+    () =>
+      combineUnsubscribes(
+        subscribeToDeactivation(lifecycle, saveText),
+        saveText,
+      ),
     [lifecycle, saveText],
   );
 
@@ -66,7 +82,12 @@ export function ItemRenameField({ item, onFinished }: ItemRenameFieldProps): Rea
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { flex: 1, gap: spacing.xs, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  field: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,

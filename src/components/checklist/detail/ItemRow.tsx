@@ -28,7 +28,9 @@ export function ItemRow({
   ...completionOptions
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const deleteWithUndo = useDeleteWithUndo(useStores().collections.checklistItems);
+  const deleteWithUndo = useDeleteWithUndo(
+    useStores().collections.checklistItems,
+  );
   const { item } = completionOptions;
   const text = truncateText(item.text);
 

@@ -70,7 +70,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.xs,
   },
   // minWidth covers the longer label of a finished list, so that finishing does not rewrap the card.
-  count: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minWidth: 108 },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 6,
+    minWidth: 108,
+  },
   schedule: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -5,13 +5,21 @@ import { spacing } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { Icon } from '../../common';
 
-type SwipeToDeleteProps = { isEnabled: boolean; onDelete: () => void; children: ReactNode };
+type SwipeToDeleteProps = {
+  isEnabled: boolean;
+  onDelete: () => void;
+  children: ReactNode;
+};
 
 const DELETE_DISTANCE = 110;
 const ACTIVATION_DISTANCE = 20;
 
 /** A row that a swipe to the left deletes. A swipe to the right is left to the back gesture. */
-export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  isEnabled,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   return (
     <Swipeable

@@ -19,7 +19,9 @@ export function ActiveWeekdaysRow(props: SettingRowProps): ReactElement {
     }
     return isEqual(activeWeekdays, WORKWEEK)
       ? t('checklist.form.workweek')
-      : activeWeekdays.map(formatShortWeekday).join(t('checklist.form.weekdaySeparator'));
+      : activeWeekdays
+          .map(formatShortWeekday)
+          .join(t('checklist.form.weekdaySeparator'));
   }
 
   return (

@@ -27,12 +27,21 @@ type ChecklistFormSheetProps = {
   onClosed: () => void;
 };
 
-export function ChecklistFormSheet({ checklist, onCreated, onClosed }: ChecklistFormSheetProps): ReactElement {
+export function ChecklistFormSheet({
+  checklist,
+  onCreated,
+  onClosed,
+}: ChecklistFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useStores().checklist;
-  const [initialSettings] = useState<ChecklistSettings>(checklist ?? DEFAULT_CHECKLIST_SETTINGS);
+  const [initialSettings] = useState<ChecklistSettings>(
+    checklist ?? DEFAULT_CHECKLIST_SETTINGS,
+  );
   const schema = z.object({
-    title: createTextSchema(MAX_TITLE_LENGTH).min(1, t('checklist.form.titleRequired')),
+    title: createTextSchema(MAX_TITLE_LENGTH).min(
+      1,
+      t('checklist.form.titleRequired'),
+    ),
     schedule: scheduleSettingsSchema,
   });
   const form = useForm({
@@ -51,7 +60,10 @@ export function ChecklistFormSheet({ checklist, onCreated, onClosed }: Checklist
   function saveSettings(settings: ChecklistSettings): void {
     if (checklist) {
       // Only the edited fields, so that a change synced while the form was open survives.
-      const changes = pickBy(settings, (value, key) => !isEqual(value, initialSettings[key]));
+      const changes = pickBy(
+        settings,
+        (value, key) => !isEqual(value, initialSettings[key]),
+      );
       store.updateChecklist(checklist.id, changes);
     } else {
       const { id } = store.createChecklist(settings);
@@ -77,7 +89,9 @@ export function ChecklistFormSheet({ checklist, onCreated, onClosed }: Checklist
         settings={field.value}
         onChange={changes => field.onChange({ ...field.value, ...changes })}
       />
-      {field.value.reminderMinuteOfDay !== undefined && <ReminderPermissionBanner />}
+      {field.value.reminderMinuteOfDay !== undefined && (
+        <ReminderPermissionBanner />
+      )}
       <NextResetHint schedule={field.value} checklist={checklist} />
     </FormSheet>
   );

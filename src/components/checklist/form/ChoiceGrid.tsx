@@ -17,7 +17,13 @@ type ChoiceGridProps = ChoiceProps & { label: string };
 /** The most 44-point targets that fit a 320-point screen. */
 const COLUMN_COUNT = 6;
 
-export function ChoiceGrid({ label, choices, value, formatChoice, onChange }: ChoiceGridProps): ReactElement {
+export function ChoiceGrid({
+  label,
+  choices,
+  value,
+  formatChoice,
+  onChange,
+}: ChoiceGridProps): ReactElement {
   const styles = useStyles();
 
   function renderChoice(choice: number): ReactElement {

@@ -15,7 +15,11 @@ export function DayOfMonthRow(props: SettingRowProps): ReactElement {
   return (
     <PickerRow
       title={t('checklist.form.day')}
-      value={day === LAST_DAY ? t('checklist.form.lastDay') : t('checklist.form.dayOfMonth', { day })}
+      value={
+        day === LAST_DAY
+          ? t('checklist.form.lastDay')
+          : t('checklist.form.dayOfMonth', { day })
+      }
     >
       {onClosed => <DayOfMonthSheet {...props} onClosed={onClosed} />}
     </PickerRow>
@@ -41,7 +45,9 @@ function DayOfMonthSheet({
         label={t('checklist.form.day')}
         choices={DAYS}
         value={settings.resetDayOfMonth}
-        formatChoice={day => (day === LAST_DAY ? t('checklist.form.lastDay') : String(day))}
+        formatChoice={day =>
+          day === LAST_DAY ? t('checklist.form.lastDay') : String(day)
+        }
         onChange={handleChange}
       />
       <Text variant="caption" color="textMuted">

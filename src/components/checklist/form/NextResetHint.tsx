@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import moment from 'moment';
-import { getNextPeriodStart, getTransitionPeriod } from '../../../domain/checklist';
+import {
+  getNextPeriodStart,
+  getTransitionPeriod,
+} from '../../../domain/checklist';
 import { getNextMinuteMs } from '../../../domain/time/boundaries';
 import { useNow } from '../../../hooks/useNow';
 import type { Checklist, ResetSchedule } from '../../../types/checklist';
@@ -15,10 +18,14 @@ type NextResetHintProps = {
   checklist: Checklist | undefined;
 };
 
-export function NextResetHint({ schedule, checklist }: NextResetHintProps): ReactElement {
+export function NextResetHint({
+  schedule,
+  checklist,
+}: NextResetHintProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(getNextMinuteMs);
-  const transitionPeriod = checklist && getTransitionPeriod(checklist, schedule, nowMs);
+  const transitionPeriod =
+    checklist && getTransitionPeriod(checklist, schedule, nowMs);
   const resetMs = getNextPeriodStart({ ...schedule, transitionPeriod }, nowMs);
   return (
     <View style={styles.hint}>

@@ -5,13 +5,22 @@ import { PickerRow } from './PickerRow';
 
 type OptionRowProps = ChoiceProps & { title: string };
 
-export function OptionRow({ title, choices, value, formatChoice, onChange }: OptionRowProps): ReactElement {
+export function OptionRow({
+  title,
+  choices,
+  value,
+  formatChoice,
+  onChange,
+}: OptionRowProps): ReactElement {
   return (
     <PickerRow title={title} value={formatChoice(value)}>
       {onClosed => (
         <OptionSheet
           title={title}
-          options={choices.map(choice => ({ value: choice, label: formatChoice(choice) }))}
+          options={choices.map(choice => ({
+            value: choice,
+            label: formatChoice(choice),
+          }))}
           value={value}
           onChange={onChange}
           onClosed={onClosed}

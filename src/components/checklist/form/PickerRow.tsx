@@ -16,7 +16,11 @@ type PickerRowProps = {
   children: (onClosed: () => void) => ReactElement;
 };
 
-export function PickerRow({ title, value, children }: PickerRowProps): ReactElement {
+export function PickerRow({
+  title,
+  value,
+  children,
+}: PickerRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function handlePress(): void {
@@ -26,7 +30,12 @@ export function PickerRow({ title, value, children }: PickerRowProps): ReactElem
 
   return (
     <>
-      <ListRow title={title} value={value} aria-label={`${title}: ${value}`} onPress={handlePress} />
+      <ListRow
+        title={title}
+        value={value}
+        aria-label={`${title}: ${value}`}
+        onPress={handlePress}
+      />
       {isOpen && children(() => setIsOpen(false))}
     </>
   );

@@ -9,9 +9,15 @@ import { TimeSheet } from './TimeSheet';
 
 const DEFAULT_MINUTE_OF_DAY = 9 * 60;
 
-const DAYS_BEFORE_RESET_CHOICES = { weekly: [7, 6, 5, 4, 3, 2, 1], monthly: [1, 2, 3, 5, 7, 14] };
+const DAYS_BEFORE_RESET_CHOICES = {
+  weekly: [7, 6, 5, 4, 3, 2, 1],
+  monthly: [1, 2, 3, 5, 7, 14],
+};
 
-export function ReminderRows({ settings, onChange }: SettingRowProps): ReactElement {
+export function ReminderRows({
+  settings,
+  onChange,
+}: SettingRowProps): ReactElement {
   const { t } = useTranslation();
   const { requestPermission } = usePermission('notifications');
   const { period, resetWeekday, reminderMinuteOfDay } = settings;
@@ -32,14 +38,22 @@ export function ReminderRows({ settings, onChange }: SettingRowProps): ReactElem
     <>
       <PickerRow
         title={t('checklist.reminder.title')}
-        value={isOn ? formatMinuteOfDay(reminderMinuteOfDay) : t('checklist.reminder.off')}
+        value={
+          isOn
+            ? formatMinuteOfDay(reminderMinuteOfDay)
+            : t('checklist.reminder.off')
+        }
       >
         {onClosed => (
           <TimeSheet
             title={t('checklist.reminder.title')}
             initialMinuteOfDay={reminderMinuteOfDay ?? DEFAULT_MINUTE_OF_DAY}
             onSubmit={handleSetTime}
-            onClear={isOn ? () => onChange({ reminderMinuteOfDay: undefined }) : undefined}
+            onClear={
+              isOn
+                ? () => onChange({ reminderMinuteOfDay: undefined })
+                : undefined
+            }
             onClosed={onClosed}
           />
         )}
@@ -50,7 +64,9 @@ export function ReminderRows({ settings, onChange }: SettingRowProps): ReactElem
           choices={DAYS_BEFORE_RESET_CHOICES[period]}
           value={settings.reminderDaysBeforeReset}
           formatChoice={formatReminderDay}
-          onChange={reminderDaysBeforeReset => onChange({ reminderDaysBeforeReset })}
+          onChange={reminderDaysBeforeReset =>
+            onChange({ reminderDaysBeforeReset })
+          }
         />
       )}
     </>

@@ -5,7 +5,10 @@ import { formatWeekday } from '../formatting';
 import { OptionRow } from './OptionRow';
 import type { SettingRowProps } from './PickerRow';
 
-export function ResetWeekdayRow({ settings, onChange }: SettingRowProps): ReactElement {
+export function ResetWeekdayRow({
+  settings,
+  onChange,
+}: SettingRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <OptionRow

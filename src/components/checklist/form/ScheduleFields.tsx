@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DEFAULT_CHECKLIST_SETTINGS, PERIODS, type Period } from '../../../types/checklist';
+import {
+  DEFAULT_CHECKLIST_SETTINGS,
+  PERIODS,
+  type Period,
+} from '../../../types/checklist';
 import { RowGroup, SegmentedControl, Text } from '../../common';
 import { formatMinuteOfDay } from '../formatting';
 import { ActiveWeekdaysRow } from './ActiveWeekdaysRow';
@@ -11,9 +15,16 @@ import { ReminderRows } from './ReminderRows';
 import { ResetWeekdayRow } from './ResetWeekdayRow';
 import { TimeSheet } from './TimeSheet';
 
-const DAY_ROWS = { daily: ActiveWeekdaysRow, weekly: ResetWeekdayRow, monthly: DayOfMonthRow };
+const DAY_ROWS = {
+  daily: ActiveWeekdaysRow,
+  weekly: ResetWeekdayRow,
+  monthly: DayOfMonthRow,
+};
 
-export function ScheduleFields({ settings, onChange }: SettingRowProps): ReactElement {
+export function ScheduleFields({
+  settings,
+  onChange,
+}: SettingRowProps): ReactElement {
   const { t } = useTranslation();
   const DayRow = DAY_ROWS[settings.period];
 
@@ -32,14 +43,20 @@ export function ScheduleFields({ settings, onChange }: SettingRowProps): ReactEl
           {t('checklist.form.resets')}
         </Text>
         <SegmentedControl
-          options={PERIODS.map(value => ({ value, label: t(`checklist.periods.${value}`) }))}
+          options={PERIODS.map(value => ({
+            value,
+            label: t(`checklist.periods.${value}`),
+          }))}
           value={settings.period}
           onChange={handleChangePeriod}
         />
       </View>
       <RowGroup variant="inset">
         <DayRow settings={settings} onChange={onChange} />
-        <PickerRow title={t('checklist.form.time')} value={formatMinuteOfDay(settings.resetMinuteOfDay)}>
+        <PickerRow
+          title={t('checklist.form.time')}
+          value={formatMinuteOfDay(settings.resetMinuteOfDay)}
+        >
           {onClosed => (
             <TimeSheet
               title={t('checklist.form.resetTime')}

@@ -21,7 +21,13 @@ type TimeSheetProps = {
 const HOURS = range(24);
 const MINUTES = range(0, 60, 5);
 
-export function TimeSheet({ title, initialMinuteOfDay, onSubmit, onClear, onClosed }: TimeSheetProps): ReactElement {
+export function TimeSheet({
+  title,
+  initialMinuteOfDay,
+  onSubmit,
+  onClear,
+  onClosed,
+}: TimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const modal = useModal(onClosed);
   const [hour, setHour] = useState(Math.floor(initialMinuteOfDay / 60));
@@ -41,7 +47,9 @@ export function TimeSheet({ title, initialMinuteOfDay, onSubmit, onClear, onClos
             />
           )}
           <Button
-            label={t('checklist.form.setTime', { time: formatMinuteOfDay(minuteOfDay) })}
+            label={t('checklist.form.setTime', {
+              time: formatMinuteOfDay(minuteOfDay),
+            })}
             onPress={() => modal.closeModalThen(() => onSubmit(minuteOfDay))}
             style={styles.submitButton}
           />

@@ -25,7 +25,11 @@ export type HeatMapGridProps = {
 const WEEKDAY_COLUMN_WIDTH = 18;
 
 /** One column per week and one row per weekday. */
-export function DayGrid({ history, days, onSelectDay }: HeatMapGridProps): ReactElement {
+export function DayGrid({
+  history,
+  days,
+  onSelectDay,
+}: HeatMapGridProps): ReactElement {
   const weekStartDays = range(days.startDay, days.endDay, DAYS_PER_WEEK);
 
   function renderDay(day: EpochDay): ReactElement {
@@ -34,8 +38,17 @@ export function DayGrid({ history, days, onSelectDay }: HeatMapGridProps): React
     }
     const result = getPeriodResult(history, day);
     return (
-      <PeriodButton key={day} result={result} onSelectDay={onSelectDay} style={styles.cell}>
-        <PeriodSwatch result={result} isCurrent={day === history.today} style={styles.swatch} />
+      <PeriodButton
+        key={day}
+        result={result}
+        onSelectDay={onSelectDay}
+        style={styles.cell}
+      >
+        <PeriodSwatch
+          result={result}
+          isCurrent={day === history.today}
+          style={styles.swatch}
+        />
       </PeriodButton>
     );
   }
@@ -44,8 +57,15 @@ export function DayGrid({ history, days, onSelectDay }: HeatMapGridProps): React
     <View>
       {range(DAYS_PER_WEEK).map(dayOffset => (
         <View key={dayOffset} style={styles.row}>
-          <Text aria-hidden color="textMuted" allowFontScaling={false} style={styles.weekday}>
-            {formatShortWeekday(getIsoWeekday(days.startDay + dayOffset)).charAt(0)}
+          <Text
+            aria-hidden
+            color="textMuted"
+            allowFontScaling={false}
+            style={styles.weekday}
+          >
+            {formatShortWeekday(
+              getIsoWeekday(days.startDay + dayOffset),
+            ).charAt(0)}
           </Text>
           {weekStartDays.map(startDay => renderDay(startDay + dayOffset))}
         </View>
@@ -53,7 +73,11 @@ export function DayGrid({ history, days, onSelectDay }: HeatMapGridProps): React
       <View aria-hidden style={styles.months}>
         {weekStartDays.map(startDay => (
           <View key={startDay} style={styles.monthColumn}>
-            <Text color="textMuted" allowFontScaling={false} style={styles.month}>
+            <Text
+              color="textMuted"
+              allowFontScaling={false}
+              style={styles.month}
+            >
               {formatMonthLabel(startDay)}
             </Text>
           </View>
@@ -75,7 +99,11 @@ const styles = StyleSheet.create({
   weekday: { width: WEEKDAY_COLUMN_WIDTH, fontSize: 12 },
   cell: { flex: 1, aspectRatio: 1 },
   swatch: { flex: 1, margin: 2, borderRadius: 6 },
-  months: { flexDirection: 'row', height: 20, paddingLeft: WEEKDAY_COLUMN_WIDTH },
+  months: {
+    flexDirection: 'row',
+    height: 20,
+    paddingLeft: WEEKDAY_COLUMN_WIDTH,
+  },
   monthColumn: { flex: 1 },
   month: { position: 'absolute', top: 4, left: 2, width: 34, fontSize: 12 },
 });

@@ -22,7 +22,10 @@ type HeatMapCardProps = Omit<HeatMapGridProps, 'days'>;
 const NON_GRID_WIDTH = 82;
 const MIN_CELL_SIZE = 25;
 
-export function HeatMapCard({ history, onSelectDay }: HeatMapCardProps): ReactElement {
+export function HeatMapCard({
+  history,
+  onSelectDay,
+}: HeatMapCardProps): ReactElement {
   const { t } = useTranslation();
   const { firstWeekday } = useLocale();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
@@ -55,7 +58,9 @@ export function HeatMapCard({ history, onSelectDay }: HeatMapCardProps): ReactEl
         <IconButton
           icon="chevron-back"
           label={t('checklist.history.earlier')}
-          isDisabled={getPeriodResult(history, days.startDay - 1).status === 'empty'}
+          isDisabled={
+            getPeriodResult(history, days.startDay - 1).status === 'empty'
+          }
           onPress={() => setPageIndex(pageIndex + 1)}
         />
         <IconButton

@@ -18,7 +18,10 @@ export function HeatMapLegend(): ReactElement {
     <View aria-hidden style={styles.legend}>
       {ENTRIES.map(({ name, status, doneCount }) => (
         <View key={name} style={styles.entry}>
-          <PeriodSwatch result={{ status, doneCount, itemCount: 2 }} style={styles.swatch} />
+          <PeriodSwatch
+            result={{ status, doneCount, itemCount: 2 }}
+            style={styles.swatch}
+          />
           <Text color="textMuted" style={styles.label}>
             {t(`checklist.statuses.${name}`)}
           </Text>
@@ -29,7 +32,12 @@ export function HeatMapLegend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    rowGap: spacing.xs,
+  },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 14, height: 14, borderRadius: 4 },
   label: { fontSize: 12 },

@@ -12,7 +12,11 @@ type PeriodButtonProps = {
 };
 
 /** A period from before the first item has nothing to correct, so it is not a control. */
-export function PeriodButton({ result, onSelectDay, ...viewProps }: PeriodButtonProps): ReactElement {
+export function PeriodButton({
+  result,
+  onSelectDay,
+  ...viewProps
+}: PeriodButtonProps): ReactElement {
   if (result.status === 'empty') {
     return <View aria-hidden {...viewProps} />;
   }

@@ -17,14 +17,28 @@ import { PeriodSwatch } from './PeriodSwatch';
 const COLUMN_COUNT = 4;
 
 /** One labelled cell per week or month. */
-export function PeriodGrid({ history, days, onSelectDay }: HeatMapGridProps): ReactElement {
+export function PeriodGrid({
+  history,
+  days,
+  onSelectDay,
+}: HeatMapGridProps): ReactElement {
   const results = getPeriodResults(history, PERIODS_PER_PAGE, days.endDay - 1);
-  const dateStyle = history.checklist.period === 'weekly' ? 'shortMonthDay' : 'shortMonth';
+  const dateStyle =
+    history.checklist.period === 'weekly' ? 'shortMonthDay' : 'shortMonth';
 
   function renderPeriod(result: PeriodResult): ReactElement {
     return (
-      <PeriodButton key={result.startDay} result={result} onSelectDay={onSelectDay} style={styles.cell}>
-        <PeriodSwatch result={result} isCurrent={result.endDay > history.today} style={styles.swatch} />
+      <PeriodButton
+        key={result.startDay}
+        result={result}
+        onSelectDay={onSelectDay}
+        style={styles.cell}
+      >
+        <PeriodSwatch
+          result={result}
+          isCurrent={result.endDay > history.today}
+          style={styles.swatch}
+        />
         <Text
           color="textMuted"
           align="center"

@@ -15,10 +15,18 @@ import { BottomSheet, Button, RowGroup, SwitchRow } from '../../common';
 import { formatPeriodDates } from '../formatting';
 import { ItemCheckbox } from '../ItemCheckbox';
 
-type PeriodSheetProps = { history: ChecklistHistory; day: EpochDay; onClosed: () => void };
+type PeriodSheetProps = {
+  history: ChecklistHistory;
+  day: EpochDay;
+  onClosed: () => void;
+};
 
 /** Corrects or skips the period that contains `day`. */
-export function PeriodSheet({ history, day, onClosed }: PeriodSheetProps): ReactElement {
+export function PeriodSheet({
+  history,
+  day,
+  onClosed,
+}: PeriodSheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useStores().checklist;
   const modal = useModal(onClosed);
@@ -36,7 +44,9 @@ export function PeriodSheet({ history, day, onClosed }: PeriodSheetProps): React
           icon="checkmark-done"
           label={t('checklist.history.tickAll')}
           isDisabled={result.status === 'complete'}
-          onPress={() => items.forEach(item => store.setItemDone(item, true, day))}
+          onPress={() =>
+            items.forEach(item => store.setItemDone(item, true, day))
+          }
         />
       }
     >
@@ -50,11 +60,20 @@ export function PeriodSheet({ history, day, onClosed }: PeriodSheetProps): React
               title={t(`checklist.history.skip.${checklist.period}`)}
               subtitle={t('checklist.history.skipHint')}
               isOn={isPeriodSkipped(history, result)}
-              onChange={isSkipped => store.setPeriodSkipped(checklist.id, day, isSkipped)}
+              onChange={isSkipped =>
+                store.setPeriodSkipped(checklist.id, day, isSkipped)
+              }
             />
           </RowGroup>
         }
-        renderItem={({ item }) => <ItemCheckbox checklist={checklist} item={item} today={today} day={day} />}
+        renderItem={({ item }) => (
+          <ItemCheckbox
+            checklist={checklist}
+            item={item}
+            today={today}
+            day={day}
+          />
+        )}
       />
     </BottomSheet>
   );

@@ -13,17 +13,34 @@ type PeriodSwatchProps = {
 };
 
 /** One cell of the heat map. A partial result stays clearly paler than a complete one. */
-export function PeriodSwatch({ result, isCurrent, style }: PeriodSwatchProps): ReactElement {
+export function PeriodSwatch({
+  result,
+  isCurrent,
+  style,
+}: PeriodSwatchProps): ReactElement {
   const styles = useStyles();
   const { status, doneCount } = result;
   const isPartial = doneCount > 0 && (status === 'open' || status === 'missed');
   const partialStyle = isPartial && {
-    backgroundColor: applyOpacity(ACCENT, 0.15 + 0.45 * getProgressRatio(result)),
+    backgroundColor: applyOpacity(
+      ACCENT,
+      0.15 + 0.45 * getProgressRatio(result),
+    ),
   };
   return (
-    <View style={[styles.swatch, styles[status], partialStyle, isCurrent && styles.current, style]}>
+    <View
+      style={[
+        styles.swatch,
+        styles[status],
+        partialStyle,
+        isCurrent && styles.current,
+        style,
+      ]}
+    >
       {status === 'skipped' && <Icon name="moon" size={10} color="textMuted" />}
-      {status === 'inactive' && <Icon name="remove" size={10} color="textMuted" />}
+      {status === 'inactive' && (
+        <Icon name="remove" size={10} color="textMuted" />
+      )}
     </View>
   );
 }

@@ -42,7 +42,13 @@ export const ChecklistCard = memo(function ChecklistCardView({
       subtitle={`${formatResult(result)} · ${formatTimeToReset(checklist, nowMs)}`}
       leading={
         <ResultRing result={result} size={50}>
-          <Text aria-hidden weight="bold" isTabular allowFontScaling={false} style={styles.fraction}>
+          <Text
+            aria-hidden
+            weight="bold"
+            isTabular
+            allowFontScaling={false}
+            style={styles.fraction}
+          >
             {result.itemCount > MAX_FRACTION_ITEM_COUNT
               ? formatRate(getProgressRatio(result))
               : formatFraction(result)}
@@ -67,7 +73,9 @@ export const ChecklistCard = memo(function ChecklistCardView({
         )
       }
       trailing={dragHandle}
-      onPress={() => navigation.navigate('ChecklistDetail', { checklistId: checklist.id })}
+      onPress={() =>
+        navigation.navigate('ChecklistDetail', { checklistId: checklist.id })
+      }
       onShowActions={() => onShowActions(checklist.id)}
     />
   );

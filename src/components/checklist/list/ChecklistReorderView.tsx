@@ -8,16 +8,20 @@ import { SegmentedControl, SortableList, TopBar } from '../../common';
 import type { ChecklistSectionsProps } from './ChecklistSections';
 
 /** Shows one group at a time, because a checklist cannot be dragged into another period. */
-export function ChecklistReorderView({ groups, renderCard }: ChecklistSectionsProps): ReactElement {
+export function ChecklistReorderView({
+  groups,
+  renderCard,
+}: ChecklistSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { collections } = useStores();
   const contentStyle = useContentStyle();
   const [selectedPeriod, setSelectedPeriod] = useState(groups[0].period);
-  const group = groups.find(({ period }) => period === selectedPeriod) ?? groups[0];
+  const group =
+    groups.find(({ period }) => period === selectedPeriod) ?? groups[0];
 
   function handleMove(fromIndex: number, toIndex: number): void {
-    getMoveChanges(group.checklists, fromIndex, toIndex).forEach(({ id, order }) =>
-      collections.checklists.updateRecord(id, { order }),
+    getMoveChanges(group.checklists, fromIndex, toIndex).forEach(
+      ({ id, order }) => collections.checklists.updateRecord(id, { order }),
     );
   }
 

@@ -11,12 +11,19 @@ export type ChecklistSectionsProps = {
   renderCard: (checklist: Checklist, dragHandle?: ReactElement) => ReactElement;
 };
 
-export function ChecklistSections({ groups, renderCard }: ChecklistSectionsProps): ReactElement {
+export function ChecklistSections({
+  groups,
+  renderCard,
+}: ChecklistSectionsProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useContentStyle({ hasAddButton: true });
   return (
     <SectionList
-      sections={groups.map(({ period, checklists }) => ({ key: period, period, data: checklists }))}
+      sections={groups.map(({ period, checklists }) => ({
+        key: period,
+        period,
+        data: checklists,
+      }))}
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
       contentContainerStyle={contentStyle}

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { seedChecklist } from '../../fixtures/checklist';
+import { pressButton, pressControl, renderApp } from '../../support/app';
+import { chooseAction, getItemTexts, renderChecklists, runAccessibilityAction } from './support';
+
+const MENU = 'More actions for Morning';
+
+function renderSeveral(checklists) {
+  return renderApp({
+    link: '/checklist',
+    seedData: launch => checklists.forEach(options => seedChecklist(launch, options)),
+  });
+}
+
+function getTexts(pattern) {
+  return screen.getAllByText(pattern).map(text => text.props.children);
+}
+
+test('an empty list shows a hint and an add button', async () => {
+  await renderApp({ link: '/checklist' });
+  expect(screen.getByText(/clears itself every day/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'New checklist' })).toBeVisible();
+});
+
+test('checklists are grouped by period', async () => {
+  await renderSeveral([{ title: 'Bills', period: 'monthly' }, { title: 'Morning' }]);
+  expect(getTexts(/^(Daily|Weekly|Monthly|Bills|Morning)$/)).toEqual(['Daily', 'Morning', 'Monthly', 'Bills']);
+});
+
+test.each([
+  ['daily', '1/2 done · resets in 14 h'],
+  ['weekly', '1/2 done · resets Monday'],
+  ['monthly', '1/2 done · resets Feb 1'],
+])('a %s card reads "%s"', async (period, expectedText) => {
+  await renderChecklists({ period, doneItems: ['Mail'] });
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a checklist moves within its group', async () => {
+  await renderSeveral([{ title: 'Morning' }, { title: 'Evening' }]);
+  await pressControl('switch', 'Reorder checklists');
+  await runAccessibilityAction(screen.getByLabelText('Reorder Evening'), 'moveUp');
+  await pressControl('switch', 'Reorder checklists');
+  expect(getTexts(/^(Morning|Evening)$/)).toEqual(['Evening', 'Morning']);
+});
+
+test('a duplicate has the same items, unticked', async () => {
+  await renderChecklists({ doneItems: ['Mail'] });
+  await chooseAction('Duplicate', MENU);
+  await pressButton(/^Morning copy/);
+  expect(getItemTexts()).toEqual(['Mail', 'Plan']);
+  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+});
+
+test('deleting writes only the checklist', async () => {
+  const app = await renderChecklists({ doneItems: ['Mail'] });
+  const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
+  await chooseAction('Delete', MENU);
+  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
+    expect.stringMatching(/^checklists\//),
+  ]);
+});
+
+test('Undo brings a deleted checklist back with its ticks', async () => {
+  await renderChecklists({ doneItems: ['Mail'] });
+  await chooseAction('Delete', MENU);
+  expect(screen.getByText('No checklists yet')).toBeVisible();
+  await pressButton('Undo');
+  expect(screen.getByText(/^1\/2 done/)).toBeVisible();
+});
+
+test('skipping today shows on the card', async () => {
+  await renderChecklists();
+  await chooseAction('Skip today', MENU);
+  expect(screen.getByText(/^Skipped/)).toBeVisible();
+});
+
+test('a skip can be taken back', async () => {
+  await renderChecklists();
+  await chooseAction('Skip today', MENU);
+  await chooseAction('Stop skipping', MENU);
+  expect(screen.getByText(/^0\/2 done/)).toBeVisible();
+});
