@@ -4,7 +4,8 @@ import { dragFinger, getButton, getCenter, openApp } from './support/phone';
 const FIRST_ITEM = 'Check the calendar';
 const OPEN_ITEM = 'Pick three priorities';
 
-const getItem = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const getItem = (page, name) =>
+  page.getByRole('checkbox', { name, exact: true });
 const getAddField = page => page.getByRole('textbox', { name: 'Add an item' });
 
 async function dragBy(page, locator, { x = 0, y = 0 }) {
@@ -20,7 +21,9 @@ test.beforeEach(async ({ page }) => {
 
 test('dragging the handle reorders an item', async ({ page }) => {
   await dragBy(page, getButton(page, `Reorder ${FIRST_ITEM}`), { y: 120 });
-  await expect(page.getByRole('checkbox').nth(2)).toHaveAccessibleName(FIRST_ITEM);
+  await expect(page.getByRole('checkbox').nth(2)).toHaveAccessibleName(
+    FIRST_ITEM,
+  );
 });
 
 test('a long swipe deletes an item', async ({ page }) => {
@@ -35,7 +38,9 @@ test('an item still ticks after a short swipe', async ({ page }) => {
   await expect(getItem(page, OPEN_ITEM)).toBeChecked();
 });
 
-test('the add field is ready for the next item after Return', async ({ page }) => {
+test('the add field is ready for the next item after Return', async ({
+  page,
+}) => {
   await getAddField(page).tap();
   await page.keyboard.type('Tea\nMilk\n');
   await expect(getItem(page, 'Milk')).toBeVisible();

@@ -1,4 +1,8 @@
-import { createCompletionEntries, isDoneInPeriod, parseEpochDay } from '../../../src/domain/checklist';
+import {
+  createCompletionEntries,
+  isDoneInPeriod,
+  parseEpochDay,
+} from '../../../src/domain/checklist';
 import { completionLogSchema } from '../../../src/types/checklist';
 
 const today = parseEpochDay('2027-01-08');
@@ -15,7 +19,9 @@ describe('isDoneInPeriod', () => {
     ['2027-01-10', true],
     ['2027-01-11', false],
   ])('on January 8, a completion dated %s gives %s', (date, expected) => {
-    expect(isDoneInPeriod([buildLog('a', true, 1, date)], period, today)).toBe(expected);
+    expect(isDoneInPeriod([buildLog('a', true, 1, date)], period, today)).toBe(
+      expected,
+    );
   });
 
   test('the latest changedAt wins across devices', () => {
@@ -26,17 +32,22 @@ describe('isDoneInPeriod', () => {
   test.each([
     ['last', [buildLog('a', false, 10), buildLog('b', true, 10)]],
     ['first', [buildLog('b', true, 10), buildLog('a', false, 10)]],
-  ])('the greater device id breaks a tie when its log is %s', (_position, logs) => {
-    expect(isDoneInPeriod(logs, period, today)).toBe(true);
-  });
+  ])(
+    'the greater device id breaks a tie when its log is %s',
+    (_position, logs) => {
+      expect(isDoneInPeriod(logs, period, today)).toBe(true);
+    },
+  );
 });
 
 describe('createCompletionEntries', () => {
   test('changedAt exceeds that of a device whose clock is ahead', () => {
     const change = { done: false, period, today, nowMs: 100 };
-    expect(createCompletionEntries([buildLog('b', true, 900)], change)).toEqual({
-      '2027-01-08': { done: false, changedAt: 901 },
-    });
+    expect(createCompletionEntries([buildLog('b', true, 900)], change)).toEqual(
+      {
+        '2027-01-08': { done: false, changedAt: 901 },
+      },
+    );
   });
 
   test('unchecking clears every date that counts and no other', () => {
@@ -45,14 +56,23 @@ describe('createCompletionEntries', () => {
       buildLog('b', true, 1, '2027-01-08'),
       buildLog('c', true, 1, '2027-01-09'),
     ];
-    const entries = createCompletionEntries(logs, { done: false, period, today, nowMs: 100 });
+    const entries = createCompletionEntries(logs, {
+      done: false,
+      period,
+      today,
+      nowMs: 100,
+    });
     expect(Object.keys(entries)).toEqual(['2027-01-08', '2027-01-09']);
   });
 });
 
-test.each([[null], [[]], [{ '2027-01-08': null }], [{ '2027-01-08': { done: 1, changedAt: 1 } }]])(
-  'the log schema rejects the entries %j',
-  entries => {
-    expect(completionLogSchema.shape.entries.safeParse(entries).success).toBe(false);
-  },
-);
+test.each([
+  [null],
+  [[]],
+  [{ '2027-01-08': null }],
+  [{ '2027-01-08': { done: 1, changedAt: 1 } }],
+])('the log schema rejects the entries %j', entries => {
+  expect(completionLogSchema.shape.entries.safeParse(entries).success).toBe(
+    false,
+  );
+});

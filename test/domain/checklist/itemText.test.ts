@@ -1,19 +1,35 @@
-import { parseItemTexts, validateNewItems } from '../../../src/domain/checklist';
+import {
+  parseItemTexts,
+  validateNewItems,
+} from '../../../src/domain/checklist';
 
 describe('parseItemTexts', () => {
-  test.each(['- Tea', '* Tea', '• Tea', '・Tea', '12. Tea', '3) Tea', '１．Tea', '- [x] Tea', '[ ] Tea', '☑ Tea', '\u3000Tea\t'])(
-    'reads %j as "Tea"',
-    line => {
-      expect(parseItemTexts(line)).toEqual(['Tea']);
-    },
-  );
+  test.each([
+    '- Tea',
+    '* Tea',
+    '• Tea',
+    '・Tea',
+    '12. Tea',
+    '3) Tea',
+    '１．Tea',
+    '- [x] Tea',
+    '[ ] Tea',
+    '☑ Tea',
+    '\u3000Tea\t',
+  ])('reads %j as "Tea"', line => {
+    expect(parseItemTexts(line)).toEqual(['Tea']);
+  });
 
-  test.each(['-5°C check', '1.5 litres', '１．５リットル', '10:30 call', '[urgent] call', '○○さんに電話'])(
-    'leaves %j unchanged',
-    line => {
-      expect(parseItemTexts(line)).toEqual([line]);
-    },
-  );
+  test.each([
+    '-5°C check',
+    '1.5 litres',
+    '１．５リットル',
+    '10:30 call',
+    '[urgent] call',
+    '○○さんに電話',
+  ])('leaves %j unchanged', line => {
+    expect(parseItemTexts(line)).toEqual([line]);
+  });
 
   test('drops blank lines and lines with only a marker', () => {
     expect(parseItemTexts('Tea\r\n\r\n  \n-\nMilk\n')).toEqual(['Tea', 'Milk']);

@@ -10,16 +10,26 @@ import { setTimeZone } from '../../support/time';
 
 describe.each(periodCases)(
   'a $schedule.period schedule in $timeZone at $now',
-  ({ timeZone, schedule: fields, now, expectedPeriodStart, expectedNextPeriodStart }) => {
+  ({
+    timeZone,
+    schedule: fields,
+    now,
+    expectedPeriodStart,
+    expectedNextPeriodStart,
+  }) => {
     const schedule = { ...DEFAULT_CHECKLIST_SETTINGS, ...fields };
     beforeEach(() => setTimeZone(timeZone));
 
     test(`last reset at ${expectedPeriodStart}`, () => {
-      expect(getPeriodStart(schedule, Date.parse(now))).toBe(Date.parse(expectedPeriodStart));
+      expect(getPeriodStart(schedule, Date.parse(now))).toBe(
+        Date.parse(expectedPeriodStart),
+      );
     });
 
     test(`next resets at ${expectedNextPeriodStart}`, () => {
-      expect(getNextPeriodStart(schedule, Date.parse(now))).toBe(Date.parse(expectedNextPeriodStart));
+      expect(getNextPeriodStart(schedule, Date.parse(now))).toBe(
+        Date.parse(expectedNextPeriodStart),
+      );
     });
   },
 );

@@ -19,7 +19,9 @@ import {
 } from './support';
 
 function pressReturn(label) {
-  return applyChange(() => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+  return applyChange(() =>
+    fireEvent(screen.getByLabelText(label), 'submitEditing'),
+  );
 }
 
 describe('ticking', () => {
@@ -107,7 +109,9 @@ describe('renaming', () => {
   test('refuses blank text', async () => {
     await startRenaming(' ');
     await pressReturn('Item text');
-    expect(screen.getByRole('alert')).toHaveTextContent('Type a few words for the item.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Type a few words for the item.',
+    );
   });
 
   test('saves when the app goes to the background', async () => {
@@ -135,7 +139,10 @@ describe('renaming', () => {
 
 test('an item moves down', async () => {
   await renderDetail();
-  await runAccessibilityAction(screen.getByLabelText('Reorder Mail'), 'moveDown');
+  await runAccessibilityAction(
+    screen.getByLabelText('Reorder Mail'),
+    'moveDown',
+  );
   expect(getItemTexts()).toEqual(['Plan', 'Mail']);
 });
 
@@ -161,7 +168,10 @@ describe('with finished items hidden', () => {
   });
 
   test('an item moves past the hidden ones', async () => {
-    await runAccessibilityAction(screen.getByLabelText('Reorder Mail'), 'moveDown');
+    await runAccessibilityAction(
+      screen.getByLabelText('Reorder Mail'),
+      'moveDown',
+    );
     expect(getItemTexts()).toEqual(['Tea', 'Mail']);
   });
 
@@ -182,7 +192,9 @@ test('Undo after "Untick all" restores only the earlier ticks', async () => {
   await renderDetail({ doneItems: ['Mail'] });
   await chooseAction('Untick all');
   await pressButton('Undo');
-  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Mail');
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    'Mail',
+  );
 });
 
 test('sharing sends the title and the items with their state', async () => {
@@ -199,6 +211,8 @@ test('deleting the checklist returns to the list', async () => {
 
 test('the screen says so when sync deletes the checklist', async () => {
   const app = await renderDetail();
-  await applyChange(() => app.stores.collections.checklists.deleteRecord(getStoredChecklist(app).id));
+  await applyChange(() =>
+    app.stores.collections.checklists.deleteRecord(getStoredChecklist(app).id),
+  );
   expect(screen.getByText('This checklist is gone')).toBeVisible();
 });

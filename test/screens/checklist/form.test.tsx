@@ -1,6 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { applyChange, enterText, pressButton, pressInModal, renderApp } from '../../support/app';
-import { chooseAction, getCheckbox, getStoredChecklist, renderDetail } from './support';
+import {
+  applyChange,
+  enterText,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
+import {
+  chooseAction,
+  getCheckbox,
+  getStoredChecklist,
+  renderDetail,
+} from './support';
 
 async function openCreateForm() {
   const app = await renderApp({ link: '/checklist' });
@@ -53,21 +64,27 @@ describe('the next reset follows', () => {
     await pressInModal('04', 'radio');
     await pressInModal(':30', 'radio');
     await pressInModal('Set to 04:30');
-    expect(screen.getByText('Next reset: Saturday, January 9 at 04:30')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Next reset: Saturday, January 9 at 04:30'),
+    ).toBeOnTheScreen();
   });
 
   test('the weekday', async () => {
     await pressInModal('Weekly', 'tab');
     await pressInModal('Day: Monday');
     await pressInModal('Wednesday', 'radio');
-    expect(screen.getByText('Next reset: Wednesday, January 13 at 00:00')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Next reset: Wednesday, January 13 at 00:00'),
+    ).toBeOnTheScreen();
   });
 
   test('the day of the month', async () => {
     await pressInModal('Monthly', 'tab');
     await pressInModal('Day: Day 1');
     await pressInModal('Last day', 'radio');
-    expect(screen.getByText('Next reset: Sunday, January 31 at 00:00')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Next reset: Sunday, January 31 at 00:00'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -84,17 +101,25 @@ describe('editing', () => {
     const app = await openEditForm();
     await enterText('Title', 'Early');
     await applyChange(() =>
-      app.stores.collections.checklists.updateRecord(getStoredChecklist(app).id, { period: 'weekly' }),
+      app.stores.collections.checklists.updateRecord(
+        getStoredChecklist(app).id,
+        { period: 'weekly' },
+      ),
     );
     await pressInModal('Save');
-    expect(getStoredChecklist(app)).toMatchObject({ title: 'Early', period: 'weekly' });
+    expect(getStoredChecklist(app)).toMatchObject({
+      title: 'Early',
+      period: 'weekly',
+    });
   });
 
   test('turns a weekday off', async () => {
     await openEditForm({ activeWeekdays: [1, 2, 3, 4, 5, 6] });
     await pressInModal(/^Active days/);
     await pressInModal('Saturday', 'switch');
-    expect(screen.getByLabelText('Active days: Monday to Friday')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Active days: Monday to Friday'),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the last active weekday on', async () => {
@@ -117,7 +142,9 @@ describe('the reminder', () => {
     const app = await openCreateForm();
     app.services.permissions.setPromptAnswer('denied');
     await setReminder();
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Open Settings' }),
+    ).toBeOnTheScreen();
   });
 
   test('of a weekly list takes a weekday', async () => {
@@ -126,7 +153,10 @@ describe('the reminder', () => {
     await pressInModal('Reminder day: Sunday');
     await pressInModal('Friday', 'radio');
     await pressInModal('Save');
-    expect(getStoredChecklist(app)).toMatchObject({ reminderMinuteOfDay: 540, reminderDaysBeforeReset: 3 });
+    expect(getStoredChecklist(app)).toMatchObject({
+      reminderMinuteOfDay: 540,
+      reminderDaysBeforeReset: 3,
+    });
   });
 
   test('turns off', async () => {

@@ -3,10 +3,15 @@ import { pressButton, pressInModal } from '../../support/app';
 import { renderHistory } from './support';
 
 // Today is Friday, January 8, and Wednesday was missed.
-const WEEK = { createdAt: '2027-01-04', doneDates: ['2027-01-04', '2027-01-05', '2027-01-07'] };
+const WEEK = {
+  createdAt: '2027-01-04',
+  doneDates: ['2027-01-04', '2027-01-05', '2027-01-07'],
+};
 
 function getStreaks() {
-  const [current, best] = screen.getAllByText(/^\d+ days?$/).map(text => text.props.children);
+  const [current, best] = screen
+    .getAllByText(/^\d+ days?$/)
+    .map(text => text.props.children);
   return { current, best };
 }
 
@@ -22,7 +27,9 @@ test('shows the completion rate', async () => {
 
 test('shows a rate per item', async () => {
   await renderHistory(WEEK);
-  expect(screen.getByRole('progressbar', { name: 'Mail' })).toHaveAccessibilityValue({ now: 75 });
+  expect(
+    screen.getByRole('progressbar', { name: 'Mail' }),
+  ).toHaveAccessibilityValue({ now: 75 });
 });
 
 test('correcting a past day changes only that day', async () => {
@@ -30,8 +37,12 @@ test('correcting a past day changes only that day', async () => {
   await pressButton(/January 7/);
   await pressInModal('Mail', 'checkbox');
   await pressInModal('Close');
-  expect(screen.getByLabelText('Thursday, January 7: 1/2 done, Missed')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Friday, January 8: 0/2 done')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Thursday, January 7: 1/2 done, Missed'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Friday, January 8: 0/2 done'),
+  ).toBeOnTheScreen();
 });
 
 test('ticking all of a missed day joins the streaks', async () => {
@@ -52,18 +63,25 @@ test.each([
   ['weekly', 'Dec 28 – Jan 3: 2/2 done'],
   ['monthly', 'Dec 1 – Dec 31: 2/2 done'],
 ])('a %s heat map has the cell "%s"', async (period, expectedLabel) => {
-  await renderHistory({ period, createdAt: '2026-12-01', doneDates: ['2026-12-30'] });
+  await renderHistory({
+    period,
+    createdAt: '2026-12-01',
+    doneDates: ['2026-12-30'],
+  });
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 test.each([
   ['daily', /^Thursday, October 1:/],
   ['weekly', /^Oct 12 – Oct 18:/],
-])('"Earlier" shows the previous page of a %s heat map', async (period, expectedLabel) => {
-  await renderHistory({ period, createdAt: '2026-10-01' });
-  await pressButton('Earlier');
-  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
-});
+])(
+  '"Earlier" shows the previous page of a %s heat map',
+  async (period, expectedLabel) => {
+    await renderHistory({ period, createdAt: '2026-10-01' });
+    await pressButton('Earlier');
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('"Earlier" is disabled at the start of the history', async () => {
   await renderHistory(WEEK);

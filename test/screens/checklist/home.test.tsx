@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { seedChecklist } from '../../fixtures/checklist';
-import { advanceClock, finishAnimations, pressButton, pressInModal, renderApp } from '../../support/app';
+import {
+  advanceClock,
+  finishAnimations,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
 import { renderChecklists } from './support';
 
 function getSummaryCell(label) {

@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { seedChecklist } from '../../fixtures/checklist';
 import { pressButton, pressControl, renderApp } from '../../support/app';
-import { chooseAction, getItemTexts, renderChecklists, runAccessibilityAction } from './support';
+import {
+  chooseAction,
+  getItemTexts,
+  renderChecklists,
+  runAccessibilityAction,
+} from './support';
 
 const MENU = 'More actions for Morning';
 
 function renderSeveral(checklists) {
   return renderApp({
     link: '/checklist',
-    seedData: launch => checklists.forEach(options => seedChecklist(launch, options)),
+    seedData: launch =>
+      checklists.forEach(options => seedChecklist(launch, options)),
   });
 }
 
@@ -23,8 +29,16 @@ test('an empty list shows a hint and an add button', async () => {
 });
 
 test('checklists are grouped by period', async () => {
-  await renderSeveral([{ title: 'Bills', period: 'monthly' }, { title: 'Morning' }]);
-  expect(getTexts(/^(Daily|Weekly|Monthly|Bills|Morning)$/)).toEqual(['Daily', 'Morning', 'Monthly', 'Bills']);
+  await renderSeveral([
+    { title: 'Bills', period: 'monthly' },
+    { title: 'Morning' },
+  ]);
+  expect(getTexts(/^(Daily|Weekly|Monthly|Bills|Morning)$/)).toEqual([
+    'Daily',
+    'Morning',
+    'Monthly',
+    'Bills',
+  ]);
 });
 
 test.each([
@@ -39,7 +53,10 @@ test.each([
 test('a checklist moves within its group', async () => {
   await renderSeveral([{ title: 'Morning' }, { title: 'Evening' }]);
   await pressControl('switch', 'Reorder checklists');
-  await runAccessibilityAction(screen.getByLabelText('Reorder Evening'), 'moveUp');
+  await runAccessibilityAction(
+    screen.getByLabelText('Reorder Evening'),
+    'moveUp',
+  );
   await pressControl('switch', 'Reorder checklists');
   expect(getTexts(/^(Morning|Evening)$/)).toEqual(['Evening', 'Morning']);
 });
@@ -56,9 +73,9 @@ test('deleting writes only the checklist', async () => {
   const app = await renderChecklists({ doneItems: ['Mail'] });
   const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
   await chooseAction('Delete', MENU);
-  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-    expect.stringMatching(/^checklists\//),
-  ]);
+  expect(
+    setMany.mock.calls.flatMap(([entries]) => Object.keys(entries)),
+  ).toEqual([expect.stringMatching(/^checklists\//)]);
 });
 
 test('Undo brings a deleted checklist back with its ticks', async () => {

@@ -9,7 +9,13 @@ import {
   setLifecycleState,
 } from '../../support/app';
 import { setTimeZone } from '../../support/time';
-import { getCheckbox, openDetail, renderChecklists, renderDetail, setWallTime } from './support';
+import {
+  getCheckbox,
+  openDetail,
+  renderChecklists,
+  renderDetail,
+  setWallTime,
+} from './support';
 
 const ALL_DONE = { doneItems: ['Mail', 'Plan'] };
 
@@ -19,7 +25,10 @@ function changeTimeZone(app, timeZone) {
 }
 
 test('acceptance 1: two items ticked yesterday are unticked when the app opens', async () => {
-  await renderChecklists({ createdAt: '2027-01-07', doneDates: ['2027-01-07'] });
+  await renderChecklists({
+    createdAt: '2027-01-07',
+    doneDates: ['2027-01-07'],
+  });
   expect(screen.getByText(/^0\/2 done/)).toBeVisible();
   await openDetail();
   expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
@@ -58,7 +67,11 @@ describe('2/2 at 23:59', () => {
 });
 
 describe('with a 03:00 reset, a completion on Tuesday at 01:30', () => {
-  const options = { doneItems: ['Mail'], resetMinuteOfDay: 180, now: '2027-01-05T01:30:00+09:00' };
+  const options = {
+    doneItems: ['Mail'],
+    resetMinuteOfDay: 180,
+    now: '2027-01-05T01:30:00+09:00',
+  };
 
   test('counts for Monday', async () => {
     await renderDetail(options);
@@ -75,7 +88,10 @@ describe('with a 03:00 reset, a completion on Tuesday at 01:30', () => {
 });
 
 test('a completion in Tokyo on the 12th holds in Honolulu until the 13th', async () => {
-  const app = await renderDetail({ ...ALL_DONE, now: '2027-01-12T07:00:00+09:00' });
+  const app = await renderDetail({
+    ...ALL_DONE,
+    now: '2027-01-12T07:00:00+09:00',
+  });
   await changeTimeZone(app, 'Pacific/Honolulu');
   expect(getCheckbox('Mail')).toBeChecked();
   await setWallTime(app, '2027-01-12T23:59:00-10:00');
@@ -86,7 +102,10 @@ test('a completion in Tokyo on the 12th holds in Honolulu until the 13th', async
 
 test('a completion in Los Angeles on the 8th resets in Tokyo on the 9th', async () => {
   setTimeZone('America/Los_Angeles');
-  const app = await renderDetail({ ...ALL_DONE, now: '2027-01-08T12:00:00-08:00' });
+  const app = await renderDetail({
+    ...ALL_DONE,
+    now: '2027-01-08T12:00:00-08:00',
+  });
   await changeTimeZone(app, 'Asia/Tokyo');
   expect(getCheckbox('Mail')).not.toBeChecked();
 });
@@ -116,7 +135,11 @@ describe('after one launch with the clock set to 2030', () => {
 });
 
 test('in Japanese, a weekly list ticked on Saturday clears on Monday, not Sunday', async () => {
-  const firstLaunch = await renderChecklists({ ...ALL_DONE, period: 'weekly', now: '2027-01-09T10:00:00+09:00' });
+  const firstLaunch = await renderChecklists({
+    ...ALL_DONE,
+    period: 'weekly',
+    now: '2027-01-09T10:00:00+09:00',
+  });
   const app = await restartApp(firstLaunch, {
     link: '/checklist',
     configureServices({ device }) {
@@ -134,10 +157,13 @@ test.each([
   ['2027-01-08', 'Jan 30'],
   ['2027-01-30', 'Feb 28'],
   ['2027-02-28', 'Mar 30'],
-])('on %s, a list that resets on day 30 next resets on %s', async (now, expectedDate) => {
-  await renderChecklists({ period: 'monthly', resetDayOfMonth: 30, now });
-  expect(screen.getByText(`0/2 done · resets ${expectedDate}`)).toBeVisible();
-});
+])(
+  'on %s, a list that resets on day 30 next resets on %s',
+  async (now, expectedDate) => {
+    await renderChecklists({ period: 'monthly', resetDayOfMonth: 30, now });
+    expect(screen.getByText(`0/2 done · resets ${expectedDate}`)).toBeVisible();
+  },
+);
 
 test('a Monday to Friday list finished on Friday and Monday has a streak of 2', async () => {
   await renderChecklists({

@@ -1,10 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { seedChecklist } from '../../fixtures/checklist';
-import { applyChange, finishAnimations, pressButton, pressInModal, renderApp } from '../../support/app';
+import {
+  applyChange,
+  finishAnimations,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
 
 /** Launches the app with one checklist. `options` are those of `seedChecklist`. */
-export async function renderChecklists({ now, link = '/checklist', ...options } = {}) {
-  const app = await renderApp({ now, link, seedData: launch => seedChecklist(launch, options) });
+export async function renderChecklists({
+  now,
+  link = '/checklist',
+  ...options
+} = {}) {
+  const app = await renderApp({
+    now,
+    link,
+    seedData: launch => seedChecklist(launch, options),
+  });
   await finishAnimations();
   return app;
 }
@@ -36,11 +50,15 @@ export function getCheckbox(name) {
 }
 
 export function getItemTexts() {
-  return screen.queryAllByRole('checkbox').map(checkbox => checkbox.props.accessibilityLabel);
+  return screen
+    .queryAllByRole('checkbox')
+    .map(checkbox => checkbox.props.accessibilityLabel);
 }
 
 export function runAccessibilityAction(element, actionName) {
-  return applyChange(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
+  return applyChange(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }
 
 export function setWallTime(app, time) {

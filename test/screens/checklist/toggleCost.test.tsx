@@ -13,10 +13,18 @@ function mockComponent(path) {
   return { [name]: jest.fn(actual[name]) };
 }
 
-jest.mock('../../../src/components/checklist/CheckMark', () => mockComponent('checklist/CheckMark'));
-jest.mock('../../../src/components/checklist/detail/ItemList', () => mockComponent('checklist/detail/ItemList'));
-jest.mock('../../../src/components/checklist/detail/ProgressCard', () => mockComponent('checklist/detail/ProgressCard'));
-jest.mock('../../../src/components/common/RecordCard', () => mockComponent('common/RecordCard'));
+jest.mock('../../../src/components/checklist/CheckMark', () =>
+  mockComponent('checklist/CheckMark'),
+);
+jest.mock('../../../src/components/checklist/detail/ItemList', () =>
+  mockComponent('checklist/detail/ItemList'),
+);
+jest.mock('../../../src/components/checklist/detail/ProgressCard', () =>
+  mockComponent('checklist/detail/ProgressCard'),
+);
+jest.mock('../../../src/components/common/RecordCard', () =>
+  mockComponent('common/RecordCard'),
+);
 
 let app;
 
@@ -28,9 +36,9 @@ beforeEach(async () => {
 test('a toggle writes one record', async () => {
   const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
   await pressControl('checkbox', 'Item 3');
-  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-    expect.stringMatching(/^completionLogs\/[a-z0-9-]+$/),
-  ]);
+  expect(
+    setMany.mock.calls.flatMap(([entries]) => Object.keys(entries)),
+  ).toEqual([expect.stringMatching(/^completionLogs\/[a-z0-9-]+$/)]);
 });
 
 test.each([

@@ -48,19 +48,30 @@ test.each([
   ['a finished list', '01-09 18:00', { doneItems: ['Mail', 'Plan'] }],
   ['a time that has passed', '01-09 08:00', { reminderMinuteOfDay: 480 }],
   ['inactive weekdays', '01-11 18:00', { activeWeekdays: [1, 2] }],
-  ['a time between midnight and the reset', '01-09 01:00', { reminderMinuteOfDay: 60, resetMinuteOfDay: 240 }],
+  [
+    'a time between midnight and the reset',
+    '01-09 01:00',
+    { reminderMinuteOfDay: 60, resetMinuteOfDay: 240 },
+  ],
   ['a weekly list', '01-10 18:00', { period: 'weekly' }],
-  ['a weekly list that reminds on Friday', '01-08 18:00', { period: 'weekly', reminderDaysBeforeReset: 3 }],
+  [
+    'a weekly list that reminds on Friday',
+    '01-08 18:00',
+    { period: 'weekly', reminderDaysBeforeReset: 3 },
+  ],
   [
     'a weekly list that reminds just before its reset',
     '01-11 18:00',
     { period: 'weekly', reminderDaysBeforeReset: 7, resetMinuteOfDay: 1200 },
   ],
   ['a monthly list', '01-31 18:00', { period: 'monthly' }],
-])('with %s, the next reminder is at %s', async (_case, expectedTime, options) => {
-  const checklist = await loadChecklist({ ...EVENING, ...options });
-  expect(await getNextReminderTime(checklist)).toBe(expectedTime);
-});
+])(
+  'with %s, the next reminder is at %s',
+  async (_case, expectedTime, options) => {
+    const checklist = await loadChecklist({ ...EVENING, ...options });
+    expect(await getNextReminderTime(checklist)).toBe(expectedTime);
+  },
+);
 
 test('a skipped period has no reminder', async () => {
   const checklist = await loadChecklist(EVENING);
@@ -69,9 +80,14 @@ test('a skipped period has no reminder', async () => {
 });
 
 test('planning at launch reads the stored completions', async () => {
-  const { stores, services } = await loadChecklist({ ...EVENING, doneItems: ['Mail', 'Plan'] });
+  const { stores, services } = await loadChecklist({
+    ...EVENING,
+    doneItems: ['Mail', 'Plan'],
+  });
   await stores.database.flushWrites();
-  const nextReminderTime = getNextReminderTime({ stores: createStores(services) });
+  const nextReminderTime = getNextReminderTime({
+    stores: createStores(services),
+  });
   await jest.advanceTimersByTimeAsync(1000);
   expect(await nextReminderTime).toBe('01-09 18:00');
 });
@@ -79,10 +95,13 @@ test('planning at launch reads the stored completions', async () => {
 test.each([
   ['with', 1, EVENING],
   ['without', 0, {}],
-])('a toggle in a checklist %s a reminder notifies %i times', async (_case, expectedCount, options) => {
-  const checklist = await loadChecklist(options);
-  const listener = jest.fn();
-  getSource(checklist).subscribe(listener);
-  checklist.setDone('Mail', true);
-  expect(listener).toHaveBeenCalledTimes(expectedCount);
-});
+])(
+  'a toggle in a checklist %s a reminder notifies %i times',
+  async (_case, expectedCount, options) => {
+    const checklist = await loadChecklist(options);
+    const listener = jest.fn();
+    getSource(checklist).subscribe(listener);
+    checklist.setDone('Mail', true);
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  },
+);

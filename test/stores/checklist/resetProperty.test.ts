@@ -16,7 +16,11 @@ const scenarioArbitrary = fc.record({
   steps: fc.array(
     fc.record({
       toggledItems: fc.array(fc.constantFrom(...ITEMS), { maxLength: 4 }),
-      advanceMs: fc.oneof(fc.nat(12 * HOUR_MS), fc.nat(4 * DAY_MS), fc.nat(45 * DAY_MS)),
+      advanceMs: fc.oneof(
+        fc.nat(12 * HOUR_MS),
+        fc.nat(4 * DAY_MS),
+        fc.nat(45 * DAY_MS),
+      ),
     }),
     { minLength: 5, maxLength: 30 },
   ),
@@ -60,7 +64,10 @@ function assertForAnyScenario(checkScenario) {
     fc.asyncProperty(scenarioArbitrary, async scenario => {
       const { timeZone, period, now } = scenario;
       setTimeZone(timeZone);
-      checkScenario(await loadChecklist({ period, now, items: ITEMS }), scenario);
+      checkScenario(
+        await loadChecklist({ period, now, items: ITEMS }),
+        scenario,
+      );
     }),
     RUN_OPTIONS,
   );

@@ -4,17 +4,57 @@ import { loadChecklist } from '../../fixtures/checklist';
 const getTime = dayAndTime => `2027-01-${dayAndTime}:00+09:00`;
 
 describe.each([
-  { from: { period: 'weekly' }, to: { period: 'daily' }, checked: '05T10:00', changed: '08T10:00', reset: '09T00:00' },
-  { from: { period: 'daily' }, to: { period: 'weekly' }, checked: '08T09:00', changed: '08T10:00', reset: '11T00:00' },
-  { from: { period: 'weekly' }, to: { resetWeekday: 4 }, checked: '05T10:00', changed: '08T10:00', reset: '14T00:00' },
-  { from: { period: 'monthly' }, to: { resetDayOfMonth: 25 }, checked: '02T10:00', changed: '08T10:00', reset: '25T00:00' },
-  { from: { resetMinuteOfDay: 0 }, to: { resetMinuteOfDay: 240 }, checked: '08T01:00', changed: '08T01:30', reset: '09T04:00' },
-  { from: { resetMinuteOfDay: 240 }, to: { resetMinuteOfDay: 0 }, checked: '07T20:00', changed: '08T01:30', reset: '09T00:00' },
+  {
+    from: { period: 'weekly' },
+    to: { period: 'daily' },
+    checked: '05T10:00',
+    changed: '08T10:00',
+    reset: '09T00:00',
+  },
+  {
+    from: { period: 'daily' },
+    to: { period: 'weekly' },
+    checked: '08T09:00',
+    changed: '08T10:00',
+    reset: '11T00:00',
+  },
+  {
+    from: { period: 'weekly' },
+    to: { resetWeekday: 4 },
+    checked: '05T10:00',
+    changed: '08T10:00',
+    reset: '14T00:00',
+  },
+  {
+    from: { period: 'monthly' },
+    to: { resetDayOfMonth: 25 },
+    checked: '02T10:00',
+    changed: '08T10:00',
+    reset: '25T00:00',
+  },
+  {
+    from: { resetMinuteOfDay: 0 },
+    to: { resetMinuteOfDay: 240 },
+    checked: '08T01:00',
+    changed: '08T01:30',
+    reset: '09T04:00',
+  },
+  {
+    from: { resetMinuteOfDay: 240 },
+    to: { resetMinuteOfDay: 0 },
+    checked: '07T20:00',
+    changed: '08T01:30',
+    reset: '09T00:00',
+  },
 ])('changing $from to $to', ({ from, to, checked, changed, reset }) => {
   let checklist;
 
   beforeEach(async () => {
-    checklist = await loadChecklist({ ...from, now: getTime(checked), doneItems: ['Mail'] });
+    checklist = await loadChecklist({
+      ...from,
+      now: getTime(checked),
+      doneItems: ['Mail'],
+    });
     checklist.setTime(getTime(changed));
     checklist.updateSettings(to);
   });
@@ -34,10 +74,17 @@ describe.each([
   });
 });
 
-test.each([{ period: 'weekly' }, { period: 'monthly' }, { resetMinuteOfDay: 18 * 60 }])(
+test.each([
+  { period: 'weekly' },
+  { period: 'monthly' },
+  { resetMinuteOfDay: 18 * 60 },
+])(
   'changing a daily checklist to %j does not bring back the previous day',
   async changes => {
-    const checklist = await loadChecklist({ createdAt: '2027-01-01', doneDates: ['2027-01-07'] });
+    const checklist = await loadChecklist({
+      createdAt: '2027-01-01',
+      doneDates: ['2027-01-07'],
+    });
     checklist.updateSettings(changes);
     expect(checklist.getState().result.doneCount).toBe(0);
   },

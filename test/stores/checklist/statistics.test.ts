@@ -41,7 +41,9 @@ describe('the current streak', () => {
   test('ignores a deleted item', async () => {
     const checklist = await loadHistory([6]);
     checklist.setDone('Mail', true, '2027-01-07');
-    checklist.stores.collections.checklistItems.deleteRecord(checklist.getItem('Plan').id);
+    checklist.stores.collections.checklistItems.deleteRecord(
+      checklist.getItem('Plan').id,
+    );
     expect(readStreak(checklist)).toBe(2);
   });
 
@@ -50,12 +52,17 @@ describe('the current streak', () => {
   });
 
   test('counts items that were created under a clock set to 2030', async () => {
-    expect(readStreak(await loadHistory([6, 7], { createdAt: '2030-06-01' }))).toBe(2);
+    expect(
+      readStreak(await loadHistory([6, 7], { createdAt: '2030-06-01' })),
+    ).toBe(2);
   });
 
   test('keeps the first day after a move to a time zone that is ahead', async () => {
     setTimeZone('America/Los_Angeles');
-    const checklist = await loadChecklist({ now: '2027-01-08T20:00:00-08:00', doneItems: ['Mail', 'Plan'] });
+    const checklist = await loadChecklist({
+      now: '2027-01-08T20:00:00-08:00',
+      doneItems: ['Mail', 'Plan'],
+    });
     setTimeZone('Asia/Tokyo');
     expect(readStreak(checklist)).toBe(1);
   });
@@ -74,7 +81,9 @@ test('the completion rate leaves out skipped periods and the open one', async ()
 test('each item has its own rate', async () => {
   const checklist = await loadHistory([6], { createdAt: '2027-01-06' });
   checklist.setDone('Mail', true, '2027-01-07');
-  expect(readStatistics(checklist).itemRates.map(({ rate }) => rate)).toEqual([1, 0.5]);
+  expect(readStatistics(checklist).itemRates.map(({ rate }) => rate)).toEqual([
+    1, 0.5,
+  ]);
 });
 
 test('a new checklist has no completion rate', async () => {
