@@ -3,7 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useStores } from '../../context/StoresContext';
 import { groupByPeriod, type ChecklistState } from '../../domain/checklist';
 import { startLoading } from '../../storage/loader';
-import { useFocusedSnapshot, useRecords } from '../useRecords';
+import { useFocusedSnapshot } from '../useFocusedSnapshot';
+import { useRecords } from '../useRecords';
 import { useResetClock } from './useResetClock';
 
 /** The home screen renders before the completion logs are parsed. */

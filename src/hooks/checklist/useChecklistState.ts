@@ -1,7 +1,7 @@
 import { useStores } from '../../context/StoresContext';
 import type { ChecklistState } from '../../domain/checklist';
 import type { Checklist } from '../../types/checklist';
-import { useFocusedSnapshot } from '../useRecords';
+import { useFocusedSnapshot } from '../useFocusedSnapshot';
 
 /** Renders again only when this checklist's items or completions change. */
 export function useChecklistState(

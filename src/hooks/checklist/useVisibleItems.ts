@@ -7,7 +7,7 @@ import {
   type EpochDay,
 } from '../../domain/checklist';
 import type { Checklist, ChecklistItem } from '../../types/checklist';
-import { useFocusedSnapshot } from '../useRecords';
+import { useFocusedSnapshot } from '../useFocusedSnapshot';
 
 /** A checked row stays this long, so that it animates and a double tap cannot hit the next row. */
 const HIDE_DELAY_MS = 300;

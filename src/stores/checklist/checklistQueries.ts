@@ -9,7 +9,7 @@ import {
 import { sortByOrder } from '../../domain/ordering';
 import type { Loadable } from '../../storage/loader';
 import type { Checklist, ChecklistItem } from '../../types/checklist';
-import { combineUnsubscribes, type Unsubscribe } from '../../utils/emitter';
+import { combineUnsubscribes, type Subscribe } from '../../utils/emitter';
 import type { StoreContext } from '../context';
 import { createRecordIndex } from './recordIndex';
 
@@ -18,7 +18,7 @@ export interface ChecklistQueries {
   /** Must have loaded before any query or command is used. */
   sources: readonly Loadable[];
   /** Fires when a record or the load status of `sources` changes. */
-  subscribe(listener: () => void): Unsubscribe;
+  subscribe: Subscribe<unknown>;
   /** In the user's order. */
   getItems(checklistId: string): readonly ChecklistItem[];
   getLogs(itemId: string): ItemLogs;

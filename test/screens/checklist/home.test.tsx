@@ -41,7 +41,8 @@ describe('the menu', () => {
   test('invites the user to add the first checklist', async () => {
     await renderApp();
     await finishAnimations();
-    await pressButton(/^Add\s?Checklist$/);
+    expect(getSummaryCell('Checklist')).toHaveTextContent(/^Add/);
+    await pressButton('Checklist');
     expect(screen.getByText('No checklists yet')).toBeOnTheScreen();
   });
 

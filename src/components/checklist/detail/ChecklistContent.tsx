@@ -5,7 +5,7 @@ import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { EpochDay } from '../../../domain/checklist';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
-import { useFocusedSnapshot } from '../../../hooks/useRecords';
+import { useFocusedSnapshot } from '../../../hooks/useFocusedSnapshot';
 import type { Checklist } from '../../../types/checklist';
 import { StateView } from '../../common';
 import { ACCENT } from '../accent';

@@ -54,7 +54,7 @@ export function DayGrid({
   }
 
   return (
-    <View>
+    <View testID="heat-map-grid">
       {range(DAYS_PER_WEEK).map(dayOffset => (
         <View key={dayOffset} style={styles.row}>
           <Text

@@ -22,7 +22,6 @@ export function PeriodButton({
   }
   return (
     <Touchable
-      testID="calendar-day"
       aria-label={formatPeriodLabel(result)}
       onPress={() => onSelectDay(result.startDay)}
       {...viewProps}
