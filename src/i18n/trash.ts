@@ -1,3 +1,57 @@
 import { defineStrings } from './defineStrings';
 
-export const trash = defineStrings({ en: {}, ja: {} });
+export const trash = defineStrings({
+  en: {
+    title: 'Recently deleted',
+    itemCount_zero: 'No items',
+    itemCount_one: '{{count, number}} item',
+    itemCount_other: '{{count, number}} items',
+    keptFor: 'Kept for {{dayCount}} days',
+    hint: 'Deleted items, and versions replaced by a sync or a restore, stay here for {{dayCount}} days.',
+    emptyTitle: 'Nothing deleted',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    checklistItem: 'Checklist item',
+    replacedVersion: 'Replaced version',
+    deletedOn: 'Deleted {{dateTime}}',
+    replacedOn: 'Replaced {{dateTime}}',
+    replacedHint:
+      'A different edit took the place of this version. Restoring it keeps both.',
+    restore: 'Restore',
+    restoreAsCopy: 'Restore as a copy',
+    restored: '“{{title}}” restored',
+    alreadyPurged: 'This item has already been deleted permanently.',
+    purge: 'Delete permanently',
+    purgeTitle: 'Delete “{{title}}” permanently?',
+    purgeAll: 'Delete all',
+    purgeAllTitle_one: 'Delete {{count, number}} item permanently?',
+    purgeAllTitle_other: 'Delete all {{count, number}} items permanently?',
+    purgeMessage:
+      'This cannot be undone, and applies to every device that you sync.',
+  },
+  ja: {
+    title: '最近削除した項目',
+    itemCount_zero: '項目なし',
+    itemCount_other: '{{count, number}}件',
+    keptFor: '{{dayCount}}日間保管',
+    hint: '削除した項目と、同期や復元で置き換えられた版を{{dayCount}}日間保管します。',
+    emptyTitle: '削除した項目はありません',
+    daysLeft_other: 'あと{{count}}日',
+    checklistItem: 'チェック項目',
+    replacedVersion: '置き換え前の版',
+    deletedOn: '{{dateTime}}に削除',
+    replacedOn: '{{dateTime}}に置き換え',
+    replacedHint:
+      'この版は別の編集内容に置き換えられました。復元すると両方が残ります。',
+    restore: '復元',
+    restoreAsCopy: 'コピーとして復元',
+    restored: '「{{title}}」を復元しました',
+    alreadyPurged: 'この項目はすでに完全に削除されています。',
+    purge: '完全に削除',
+    purgeTitle: '「{{title}}」を完全に削除しますか？',
+    purgeAll: 'すべて削除',
+    purgeAllTitle_other: '{{count, number}}件すべてを完全に削除しますか？',
+    purgeMessage:
+      'この操作は取り消せません。同期しているすべての端末から削除されます。',
+  },
+});

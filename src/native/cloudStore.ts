@@ -9,7 +9,7 @@ export function createNativeCloudStore(): CloudStore {
     return createICloudStore(NativeICloud);
   }
   if (NativeDriveToken) {
-    return createDriveStore(NativeDriveToken);
+    return createDriveStore(fetch, NativeDriveToken);
   }
   throw new Error('Neither FudebakoICloud nor FudebakoDriveToken is linked');
 }

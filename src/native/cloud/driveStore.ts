@@ -3,10 +3,13 @@ import type { CloudStore } from '../../services/cloudStore';
 import type { Spec } from '../specs/NativeDriveToken';
 import { getErrorCode, throwCloudError } from './errors';
 
-export function createDriveStore(tokenModule: Spec): CloudStore {
+export function createDriveStore(
+  fetchUrl: typeof fetch,
+  tokenModule: Spec,
+): CloudStore {
   return {
     provider: 'googleDrive',
-    ...createDriveClient(fetch, {
+    ...createDriveClient(fetchUrl, {
       getAccessToken: () =>
         tokenModule.getAccessToken(false).catch(throwCloudError),
       clearAccessToken: accessToken =>

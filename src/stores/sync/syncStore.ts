@@ -16,7 +16,7 @@ import type { StoreContext } from '../context';
 /** How long iCloud gets to download the files that it has only listed. */
 const UNAVAILABLE_RETRY_MS = 15 * SECOND_MS;
 
-export type SyncState = {
+type SyncState = {
   isRunning: boolean;
   /** Of the current run, once it has transferred a record. */
   progress?: SyncProgress;
@@ -94,17 +94,24 @@ export function createSyncStore({
           () => controller.abort(),
         ),
       };
-    } else if (!isActive) {
-      activation?.deactivateSync();
+    } else if (!isActive && activation) {
+      activation.deactivateSync();
       activation = undefined;
     }
   }
 
+  function applySettings(): void {
+    const isActive = isSyncActive(settings.getState());
+    setActive(isActive);
+    if (!isActive) {
+      state.setState({ lastResult: undefined });
+    }
+  }
+
   addStartupTask(() => {
-    setActive(isSyncActive(settings.getState()));
-    return combineUnsubscribes(
-      settings.subscribe(nextSettings => setActive(isSyncActive(nextSettings))),
-      () => setActive(false),
+    applySettings();
+    return combineUnsubscribes(settings.subscribe(applySettings), () =>
+      setActive(false),
     );
   });
 
@@ -112,7 +119,6 @@ export function createSyncStore({
     state,
     requestSync,
     setSyncEnabled(syncEnabled) {
-      state.setState({ lastResult: undefined });
       settings.updateState({ syncEnabled });
       return requestSync();
     },
