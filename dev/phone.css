@@ -25,6 +25,11 @@ textarea:focus,
   outline: none;
 }
 
+/* A multiline input grows from one line, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .dimmed {
   filter: brightness(0.4);
 }

@@ -8,10 +8,16 @@ jest.mock(
 
 afterEach(() => globalThis.setTimeZone());
 
-// The stack navigator and react-native-modal import this deprecated module.
+const LIBRARY_WARNINGS = [
+  // The stack navigator and react-native-modal
+  /InteractionManager has been deprecated/,
+  // react-native-draggable-flatlist
+  /outdated JSX transform/,
+];
+
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+  if (!LIBRARY_WARNINGS.some(pattern => pattern.test(message))) {
     printWarning(message, ...details);
   }
 };
