@@ -1,4 +1,3 @@
-import type { CellPosition, CellRange } from './grid';
 import type { Decimal } from './decimal';
 
 export type ArithmeticOperator = '+' | '-' | '*' | '/' | '^';
@@ -29,8 +28,8 @@ export type AstNode =
   | { type: 'error'; code: string }
   /** An array constant such as `{1,2;3,4}`. */
   | { type: 'array'; rows: AstNode[][] }
-  | { type: 'cell'; position: CellPosition }
-  | { type: 'range'; range: CellRange }
+  /** An index into the references that `parseFormula` returns, so that filled formulas can share one AST. */
+  | { type: 'reference'; index: number }
   | { type: 'outsideGrid'; text: string }
   | { type: 'unknownName'; text: string }
   /** The empty argument in `IF(A1,,2)`. */

@@ -1,16 +1,18 @@
 import DecimalJs from 'decimal.js';
 
-/** The significant digits that arithmetic keeps, as in IEEE 754 decimal128. */
-const PRECISION = 34;
+/** The significant digits that arithmetic keeps. */
+const PRECISION = 28;
 
 /** The digits after these are guard digits, which absorb the rounding error of division. */
-export const RELIABLE_DIGIT_COUNT = 20;
+export const RELIABLE_DIGIT_COUNT = 18;
 
 const MAX_EXPONENT = 308;
 
 export type Decimal = DecimalJs;
 
 export type RoundingMode = DecimalJs.Rounding;
+
+type Fraction = { numerator: Decimal; denominator: Decimal };
 
 export const Decimal = DecimalJs.clone({
   precision: PRECISION,
@@ -24,10 +26,28 @@ export const ONE = new Decimal(1);
 
 const MAX_MAGNITUDE = new Decimal(`1e${MAX_EXPONENT}`);
 
+const MAX_CACHED_LITERAL_COUNT = 1000;
+
+/** Filled formulas repeat their constants, and parsing one costs as much as three additions. */
+const literalCache = new Map<string, Decimal>();
+
+/** decimal.js divides several times faster by an integer of at most this many digits. */
+const SHORT_DIVISOR_DIGIT_COUNT = 7;
+
+const fractionCache = new WeakMap<Decimal, Fraction>();
+
 /** `literal` must be validated first: decimal.js also accepts `0x10` and `Infinity`. */
 export function parseDecimal(literal: string): Decimal {
-  const value = new Decimal(literal);
-  return literal.length > PRECISION ? value.toSignificantDigits() : value;
+  let value = literalCache.get(literal);
+  if (!value) {
+    if (literalCache.size === MAX_CACHED_LITERAL_COUNT) {
+      literalCache.clear();
+    }
+    const exact = new Decimal(literal);
+    value = literal.length > PRECISION ? exact.toSignificantDigits() : exact;
+    literalCache.set(literal, value);
+  }
+  return value;
 }
 
 /** False for NaN, an infinity and a magnitude past 1e308. */
@@ -56,6 +76,37 @@ export function addDecimals(left: Decimal, right: Decimal): Decimal {
 
 export function subtractDecimals(left: Decimal, right: Decimal): Decimal {
   return snapToZero(left.minus(right), left, right);
+}
+
+/** 1.07 is 107/100. An integer, or a value with many digits, is itself over 1. */
+function convertToFraction(value: Decimal): Fraction {
+  if (value.isInteger() || value.precision() > SHORT_DIVISOR_DIGIT_COUNT) {
+    return { numerator: value, denominator: ONE };
+  }
+  const denominator = parseDecimal(`1e${value.decimalPlaces()}`);
+  return { numerator: value.times(denominator), denominator };
+}
+
+/** The result of `dividend.dividedBy(divisor)`, computed by short division where possible. */
+export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
+  let fraction = fractionCache.get(divisor);
+  if (!fraction) {
+    fraction = convertToFraction(divisor);
+    fractionCache.set(divisor, fraction);
+  }
+  const { numerator, denominator } = fraction;
+  return (
+    denominator === ONE ? dividend : dividend.times(denominator)
+  ).dividedBy(numerator);
+}
+
+/** Unlike `compareDecimals`, it compares the guard digits too. */
+export function areDecimalsIdentical(left: Decimal, right: Decimal): boolean {
+  // The last digits usually differ, which spares the copy that `equals` makes.
+  return (
+    left.d[left.d.length - 1] === right.d[right.d.length - 1] &&
+    left.equals(right)
+  );
 }
 
 export function compareDecimals(left: Decimal, right: Decimal): number {

@@ -4,6 +4,7 @@ export const COLUMN_COUNT = 26;
 export const ROW_COUNT = 100;
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const FIRST_LETTER_CODE = LETTERS.charCodeAt(0);
 
 /** Zero-based. */
 export type CellPosition = { rowIndex: number; columnIndex: number };
@@ -28,7 +29,10 @@ export function getColumnIndex(columnName: string): number {
   let columnNumber = 0;
   for (let index = 0; index < columnName.length; index += 1) {
     columnNumber =
-      columnNumber * LETTERS.length + LETTERS.indexOf(columnName[index]) + 1;
+      columnNumber * LETTERS.length +
+      columnName.charCodeAt(index) -
+      FIRST_LETTER_CODE +
+      1;
   }
   return columnNumber - 1;
 }
@@ -44,7 +48,7 @@ export function formatCellRef({
 export function parseCellRef(cellRef: CellRef): CellPosition {
   return {
     rowIndex: Number(cellRef.slice(1)) - 1,
-    columnIndex: LETTERS.indexOf(cellRef[0]),
+    columnIndex: cellRef.charCodeAt(0) - FIRST_LETTER_CODE,
   };
 }
 
@@ -65,6 +69,10 @@ export function createRange(from: CellPosition, to = from): CellRange {
     bottom: Math.max(from.rowIndex, to.rowIndex),
     right: Math.max(from.columnIndex, to.columnIndex),
   };
+}
+
+export function isSingleCell({ top, left, bottom, right }: CellRange): boolean {
+  return top === bottom && left === right;
 }
 
 export function isInRange(

@@ -1,7 +1,7 @@
 import type { AstNode, BinaryOperator, OperationStep } from './ast';
 import { parseDecimal } from './decimal';
-import { createRange, isInGrid } from './grid';
-import { parseReference } from './reference';
+import type { CellRange } from './grid';
+import { parseRange } from './reference';
 import { tokenizeFormula, type Token } from './tokenizer';
 
 /** Parentheses and function calls count alike. */
@@ -9,11 +9,23 @@ export const MAX_NESTING_DEPTH = 50;
 
 export type ParseFailure = 'syntax' | 'tooDeep';
 
+/** A reference inside the grid, with its offsets in the source. */
+type SourceReference = { range: CellRange; start: number; end: number };
+
+export type ParsedFormula = { ast: AstNode; references: SourceReference[] };
+
 type ParseResult =
-  | { ast: AstNode; failure?: undefined }
+  | (ParsedFormula & { failure?: undefined })
   | { ast?: undefined; failure: ParseFailure };
 
-type Cursor = { tokens: Token[]; index: number; depth: number };
+type Cursor = {
+  tokens: Token[];
+  index: number;
+  /** The token at `index` if it is a symbol, and otherwise an empty string. */
+  symbol: string;
+  depth: number;
+  references: SourceReference[];
+};
 
 /** As in Excel, every operator is left-associative and a sign binds tighter than `^`. */
 const PRECEDENCES: Record<string, number> = {
@@ -40,17 +52,19 @@ class ParseError extends Error {
   }
 }
 
-/** Returns an empty string when the next token is not a symbol. */
-function peekSymbol({ tokens, index }: Cursor): string {
-  return index < tokens.length && tokens[index].type === 'symbol'
-    ? tokens[index].text
-    : '';
+function advanceCursor(cursor: Cursor): void {
+  cursor.index += 1;
+  const { tokens, index } = cursor;
+  cursor.symbol =
+    index < tokens.length && tokens[index].type === 'symbol'
+      ? tokens[index].text
+      : '';
 }
 
 function acceptSymbol(cursor: Cursor, symbol: string): boolean {
-  const isMatch = peekSymbol(cursor) === symbol;
+  const isMatch = cursor.symbol === symbol;
   if (isMatch) {
-    cursor.index += 1;
+    advanceCursor(cursor);
   }
   return isMatch;
 }
@@ -75,11 +89,11 @@ function parseNested<T>(
 
 function parseArguments(cursor: Cursor): AstNode[] {
   const args: AstNode[] = [];
-  if (peekSymbol(cursor) === ')') {
+  if (cursor.symbol === ')') {
     return args;
   }
   do {
-    const symbol = peekSymbol(cursor);
+    const { symbol } = cursor;
     args.push(
       symbol === ',' || symbol === ')'
         ? { type: 'omitted' }
@@ -120,22 +134,24 @@ function parseName(cursor: Cursor, name: string): AstNode {
     : { type: 'unknownName', text: name };
 }
 
-function createReferenceNode(text: string): AstNode {
-  const { shape, from, to } = parseReference(text);
-  if (!isInGrid(from) || !isInGrid(to)) {
+function addReference(
+  { references }: Cursor,
+  { text, start, end }: Token,
+): AstNode {
+  const range = parseRange(text);
+  if (!range) {
     return { type: 'outsideGrid', text };
   }
-  return shape === 'cell'
-    ? { type: 'cell', position: from }
-    : { type: 'range', range: createRange(from, to) };
+  references.push({ range, start, end });
+  return { type: 'reference', index: references.length - 1 };
 }
 
 function parsePrimary(cursor: Cursor): AstNode {
   const token: Token | undefined = cursor.tokens[cursor.index];
-  cursor.index += 1;
+  advanceCursor(cursor);
   switch (token?.type) {
     case 'reference':
-      return createReferenceNode(token.text);
+      return addReference(cursor, token);
     case 'number':
       return { type: 'number', value: parseDecimal(token.text) };
     case 'string':
@@ -157,11 +173,9 @@ function parsePrimary(cursor: Cursor): AstNode {
 /** A primary expression with its leading signs and trailing percent signs. */
 function parseOperand(cursor: Cursor): AstNode {
   let minusCount = 0;
-  let symbol = peekSymbol(cursor);
-  while (symbol === '-' || symbol === '+') {
-    minusCount += symbol === '-' ? 1 : 0;
-    cursor.index += 1;
-    symbol = peekSymbol(cursor);
+  while (cursor.symbol === '-' || cursor.symbol === '+') {
+    minusCount += cursor.symbol === '-' ? 1 : 0;
+    advanceCursor(cursor);
   }
   let operand = parsePrimary(cursor);
   if (minusCount > 0) {
@@ -174,30 +188,51 @@ function parseOperand(cursor: Cursor): AstNode {
   return signCount > 0 ? { type: 'percent', signCount, operand } : operand;
 }
 
-function parseExpression(cursor: Cursor, minPrecedence = 1): AstNode {
+function isAtOperator({ symbol }: Cursor, minPrecedence: number): boolean {
+  return symbol !== '' && PRECEDENCES[symbol] >= minPrecedence;
+}
+
+function parseStep(cursor: Cursor): OperationStep {
+  const operator = cursor.symbol as BinaryOperator;
+  advanceCursor(cursor);
+  return {
+    operator,
+    operand: parseOperation(cursor, PRECEDENCES[operator] + 1),
+  };
+}
+
+function parseOperation(cursor: Cursor, minPrecedence: number): AstNode {
   const first = parseOperand(cursor);
-  const steps: OperationStep[] = [];
-  let symbol = peekSymbol(cursor);
-  while (PRECEDENCES[symbol] >= minPrecedence) {
-    cursor.index += 1;
-    steps.push({
-      operator: symbol as BinaryOperator,
-      operand: parseExpression(cursor, PRECEDENCES[symbol] + 1),
-    });
-    symbol = peekSymbol(cursor);
+  if (!isAtOperator(cursor, minPrecedence)) {
+    return first;
   }
-  return steps.length > 0 ? { type: 'operation', first, steps } : first;
+  const steps = [parseStep(cursor)];
+  while (isAtOperator(cursor, minPrecedence)) {
+    steps.push(parseStep(cursor));
+  }
+  return { type: 'operation', first, steps };
+}
+
+function parseExpression(cursor: Cursor): AstNode {
+  return parseOperation(cursor, 1);
 }
 
 /** Never throws. The leading `=` is optional. */
 export function parseFormula(source: string): ParseResult {
-  const cursor = { tokens: tokenizeFormula(source), index: 0, depth: 0 };
+  const cursor: Cursor = {
+    tokens: tokenizeFormula(source),
+    index: -1,
+    symbol: '',
+    depth: 0,
+    references: [],
+  };
+  advanceCursor(cursor);
   try {
     acceptSymbol(cursor, '=');
     const ast = parseExpression(cursor);
     return cursor.index < cursor.tokens.length
       ? { failure: 'syntax' }
-      : { ast };
+      : { ast, references: cursor.references };
   } catch (error) {
     if (error instanceof ParseError) {
       return { failure: error.failure };

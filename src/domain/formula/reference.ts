@@ -1,9 +1,13 @@
 import {
   COLUMN_COUNT,
+  createRange,
   getColumnIndex,
   getColumnName,
+  isInGrid,
+  parseCellRef,
   ROW_COUNT,
   type CellPosition,
+  type CellRange,
 } from './grid';
 
 export type ReferenceCorner = CellPosition & {
@@ -70,6 +74,17 @@ export function parseReference(text: string): Reference {
     from: parseCorner(text.slice(0, colonIndex).trim(), FIRST_POSITION),
     to: parseCorner(text.slice(colonIndex + 1).trim(), LAST_POSITION),
   };
+}
+
+/** The cells of a reference token, or undefined when they are not all in the grid. */
+export function parseRange(text: string): CellRange | undefined {
+  // Most references are a plain `A1`, which needs no more than this.
+  const position = parseCellRef(text);
+  if (isInGrid(position)) {
+    return createRange(position, position);
+  }
+  const { from, to } = parseReference(text);
+  return isInGrid(from) && isInGrid(to) ? createRange(from, to) : undefined;
 }
 
 function formatCorner(

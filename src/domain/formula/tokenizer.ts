@@ -31,16 +31,44 @@ const CELL = COLUMN + ROW;
 const COLON = ' *: *';
 const REFERENCE = `${CELL}(?:${COLON}${CELL})?|${COLUMN}${COLON}${COLUMN}|${ROW}:${ROW}`;
 
-/** In priority order. The lookahead keeps a name such as `LOG10(` from being a reference. */
-const TOKEN_RULES: TokenRule[] = [
-  { type: 'reference', pattern: new RegExp(`(?:${REFERENCE})(?![\\w(])`, 'y') },
-  { type: 'number', pattern: /(?:\d+\.?\d*|\.\d+)(?:[Ee][+-]?\d+)?/y },
+/** For a token that starts with a digit or a point. The lookahead leaves `1:5` to the next rule. */
+const NUMERIC_RULES: TokenRule[] = [
+  {
+    type: 'number',
+    pattern: /(?!\d+:\$?\d)(?:\d+\.?\d*|\.\d+)(?:[Ee][+-]?\d+)?/y,
+  },
+  { type: 'reference', pattern: new RegExp(`${ROW}:${ROW}`, 'y') },
+];
+
+/** The lookahead keeps a name such as `LOG10(` from being a reference. */
+const REFERENCE_PATTERN = new RegExp(`(?:${REFERENCE})(?![\\w(])`, 'y');
+
+const OTHER_RULES: TokenRule[] = [
+  { type: 'reference', pattern: REFERENCE_PATTERN },
   { type: 'name', pattern: /[A-Za-z_$\u3041-\u9fff][\w.$\u3041-\u9fff]*/y },
   { type: 'symbol', pattern: /<>|[<>]=?/y },
   { type: 'error', pattern: /#(?:DIV\/0|N\/A|NAME|NUM|REF|VALUE)[!?]?/iy },
 ];
 
+const NUMERIC_CHARACTERS = new Set('0123456789.');
 const SINGLE_SYMBOLS = new Set('=+-*/^%&(),:;{}');
+
+function readMatch(
+  pattern: RegExp,
+  source: string,
+  start: number,
+): string | undefined {
+  pattern.lastIndex = start;
+  return pattern.exec(source)?.[0].toUpperCase();
+}
+
+/** The text of the half-width reference token that begins at `start`, if there is one. */
+export function readReference(
+  source: string,
+  start: number,
+): string | undefined {
+  return readMatch(REFERENCE_PATTERN, source, start);
+}
 
 /**
  * Smart punctuation types “ and ”, so they delimit a string too. Inside a
@@ -82,17 +110,12 @@ function readToken(
   if (character === '"') {
     return readString(source, normalized, start);
   }
-  for (let index = 0; index < TOKEN_RULES.length; index += 1) {
-    const { type, pattern } = TOKEN_RULES[index];
-    pattern.lastIndex = start;
-    const match = pattern.exec(normalized);
-    if (match) {
-      return {
-        type,
-        text: match[0].toUpperCase(),
-        start,
-        end: pattern.lastIndex,
-      };
+  const rules = NUMERIC_CHARACTERS.has(character) ? NUMERIC_RULES : OTHER_RULES;
+  for (let index = 0; index < rules.length; index += 1) {
+    const { type, pattern } = rules[index];
+    const text = readMatch(pattern, normalized, start);
+    if (text) {
+      return { type, text, start, end: start + text.length };
     }
   }
   return character.trim() === ''

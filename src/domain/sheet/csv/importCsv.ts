@@ -10,6 +10,7 @@ import {
 } from '../limits';
 import { escapeInput } from '../values/input';
 import { CsvImportError } from './csvImportError';
+import { convertYearLastDates } from './dateOrder';
 import { convertDecimalComma, detectDecimalComma } from './decimalComma';
 import { chooseDelimiter } from './delimiter';
 import { removeFormulaGuard } from './formulaGuard';
@@ -17,6 +18,9 @@ import { getColumnCount, trimTable } from './table';
 
 /** Excel's optional first line, which names the delimiter. */
 const DELIMITER_LINE_PATTERN = /^sep=([,;|\t])\n/i;
+
+/** Accounting software writes a negative amount as `24.80-`. */
+const TRAILING_MINUS_PATTERN = /^([1-9][\d.,]*|0[.,]\d+)-$/;
 
 type Table = { rows: string[][]; delimiter: string };
 
@@ -28,7 +32,8 @@ export function assertCsvFileSize(sizeBytes: number): void {
 }
 
 function parseTable(fileText: string): Table {
-  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  // Papa Parse takes one kind of line end per file. Fixed-width exports pad with NUL.
+  const text = fileText.replace(/\r{0,2}\n|\r/g, '\n').replaceAll('\0', '');
   const delimiter =
     DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? chooseDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(
@@ -59,17 +64,20 @@ function assertTableSize(rows: string[][]): void {
 }
 
 /**
- * The fields by column, with decimal points. A column's own numbers decide how
- * it reads `1,234`; failing that the file's do, and then its delimiter.
+ * The fields by column, with numbers and dates as they would be typed. A column's
+ * own numbers decide how it reads `1,234`; failing that the file's do, and then its delimiter.
  */
 function readColumns({ rows, delimiter }: Table): string[][] {
   const isCommaFile =
     delimiter !== ',' && (detectDecimalComma(rows.flat()) ?? delimiter === ';');
   return range(getColumnCount(rows)).map(columnIndex => {
-    const fields = rows.map(row => row[columnIndex] ?? '');
-    return (detectDecimalComma(fields) ?? isCommaFile)
-      ? fields.map(convertDecimalComma)
-      : fields;
+    const fields = rows.map(row =>
+      (row[columnIndex] ?? '').replace(TRAILING_MINUS_PATTERN, '-$1'),
+    );
+    const hasDecimalComma = detectDecimalComma(fields) ?? isCommaFile;
+    return convertYearLastDates(
+      hasDecimalComma ? fields.map(convertDecimalComma) : fields,
+    );
   });
 }
 

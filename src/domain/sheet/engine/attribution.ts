@@ -1,5 +1,9 @@
 import type { AstNode } from '../../formula/ast';
-import { formatCellRef } from '../../formula/grid';
+import {
+  formatCellRef,
+  isSingleCell,
+  type CellPosition,
+} from '../../formula/grid';
 import { CellError } from '../values/cellError';
 import type { Operand } from '../values/matrix';
 import type { EvaluationContext } from './context';
@@ -15,35 +19,44 @@ export function isUnattributedError(
   );
 }
 
+function getReferencedCell(
+  node: AstNode,
+  { ranges }: EvaluationContext,
+): CellPosition | undefined {
+  const range = node.type === 'reference' ? ranges[node.index] : undefined;
+  return range && isSingleCell(range)
+    ? { rowIndex: range.top, columnIndex: range.left }
+    : undefined;
+}
+
 /** Attributes a failed coercion to the cell among `nodes` that holds the rejected text. */
 export function attributeToTextCell(
   error: CellError,
   nodes: AstNode[],
   context: EvaluationContext,
 ): CellError {
-  if (error.cause === 'wrongType') {
-    for (const node of nodes) {
-      if (
-        node.type === 'cell' &&
-        context.getValue(node.position.rowIndex, node.position.columnIndex) ===
-          error.subject
-      ) {
-        return new CellError('textCell', {
-          cellRef: formatCellRef(node.position),
-        });
-      }
-    }
+  if (error.cause !== 'wrongType') {
+    return error;
   }
-  return error;
+  const textCell = nodes
+    .map(node => getReferencedCell(node, context))
+    .find(
+      cell =>
+        cell &&
+        context.getValue(cell.rowIndex, cell.columnIndex) === error.subject,
+    );
+  return textCell
+    ? new CellError('textCell', { cellRef: formatCellRef(textCell) })
+    : error;
 }
 
 export function attributeToDivisor(
   error: CellError,
   divisor: AstNode,
+  context: EvaluationContext,
 ): CellError {
-  return error.cause === 'divisionByZero' && divisor.type === 'cell'
-    ? new CellError('zeroDivisorCell', {
-        cellRef: formatCellRef(divisor.position),
-      })
+  const divisorCell = getReferencedCell(divisor, context);
+  return error.cause === 'divisionByZero' && divisorCell
+    ? new CellError('zeroDivisorCell', { cellRef: formatCellRef(divisorCell) })
     : error;
 }

@@ -10,6 +10,8 @@ export type EvaluationContext = {
   getValue(rowIndex: number, columnIndex: number): CellValue;
   aggregateRange(range: CellRange, reduce: Reducer): Aggregate;
   todaySerial: number;
+  /** The cells of each reference in the current formula. */
+  ranges: CellRange[];
   /** The elements that the current formula has processed. */
   elementCount: number;
 };

@@ -1,26 +1,24 @@
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import {
   COLUMN_COUNT,
-  formatCellRef,
+  isSingleCell,
   ROW_COUNT,
   type CellPosition,
 } from '../../formula/grid';
-import type { CellRef } from '../../../types/sheet';
 import type { CellValue } from '../values/cellValue';
 import type { CellContent, Formula } from './content';
 
-export type Cell = CellPosition & {
-  cellRef: CellRef;
-  content: CellContent;
-  value: CellValue;
-  /**
-   * A `stale` cell awaits recalculation, and a `waiting` one awaits its
-   * precedents. A `circular` cell is in a cycle or depends on one.
-   */
-  status: 'resolved' | 'stale' | 'waiting' | 'circular';
-  /** The formulas that name this cell. Those that read it through a range are in its column. */
-  dependents: Cell[];
-};
+export type Cell = CellPosition &
+  CellContent & {
+    value: CellValue;
+    /**
+     * A `stale` cell awaits recalculation, and a `waiting` one awaits its
+     * precedents. A `circular` cell is in a cycle or depends on one.
+     */
+    status: 'resolved' | 'stale' | 'waiting' | 'circular';
+    /** The formulas that name this cell. Those that read it through a range are in its column. */
+    dependents: Cell[];
+  };
 
 type Column = {
   cells: (Cell | undefined)[];
@@ -30,8 +28,6 @@ type Column = {
 };
 
 export type DependencyGraph = Column[];
-
-const BLANK_CONTENT: CellContent = { formula: undefined, constant: null };
 
 export function createDependencyGraph(): DependencyGraph {
   return range(COLUMN_COUNT).map(() => ({
@@ -43,14 +39,14 @@ export function createDependencyGraph(): DependencyGraph {
 
 export function getOrCreateCell(
   graph: DependencyGraph,
-  position: CellPosition,
+  rowIndex: number,
+  columnIndex: number,
 ): Cell {
-  const { rowIndex, columnIndex } = position;
   return (graph[columnIndex].cells[rowIndex] ??= {
     rowIndex,
     columnIndex,
-    cellRef: formatCellRef(position),
-    content: BLANK_CONTENT,
+    formula: undefined,
+    constant: null,
     value: null,
     status: 'resolved',
     dependents: [],
@@ -76,29 +72,36 @@ export function setStatus(
   cell.status = status;
 }
 
-function addEdges(graph: DependencyGraph, cell: Cell, formula: Formula): void {
-  formula.positions.forEach(position =>
-    getOrCreateCell(graph, position).dependents.push(cell),
-  );
-  formula.ranges.forEach(({ top, left, bottom, right }) => {
-    const entry = { top, bottom, cell };
-    for (let columnIndex = left; columnIndex <= right; columnIndex += 1) {
-      graph[columnIndex].rangeDependents.push(entry);
+function addEdges(
+  graph: DependencyGraph,
+  cell: Cell,
+  { ranges }: Formula,
+): void {
+  for (let index = 0; index < ranges.length; index += 1) {
+    const { top, left, bottom, right } = ranges[index];
+    if (isSingleCell(ranges[index])) {
+      getOrCreateCell(graph, top, left).dependents.push(cell);
+    } else {
+      const entry = { top, bottom, cell };
+      for (let columnIndex = left; columnIndex <= right; columnIndex += 1) {
+        graph[columnIndex].rangeDependents.push(entry);
+      }
     }
-  });
+  }
 }
 
 function removeEdges(
   graph: DependencyGraph,
   cell: Cell,
-  formula: Formula,
+  { ranges }: Formula,
 ): void {
-  for (const position of formula.positions) {
-    const { dependents } = getOrCreateCell(graph, position);
+  const [singleCells, largerRanges] = partition(ranges, isSingleCell);
+  for (const { top, left } of singleCells) {
+    const { dependents } = getOrCreateCell(graph, top, left);
     dependents.splice(dependents.indexOf(cell), 1);
   }
   const columns = new Set(
-    formula.ranges.flatMap(({ left, right }) => graph.slice(left, right + 1)),
+    largerRanges.flatMap(({ left, right }) => graph.slice(left, right + 1)),
   );
   for (const column of columns) {
     column.rangeDependents = column.rangeDependents.filter(
@@ -110,14 +113,15 @@ function removeEdges(
 export function setContent(
   graph: DependencyGraph,
   cell: Cell,
-  content: CellContent,
+  { formula, constant }: CellContent,
 ): void {
-  if (cell.content.formula) {
-    removeEdges(graph, cell, cell.content.formula);
+  if (cell.formula) {
+    removeEdges(graph, cell, cell.formula);
   }
-  cell.content = content;
-  if (content.formula) {
-    addEdges(graph, cell, content.formula);
+  cell.formula = formula;
+  cell.constant = constant;
+  if (formula) {
+    addEdges(graph, cell, formula);
   }
 }
 
@@ -125,50 +129,50 @@ export function setContent(
 export function collectDependents(
   graph: DependencyGraph,
   roots: Cell[],
-): Set<Cell> {
+): Cell[] {
   const found = new Set(roots);
   const addCell = (cell: Cell): unknown => found.add(cell);
-  // An entry is dropped once it matches, so that the other cells of its column skip it.
-  const unmatched = graph.map(column => column.rangeDependents);
+  // A range is dropped once it matches, so that the other cells of its column skip it.
+  const unmatchedRanges = graph.map(column => column.rangeDependents);
+
+  function addRangeDependents({ rowIndex, columnIndex }: Cell): void {
+    const [matched, unmatched] = partition(
+      unmatchedRanges[columnIndex],
+      ({ top, bottom }) => top <= rowIndex && rowIndex <= bottom,
+    );
+    matched.forEach(({ cell }) => addCell(cell));
+    unmatchedRanges[columnIndex] = unmatched;
+  }
+
   // Set.forEach also visits the cells that are added meanwhile.
-  found.forEach(({ rowIndex, columnIndex, dependents }) => {
-    dependents.forEach(addCell);
-    if (unmatched[columnIndex].length > 0) {
-      unmatched[columnIndex] = unmatched[columnIndex].filter(
-        ({ top, bottom, cell }) => {
-          const isMatch = top <= rowIndex && rowIndex <= bottom;
-          if (isMatch) {
-            addCell(cell);
-          }
-          return !isMatch;
-        },
-      );
+  found.forEach(cell => {
+    cell.dependents.forEach(addCell);
+    if (unmatchedRanges[cell.columnIndex].length > 0) {
+      addRangeDependents(cell);
     }
   });
-  return found;
+  return Array.from(found);
 }
 
-/** The precedents of `formula` whose status is not `resolved`, in a fixed order. */
-export function listUnresolvedPrecedents(
+/** The first precedent of `formula` whose status is not `resolved`. */
+export function findUnresolvedPrecedent(
   graph: DependencyGraph,
-  { positions, ranges }: Formula,
-): Cell[] {
-  const precedents: Cell[] = [];
-  const addIfUnresolved = (cell: Cell | undefined): void => {
-    if (cell && cell.status !== 'resolved') {
-      precedents.push(cell);
-    }
-  };
-  positions.forEach(({ rowIndex, columnIndex }) =>
-    addIfUnresolved(graph[columnIndex].cells[rowIndex]),
-  );
-  ranges.forEach(({ top, left, bottom, right }) => {
+  { ranges }: Formula,
+): Cell | undefined {
+  for (let index = 0; index < ranges.length; index += 1) {
+    const { top, left, bottom, right } = ranges[index];
     for (let columnIndex = left; columnIndex <= right; columnIndex += 1) {
       const { cells, unresolvedCount } = graph[columnIndex];
-      if (unresolvedCount > 0) {
-        cells.slice(top, bottom + 1).forEach(addIfUnresolved);
+      if (unresolvedCount === 0) {
+        continue;
+      }
+      for (let rowIndex = top; rowIndex <= bottom; rowIndex += 1) {
+        const cell = cells[rowIndex];
+        if (cell && cell.status !== 'resolved') {
+          return cell;
+        }
       }
     }
-  });
-  return precedents;
+  }
+  return undefined;
 }

@@ -1,8 +1,8 @@
 import type { AstNode, CallNode, OperationNode } from '../../formula/ast';
 import { Decimal, ONE } from '../../formula/decimal';
 import {
-  createRange,
   formatCellRef,
+  isSingleCell,
   type CellPosition,
   type CellRange,
 } from '../../formula/grid';
@@ -15,7 +15,7 @@ import {
   createMatrixFromRows,
   getElement,
   isMatrix,
-  unwrapSingle,
+  requireSingleValue,
   type Matrix,
   type Operand,
 } from '../values/matrix';
@@ -24,6 +24,7 @@ import {
   attributeToTextCell,
   isUnattributedError,
 } from './attribution';
+import type { Formula } from './content';
 import { addElementCount, type EvaluationContext } from './context';
 import { callFunction } from './functionCall';
 import { applyOperator } from './operators';
@@ -67,7 +68,8 @@ function evaluateOperation(
     );
     if (isUnattributedError(result) && result !== left) {
       const error = attributeToTextCell(result, [first, operand], context);
-      result = operator === '/' ? attributeToDivisor(error, operand) : error;
+      result =
+        operator === '/' ? attributeToDivisor(error, operand, context) : error;
     }
   }
   return result;
@@ -85,8 +87,9 @@ function evaluateCall(
     throw new CellError('argumentCount', { subject: name });
   }
   const operands = args.map((node, index) =>
-    node.type === 'cell' && getParameter(definition, index).kind === 'range'
-      ? readRange(createRange(node.position), context)
+    node.type === 'reference' &&
+    getParameter(definition, index).kind === 'range'
+      ? readRange(context.ranges[node.index], context)
       : evaluateNode(node, context),
   );
   const result = callFunction(definition, operands, context);
@@ -116,19 +119,18 @@ function evaluateScaled(
  */
 function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
   switch (node.type) {
-    case 'cell':
-      return context.getValue(
-        node.position.rowIndex,
-        node.position.columnIndex,
-      );
+    case 'reference': {
+      const range = context.ranges[node.index];
+      return isSingleCell(range)
+        ? context.getValue(range.top, range.left)
+        : readRange(range, context);
+    }
     case 'number':
       return createNumberValue(node.value);
     case 'operation':
       return evaluateOperation(node, context);
     case 'call':
       return evaluateCall(node, context);
-    case 'range':
-      return readRange(node.range, context);
     case 'string':
     case 'boolean':
       return node.value;
@@ -161,12 +163,11 @@ function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
 }
 
 function evaluateToValue(ast: AstNode, context: EvaluationContext): CellValue {
-  context.elementCount = 0;
   try {
-    const result = unwrapSingle(evaluateNode(ast, context));
-    return isMatrix(result)
-      ? new CellError('multipleValues')
-      : (result ?? ZERO_VALUE);
+    const result = evaluateNode(ast, context);
+    return (
+      (isMatrix(result) ? requireSingleValue(result) : result) ?? ZERO_VALUE
+    );
   } catch (thrown) {
     return recoverCellError(thrown);
   }
@@ -174,11 +175,13 @@ function evaluateToValue(ast: AstNode, context: EvaluationContext): CellValue {
 
 /** Evaluates the formula of the cell at `position`. Its precedents must be up to date. */
 export function evaluateFormula(
-  ast: AstNode,
+  { template, ranges }: Formula,
   position: CellPosition,
   context: EvaluationContext,
 ): CellValue {
-  const value = evaluateToValue(ast, context);
+  context.ranges = ranges;
+  context.elementCount = 0;
+  const value = evaluateToValue(template.ast, context);
   return isUnattributedError(value)
     ? new CellError(value.cause, {
         cellRef: formatCellRef(position),

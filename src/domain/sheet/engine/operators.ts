@@ -5,7 +5,7 @@ import {
   subtractDecimals,
   type Decimal,
 } from '../../formula/decimal';
-import { divideDecimals, raiseToPower } from '../values/arithmetic';
+import { getQuotient, raiseToPower } from '../values/arithmetic';
 import { recoverCellError } from '../values/cellError';
 import {
   createNumberValue,
@@ -63,7 +63,7 @@ const OPERATIONS: Record<BinaryOperator, Operation> = {
   '+': defineArithmetic(addDecimals, getSumFormat),
   '-': defineArithmetic(subtractDecimals, getSumFormat),
   '*': defineArithmetic((left, right) => left.times(right), getProductFormat),
-  '/': defineArithmetic(divideDecimals, getQuotientFormat),
+  '/': defineArithmetic(getQuotient, getQuotientFormat),
   '^': defineArithmetic(raiseToPower, () => undefined),
   '&': concatenateValues,
   ...mapValues(ORDER_TESTS, defineComparison),

@@ -1,9 +1,10 @@
 import type { CellRef } from '../../../types/sheet';
+import { formatCellRef } from '../../formula/grid';
 import { CellError } from '../values/cellError';
 import { areValuesIdentical, type CellValue } from '../values/cellValue';
 import type { EvaluationContext } from './context';
 import {
-  listUnresolvedPrecedents,
+  findUnresolvedPrecedent,
   setStatus,
   type Cell,
   type DependencyGraph,
@@ -31,7 +32,7 @@ export function createCycleError(
 
 /** Names the same cells of `cycle` wherever the search entered it. */
 function describeCycle(cycle: Cell[]): CellError {
-  const cellRefs = cycle.map(cell => cell.cellRef);
+  const cellRefs = cycle.map(formatCellRef);
   const firstRef = cellRefs.reduce((left, right) =>
     right < left ? right : left,
   );
@@ -64,68 +65,52 @@ function assignCycleErrors(blockers: Blockers, assignValue: AssignValue): void {
  * references can be 2,600 cells long.
  */
 export function evaluateStaleCells(
+  staleCells: Cell[],
   graph: DependencyGraph,
   context: EvaluationContext,
-): CellRef[] {
-  const changedRefs: CellRef[] = [];
+): Cell[] {
+  const changedCells: Cell[] = [];
   const blockers: Blockers = new Map();
-  const stack: { cell: Cell; precedents: Cell[]; nextIndex: number }[] = [];
+  const stack: Cell[] = [];
 
   const assignValue: AssignValue = (cell, value, status) => {
     setStatus(graph, cell, status);
     if (!areValuesIdentical(cell.value, value)) {
       cell.value = value;
-      changedRefs.push(cell.cellRef);
+      changedCells.push(cell);
     }
   };
 
   function evaluateCell(cell: Cell): void {
-    const { formula, constant } = cell.content;
+    const { formula, constant } = cell;
     assignValue(
       cell,
-      formula ? evaluateFormula(formula.ast, cell, context) : constant,
+      formula ? evaluateFormula(formula, cell, context) : constant,
       'resolved',
     );
   }
 
-  function visitCell(cell: Cell | undefined): void {
-    if (cell?.status !== 'stale') {
-      return;
-    }
-    const { formula } = cell.content;
-    const precedents = formula ? listUnresolvedPrecedents(graph, formula) : [];
-    if (precedents.length === 0) {
-      evaluateCell(cell);
-    } else {
-      setStatus(graph, cell, 'waiting');
-      stack.push({ cell, precedents, nextIndex: 0 });
-    }
-  }
-
-  function resolveCell(root: Cell | undefined): void {
-    visitCell(root);
-    while (stack.length > 0) {
-      const frame = stack[stack.length - 1];
-      const precedent: Cell | undefined = frame.precedents[frame.nextIndex];
+  function resolveCell(root: Cell): void {
+    let cell = root.status === 'stale' ? root : undefined;
+    while (cell) {
+      const { formula } = cell;
+      const precedent = formula && findUnresolvedPrecedent(graph, formula);
       if (!precedent) {
-        stack.pop();
-        evaluateCell(frame.cell);
+        evaluateCell(cell);
+        cell = stack.pop();
       } else if (precedent.status === 'stale') {
-        visitCell(precedent);
-      } else if (precedent.status === 'resolved') {
-        frame.nextIndex += 1;
+        setStatus(graph, cell, 'waiting');
+        stack.push(cell);
+        cell = precedent;
       } else {
-        stack.pop();
-        blockers.set(frame.cell, precedent);
+        setStatus(graph, cell, 'waiting');
+        blockers.set(cell, precedent);
+        cell = stack.pop();
       }
     }
   }
 
-  for (const column of graph) {
-    if (column.unresolvedCount > 0) {
-      column.cells.forEach(resolveCell);
-    }
-  }
+  staleCells.forEach(resolveCell);
   assignCycleErrors(blockers, assignValue);
-  return changedRefs;
+  return changedCells;
 }

@@ -11,7 +11,8 @@ import { compareValues, ORDER_TESTS } from '../values/comparison';
 import { parseBoolean, parseNumericText } from '../values/input';
 import { assertSameSize, listValues, type Matrix } from '../values/matrix';
 import { aggregateValues } from './aggregation';
-import { defineScalar } from './parameters';
+import type { Parameter } from './definition';
+import { coerceToMatrix, defineScalar } from './parameters';
 import { createWildcardMatcher } from './wildcards';
 
 type Predicate = (value: CellValue) => boolean;
@@ -79,6 +80,13 @@ export const CRITERION = defineScalar<Predicate>(criterion => {
     isCellError(criterion) ? criterion.code : (criterion ?? ZERO_VALUE),
   );
 });
+
+/** The third argument of SUMIF and AVERAGEIF. When it is missing or empty, the first one is used. */
+export const SOURCE_RANGE: Parameter<Matrix | undefined> = {
+  kind: 'range',
+  isOptional: true,
+  convert: operand => (operand === null ? undefined : coerceToMatrix(operand)),
+};
 
 /** The values of `source` at the positions that meet every condition. */
 export function selectMatches(

@@ -9,7 +9,7 @@ import {
   type RoundingMode,
 } from '../../formula/decimal';
 import { reduceToSum } from '../values/aggregate';
-import { divideDecimals, raiseToPower } from '../values/arithmetic';
+import { getQuotient, raiseToPower } from '../values/arithmetic';
 import { CellError } from '../values/cellError';
 import {
   createNumberValue,
@@ -26,7 +26,7 @@ import {
   getResult,
   listNumbers,
 } from './aggregation';
-import { CRITERION, sumMatches } from './criteria';
+import { CRITERION, SOURCE_RANGE, sumMatches } from './criteria';
 import {
   defineFunction,
   defineGroupFunction,
@@ -78,13 +78,13 @@ function roundToMultiple(
   }
   const stepCount = value.number.isZero()
     ? ZERO
-    : roundDecimal(divideDecimals(value.number, step), 0, mode);
+    : roundDecimal(getQuotient(value.number, step), 0, mode);
   return deriveValue(value, stepCount.times(step));
 }
 
 /** The result has the sign of `divisor`. */
 function getRemainder(dividend: Decimal, divisor: Decimal): Decimal {
-  const quotient = removeResidue(divideDecimals(dividend, divisor));
+  const quotient = removeResidue(getQuotient(dividend, divisor));
   return dividend.isInteger() && divisor.isInteger()
     ? dividend.modulo(divisor)
     : subtractDecimals(dividend, quotient.floor().times(divisor));
@@ -121,7 +121,7 @@ export const MATH_FUNCTIONS = {
   }),
   SUMPRODUCT: defineListFunction(RANGE, sumProducts),
   SUMIF: defineFunction(
-    [RANGE, CRITERION, makeOptional(RANGE, undefined)],
+    [RANGE, CRITERION, SOURCE_RANGE],
     (range, criterion, source) =>
       getResult(sumMatches(source ?? range, [[range, criterion]])),
   ),

@@ -36,9 +36,12 @@ export const NUMBER = defineScalar<Decimal>(
 );
 
 /** Truncated towards zero. */
-export const INTEGER = defineScalar(value =>
-  removeResidue(coerceToNumber(value).number).trunc().toNumber(),
-);
+export const INTEGER = defineScalar(value => {
+  const { number } = coerceToNumber(value);
+  return (
+    number.isInteger() ? number : removeResidue(number).trunc()
+  ).toNumber();
+});
 
 export const TEXT = defineScalar(coerceToText);
 
@@ -61,10 +64,13 @@ export const RANGE_OR_VALUE: Parameter<Operand> = {
   convert: operand => operand,
 };
 
+export function coerceToMatrix(operand: Operand): Matrix {
+  return isMatrix(operand)
+    ? operand
+    : createMatrixFromRows([[requireValid(operand)]]);
+}
+
 export const RANGE: Parameter<Matrix> = {
   kind: 'range',
-  convert: operand =>
-    isMatrix(operand)
-      ? operand
-      : createMatrixFromRows([[requireValid(operand)]]),
+  convert: coerceToMatrix,
 };

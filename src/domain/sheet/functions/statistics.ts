@@ -31,6 +31,7 @@ import {
   CRITERION,
   isBlankOrEmpty,
   selectMatches,
+  SOURCE_RANGE,
   sumMatches,
 } from './criteria';
 import {
@@ -121,7 +122,7 @@ export const STATISTICS_FUNCTIONS = {
     getAverage(aggregateOperands(operands, reduceToSum)),
   ),
   AVERAGEIF: defineFunction(
-    [RANGE, CRITERION, makeOptional(RANGE, undefined)],
+    [RANGE, CRITERION, SOURCE_RANGE],
     (range, criterion, source) =>
       getAverage(sumMatches(source ?? range, [[range, criterion]])),
   ),

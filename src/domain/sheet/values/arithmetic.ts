@@ -1,11 +1,15 @@
-import { removeResidue, type Decimal } from '../../formula/decimal';
+import {
+  divideDecimals,
+  removeResidue,
+  type Decimal,
+} from '../../formula/decimal';
 import { CellError } from './cellError';
 
-export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
+export function getQuotient(dividend: Decimal, divisor: Decimal): Decimal {
   if (divisor.isZero()) {
     throw new CellError('divisionByZero');
   }
-  return dividend.dividedBy(divisor);
+  return divideDecimals(dividend, divisor);
 }
 
 export function raiseToPower(base: Decimal, exponent: Decimal): Decimal {

@@ -1,6 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import type { CellFormat } from '../../../types/sheet';
-import { isRepresentable, type Decimal } from '../../formula/decimal';
+import {
+  areDecimalsIdentical,
+  isRepresentable,
+  type Decimal,
+} from '../../formula/decimal';
 import { CellError } from './cellError';
 
 export type NumberFormat = Pick<
@@ -48,7 +52,8 @@ export function createNumberValue(
 export function areValuesIdentical(left: CellValue, right: CellValue): boolean {
   if (isNumberValue(left) && isNumberValue(right)) {
     return (
-      left.number.equals(right.number) && isEqual(left.format, right.format)
+      areDecimalsIdentical(left.number, right.number) &&
+      isEqual(left.format, right.format)
     );
   }
   return left === right || (isCellError(left) && isEqual(left, right));

@@ -1,6 +1,6 @@
 import { normalizeCharacters } from '../../formula/characters';
-import { RELIABLE_DIGIT_COUNT } from '../../formula/decimal';
-import type { NumberValue } from './cellValue';
+import { parseDecimal, RELIABLE_DIGIT_COUNT } from '../../formula/decimal';
+import { createNumberValue, type NumberValue } from './cellValue';
 import { parseDateOrTime } from './dateInput';
 import { parseNumber } from './numberInput';
 
@@ -9,6 +9,9 @@ const MAX_LITERAL_LENGTH = 100;
 
 /** Smart punctuation and Japanese keyboards type the last three for an apostrophe. */
 const TEXT_PREFIXES = new Set("'‘’＇");
+
+/** A number that the default format shows exactly as typed. Most input is one. */
+const PLAIN_NUMBER_PATTERN = /^-?(?:[1-9]\d{0,8}|0)(?:\.\d{0,5}[1-9])?$/;
 
 /** Digits that a number would alter: a leading zero, a phone number's plus, or too many. */
 const IDENTIFIER_PATTERN = new RegExp(
@@ -51,6 +54,9 @@ export function parseTypedInput(
   }
   if (TEXT_PREFIXES.has(input[0])) {
     return input.slice(1);
+  }
+  if (PLAIN_NUMBER_PATTERN.test(input)) {
+    return createNumberValue(parseDecimal(input));
   }
   const literal = normalizeLiteral(input);
   return IDENTIFIER_PATTERN.test(literal)

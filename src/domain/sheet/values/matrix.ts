@@ -57,11 +57,12 @@ export function listValues(operand: Operand): CellValue[] {
   return values;
 }
 
-/** Replaces a 1×1 matrix with its value. */
-export function unwrapSingle(operand: Operand): Operand {
-  return isMatrix(operand) && countElements(operand) === 1
-    ? operand.getValue(0, 0)
-    : operand;
+/** A result does not spill into the neighbouring cells. */
+export function requireSingleValue(matrix: Matrix): CellValue {
+  if (countElements(matrix) > 1) {
+    throw new CellError('multipleValues');
+  }
+  return matrix.getValue(0, 0);
 }
 
 /** Broadcasts as Excel does: a single value, row or column repeats, and a missing element is #N/A. */

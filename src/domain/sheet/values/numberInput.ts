@@ -5,9 +5,6 @@ import {
   type NumberValue,
 } from './cellValue';
 
-/** A number that the default format shows exactly as typed. Most input is one. */
-const PLAIN_PATTERN = /^-?\d{1,9}(?:\.\d{0,5}[1-9])?$/;
-
 const NUMBER_PATTERN = new RegExp(
   [
     '^([+-]?)', // sign
@@ -40,9 +37,6 @@ function getTypedFormat(
 }
 
 export function parseNumber(text: string): NumberValue | undefined {
-  if (PLAIN_PATTERN.test(text)) {
-    return createNumberValue(parseDecimal(text));
-  }
   const match = NUMBER_PATTERN.exec(text.replace(PARENTHESIZED_PATTERN, '-$1'));
   if (!match) {
     return undefined;
