@@ -1,0 +1,23 @@
+import { decodeText } from '../../src/utils/decodeText';
+
+function decodeHex(hex) {
+  return decodeText(Uint8Array.from(Buffer.from(hex, 'hex')));
+}
+
+test.each([
+  ['ASCII', '70656e2c31', 'pen,1'],
+  ['UTF-8', 'e59381e5908d2ce3838ee383bce38388', '品名,ノート'],
+  ['UTF-8 with a BOM', 'efbbbfe59381e5908d2ce3838ee383bce38388', '品名,ノート'],
+  ['UTF-16LE', 'fffec1540d542c00ce30fc30c830', '品名,ノート'],
+  ['UTF-16BE', 'feff54c1540d002c30ce30fc30c8', '品名,ノート'],
+  ['CP932', '956996bc2c836d815b83678740', '品名,ノート①'],
+  ['EUC-JP', 'c9caccbe2ca5cea1bca5c8', '品名,ノート'],
+  ['Windows-1252', '436166e9206372e86d652c352080', 'Café crème,5 €'],
+  ['an empty file', '', ''],
+])('decodeText reads %s', (_, hex, expected) => {
+  expect(decodeHex(hex)).toBe(expected);
+});
+
+test('decodeText returns undefined for a PNG image', () => {
+  expect(decodeHex('89504e470d0a1a0a0000000d49484452')).toBeUndefined();
+});
