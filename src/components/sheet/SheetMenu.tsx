@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { useStores } from '../../context/StoresContext';
+import { pickContent } from '../../domain/sheet/editing/content';
+import { useCsvExport } from '../../hooks/sheet/useCsvExport';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import type { Sheet } from '../../types/sheet';
+import { truncateText } from '../../utils/text';
+import { showToast } from '../../utils/toast';
+import { ActionSheet, NameSheet, type MenuAction } from '../common';
+
+type SheetMenuProps = {
+  /** The menu is open while this is set. The rename form outlives it, so keep the component mounted. */
+  sheet: Sheet | undefined;
+  onRename: (name: string, sheet: Sheet) => void;
+  onDeleted?: () => void;
+  onClosed: () => void;
+};
+
+export function SheetMenu({
+  sheet,
+  onRename,
+  onDeleted,
+  onClosed,
+}: SheetMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { sheets } = useStores().collections;
+  const deleteWithUndo = useDeleteWithUndo(sheets);
+  const exportSheet = useCsvExport();
+  const [renamedSheet, setRenamedSheet] = useState<Sheet>();
+
+  function duplicateSheet(original: Sheet): void {
+    const name = t('sheet.list.copyName', { name: original.name }).slice(
+      0,
+      MAX_TITLE_LENGTH,
+    );
+    sheets.createRecord({ ...pickContent(original), name });
+    showToast(t('sheet.list.duplicated', { name: truncateText(name) }));
+  }
+
+  function deleteSheet(target: Sheet): void {
+    deleteWithUndo(target);
+    onDeleted?.();
+  }
+
+  function listActions(target: Sheet): MenuAction[] {
+    return [
+      {
+        icon: 'pencil-outline',
+        label: t('common.rename'),
+        onPress: () => setRenamedSheet(target),
+      },
+      {
+        icon: 'copy-outline',
+        label: t('common.duplicate'),
+        onPress: () => duplicateSheet(target),
+      },
+      {
+        icon: 'share-outline',
+        label: t('sheet.csv.export'),
+        onPress: () => exportSheet(target),
+      },
+      {
+        icon: 'trash-outline',
+        label: t('common.delete'),
+        isDestructive: true,
+        onPress: () => deleteSheet(target),
+      },
+    ];
+  }
+
+  return (
+    <>
+      {sheet && (
+        <ActionSheet
+          title={sheet.name}
+          actions={listActions(sheet)}
+          onClosed={onClosed}
+        />
+      )}
+      {renamedSheet && (
+        <NameSheet
+          title={t('common.rename')}
+          initialName={renamedSheet.name}
+          onSubmit={name => onRename(name, renamedSheet)}
+          onClosed={() => setRenamedSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { COMPACT_FONT_SCALE } from '../../../constants/theme';
+import { replaceText, type Draft } from '../../../domain/sheet/editing/draft';
+import { useSheetEditor } from '../../../hooks/sheet/useSheetEditor';
+import {
+  TextInput,
+  type TextInputHandle,
+  type TextInputProps,
+} from '../../common';
+
+type DraftInputProps = Pick<TextInputProps, 'style'> & {
+  draft: Draft;
+  /**
+   * With the system keyboard the input is uncontrolled, for Japanese composition. It can
+   * then only be emptied, so any other new text needs a new `key`.
+   */
+  usesKeyboard: boolean;
+};
+
+export function DraftInput({
+  draft,
+  usesKeyboard,
+  style,
+}: DraftInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { draftState, updateDraft, moveToNextRow } = useSheetEditor();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [initialDraft] = useState(draft);
+  const { text, start, end } = draft;
+  const isNewAndEmpty =
+    useStore(draftState, state => !state.isTouched) && text === '';
+
+  useEffect(() => {
+    if (usesKeyboard && isNewAndEmpty) {
+      inputRef.current?.clear();
+    }
+  }, [usesKeyboard, isNewAndEmpty]);
+
+  // Runs after the event that changed the draft, which may have moved the focus to its control.
+  useEffect(() => {
+    const timeout = setTimeout(() => inputRef.current?.focus(), 0);
+    return () => clearTimeout(timeout);
+  }, [draft]);
+
+  const textProps = usesKeyboard
+    ? {
+        defaultValue: initialDraft.text,
+        selection: draft === initialDraft ? { start, end } : undefined,
+      }
+    : { value: text, selection: { start, end } };
+
+  return (
+    <TextInput
+      {...textProps}
+      ref={inputRef}
+      aria-label={t('sheet.editor.input')}
+      autoFocus
+      multiline
+      scrollEnabled={false}
+      autoCapitalize="none"
+      spellCheck={false}
+      showSoftInputOnFocus={usesKeyboard}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      blurOnSubmit
+      textBreakStrategy="simple"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      onChangeText={newText =>
+        updateDraft(current => replaceText(current, newText))
+      }
+      onSelectionChange={({ nativeEvent }) =>
+        updateDraft(current => ({ ...current, ...nativeEvent.selection }))
+      }
+      onSubmitEditing={moveToNextRow}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { SheetEditor } from '../../stores/sheet/sheetEditor';
+
+/** Narrower than the row headers, so that a drag in column A is not a swipe back. */
+const BACK_SWIPE_EDGE_WIDTH = 16;
+
+/** Android's back closes the cell editor first. Any other way of leaving commits the cell and leaves. */
+export function useEditorNavigation(editor: SheetEditor): void {
+  const navigation = useNavigation();
+  const isEditing = useStore(
+    editor.draftState,
+    state => state.draft !== undefined,
+  );
+
+  useEffect(
+    () =>
+      navigation.setOptions({ gestureResponseDistance: BACK_SWIPE_EDGE_WIDTH }),
+    [navigation],
+  );
+
+  usePreventRemove(isEditing, ({ data: { action } }) => {
+    // The navigation container dispatches the system's back, so it has no source route.
+    const isSystemBack =
+      action.type === 'GO_BACK' && action.source === undefined;
+    if (editor.closeEditor() && !isSystemBack) {
+      navigation.dispatch(action);
+    }
+  });
+}

@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CellRange } from '../../domain/formula/grid';
+import {
+  createClip,
+  moveCells,
+  pasteClip,
+  pasteText,
+  type Clip,
+} from '../../domain/sheet/editing/clipboard';
+import type { Clipboard } from '../../services/clipboard';
+import type { DocumentStore } from './documentStore';
+
+/** The outlined source of the last copy or cut. Any edit clears it, which turns a cut into a copy. */
+type ClipboardState = { markedRange: CellRange | undefined; isCut: boolean };
+
+export type ClipboardStore = {
+  clipboardState: StoreApi<ClipboardState>;
+  /** Cut cells stay where they are until they are pasted. */
+  copySelection: (options: { isCut: boolean }) => void;
+  pasteIntoSelection: () => Promise<void>;
+};
+
+const UNMARKED_STATE: ClipboardState = { markedRange: undefined, isCut: false };
+
+export function createClipboardStore(
+  { history, selection, getContent, getValue, applyEdit }: DocumentStore,
+  clipboard: Clipboard,
+): ClipboardStore {
+  const clipboardState = createStore(() => UNMARKED_STATE);
+  let clip: Clip | undefined;
+  history.subscribe(() => clipboardState.setState(UNMARKED_STATE));
+
+  return {
+    clipboardState,
+
+    copySelection({ isCut }) {
+      clip = createClip(getContent(), selection.getState(), getValue);
+      clipboard.setText(clip.text);
+      clipboardState.setState({ markedRange: clip.range, isCut });
+    },
+
+    async pasteIntoSelection() {
+      const text = await clipboard.getText();
+      applyEdit((content, range) => {
+        if (text !== clip?.text) {
+          return pasteText(content, range, text);
+        }
+        return clipboardState.getState().isCut
+          ? moveCells(content, range, clip.range)
+          : pasteClip(content, range, clip);
+      });
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { dragFinger, getButton, getCenter } from '../support/phone';
+import { getCell, tapButtons, tapCell } from '../support/sheet';
+
+const SUPPLIES = /^(Supplies|備品の注文)$/;
+const TIMESHEET = /^(Timesheet|勤務表)$/;
+const BUDGET = /^(Household budget|1〜3月の家計簿)/;
+
+function createEditorScene(sheetName, prepareEditor) {
+  return {
+    link: '/sheet',
+    sample: '1',
+    async prepareScene(page, t) {
+      await page.getByText(sheetName).tap();
+      await getCell(page, 'A1').waitFor();
+      await prepareEditor?.(page, t);
+    },
+  };
+}
+
+function createToolbarScene(cellRef, labelKey) {
+  return createEditorScene(SUPPLIES, async (page, t) => {
+    await tapCell(page, cellRef);
+    await getButton(page, t(labelKey)).tap();
+  });
+}
+
+function createChartScene(kind) {
+  return createEditorScene(
+    kind === 'pie' ? SUPPLIES : BUDGET,
+    async (page, t) => {
+      await getButton(page, t('sheet.chart.title')).tap();
+      await page.getByRole('tab', { name: t(`sheet.chart.${kind}`) }).tap();
+    },
+  );
+}
+
+async function editCell(page, t, cellRef) {
+  await tapCell(page, cellRef);
+  await getButton(page, t('sheet.selection.edit', { cellRef })).tap();
+}
+
+export const scenes = {
+  empty: { link: '/sheet' },
+  list: { link: '/sheet', sample: '1' },
+  new: {
+    link: '/sheet',
+    prepareScene: (page, t) => getButton(page, t('sheet.list.create')).tap(),
+  },
+  'frozen-row': createEditorScene(TIMESHEET),
+  'long-title': createEditorScene(BUDGET),
+  formula: createEditorScene(SUPPLIES, (page, t) => editCell(page, t, 'D9')),
+  arguments: createEditorScene(SUPPLIES, async (page, t) => {
+    await editCell(page, t, 'C7');
+    await getButton(page, 'SUM').tap();
+  }),
+  keyboard: createEditorScene(SUPPLIES, async (page, t) => {
+    await editCell(page, t, 'C7');
+    await getButton(page, t('sheet.editor.showKeyboard')).tap();
+    await page.keyboard.type('=D7+ro');
+  }),
+  functions: createEditorScene(SUPPLIES, async (page, t) => {
+    await editCell(page, t, 'C7');
+    await getButton(page, t('sheet.editor.functions')).tap();
+  }),
+  range: createEditorScene(SUPPLIES, async page => {
+    await dragFinger(
+      page,
+      await getCenter(getCell(page, 'D2')),
+      await getCenter(getCell(page, 'D5')),
+      { holdMs: 600 },
+    );
+  }),
+  error: createEditorScene(SUPPLIES, async (page, t) => {
+    await editCell(page, t, 'B10');
+    await tapButtons(page, [
+      t('sheet.editor.backspace'),
+      '0',
+      t('common.done'),
+    ]);
+    await tapCell(page, 'D10');
+  }),
+  'go-to': createEditorScene(SUPPLIES, (page, t) =>
+    tapButtons(page, [
+      t('sheet.selection.label', { range: 'A1' }),
+      t('sheet.selection.goToSubmit'),
+    ]),
+  ),
+  menu: createToolbarScene('D2', 'common.more'),
+  actions: createToolbarScene('D2', 'sheet.actions.more'),
+  fill: createToolbarScene('E2', 'sheet.actions.fill'),
+  format: createToolbarScene('D2', 'sheet.format.title'),
+  sort: createToolbarScene('D2', 'sheet.actions.sort'),
+  'chart-bar': createChartScene('bar'),
+  'chart-line': createChartScene('line'),
+  'chart-pie': createChartScene('pie'),
+  'chart-empty': createToolbarScene('B13', 'sheet.chart.title'),
+};
