@@ -1,6 +1,8 @@
 import moment from 'moment';
 import { Platform } from 'react-native';
-import type { CalendarEventReadable } from 'react-native-calendar-events';
+import CalendarEvents, {
+  type CalendarEventReadable,
+} from 'react-native-calendar-events';
 import { TOOLS } from '../constants/tools';
 import { getDayRange } from '../domain/schedule/dates';
 import type { Calendar } from '../services/calendar';
@@ -38,10 +40,7 @@ function convertEvent(event: CalendarEventReadable): CalendarEvent {
 export function createNativeCalendar(): Calendar {
   return {
     async getEvents({ startMs, endMs }) {
-      // On iOS the import creates the library's event store, which it never resets. A
-      // store created before the permission is granted can stay empty, so import on use.
-      const library = await import('react-native-calendar-events');
-      const events = await library.default.fetchAllEvents(
+      const events = await CalendarEvents.fetchAllEvents(
         new Date(startMs).toISOString(),
         new Date(endMs).toISOString(),
       );
