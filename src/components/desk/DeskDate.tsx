@@ -5,18 +5,20 @@ import { getNextMidnightMs } from '../../domain/time/boundaries';
 import { useNow } from '../../hooks/useNow';
 import { Text } from '../common';
 
-export function DeskDate(): ReactElement {
+type DeskDateProps = { fontSize: number };
+
+export function DeskDate({ fontSize }: DeskDateProps): ReactElement {
   const { t } = useTranslation();
   const now = moment(useNow(getNextMidnightMs));
   return (
     <Text
-      variant="display"
       weight="medium"
       numberOfLines={1}
-      adjustsFontSizeToFit
+      allowFontScaling={false}
+      style={{ fontSize }}
     >
       {now.format(t('desk.primaryDateFormat'))}{' '}
-      <Text variant="display" color="textMuted">
+      <Text color="textMuted" allowFontScaling={false} style={{ fontSize }}>
         {now.format(t('desk.secondaryDateFormat'))}
       </Text>
     </Text>

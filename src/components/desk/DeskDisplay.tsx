@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { blackTheme, spacing } from '../../constants/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
@@ -8,19 +8,23 @@ import { DeskCalendar } from '../schedule/DeskCalendar';
 import { WeatherChip } from '../weather/WeatherChip';
 import { BatteryChip } from './BatteryChip';
 import { BurnInShift } from './BurnInShift';
-import { DeskClock } from './DeskClock';
-import { DeskDate } from './DeskDate';
+import { DeskDateTime } from './DeskDateTime';
 import { DeskToolbar } from './DeskToolbar';
 
 type DeskDisplayProps = { onOpenMenu: () => void };
 
+/** The screen margin, as a fraction of the window's shorter side. */
+const MARGIN_RATIO = 0.042;
+
 export function DeskDisplay({ onOpenMenu }: DeskDisplayProps): ReactElement {
   const isLandscape = useIsLandscape();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const margin = Math.round(Math.min(width, height) * MARGIN_RATIO);
   const padding = {
-    paddingTop: Math.max(top, spacing.lg),
-    paddingBottom: Math.max(bottom, spacing.lg),
-    paddingHorizontal: Math.max(left, right, spacing.lg) + spacing.xs,
+    paddingTop: Math.max(top, margin),
+    paddingBottom: Math.max(bottom, margin),
+    paddingHorizontal: Math.max(left, right, margin) + spacing.xs,
   };
   return (
     <BlackThemeScope>
@@ -38,8 +42,7 @@ export function DeskDisplay({ onOpenMenu }: DeskDisplayProps): ReactElement {
                 <BatteryChip />
                 <WeatherChip />
               </View>
-              <DeskClock />
-              <DeskDate />
+              <DeskDateTime />
             </View>
             <View style={styles.calendarPane}>
               <DeskCalendar />

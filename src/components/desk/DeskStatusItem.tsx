@@ -29,6 +29,7 @@ export function DeskStatusItem({
         weight="semibold"
         isTabular
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.value}
       >
         {value}
       </Text>
@@ -49,10 +50,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     height: MIN_TOUCH_SIZE,
     maxWidth: 240,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
   },
+  value: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -14,26 +14,41 @@ type DeskToolbarProps = { onOpenMenu: () => void };
 export function DeskToolbar({ onOpenMenu }: DeskToolbarProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
+  const progressItems = (
+    <>
+      <DeskTimerItem />
+      <DeskChecklistItem />
+    </>
+  );
   return (
-    <View style={styles.toolbar}>
-      <KeepAwakeButton />
-      <View style={[styles.items, !isLandscape && styles.portraitItems]}>
-        <DeskTimerItem />
-        <DeskChecklistItem />
-        <DeskNextEventItem />
-        <IconButton
-          icon="apps"
-          label={t('desk.openMenu')}
-          onPress={onOpenMenu}
-        />
+    <>
+      {!isLandscape && (
+        <>
+          <View style={styles.row}>{progressItems}</View>
+          <View style={styles.row}>
+            <DeskNextEventItem />
+          </View>
+        </>
+      )}
+      <View style={styles.toolbar}>
+        <KeepAwakeButton />
+        <View style={[styles.row, styles.center]}>
+          {isLandscape && progressItems}
+          {isLandscape && <DeskNextEventItem />}
+          <IconButton
+            icon="apps"
+            label={t('desk.openMenu')}
+            onPress={onOpenMenu}
+          />
+        </View>
+        <DimButton />
       </View>
-      <DimButton />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  items: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  portraitItems: { flexWrap: 'wrap' },
+  toolbar: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  center: { flex: 1 },
 });

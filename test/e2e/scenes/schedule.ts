@@ -46,6 +46,6 @@ export const scenes = {
     link: '/desk',
     sample: '1',
     now: '2027-05-14T21:08:00+09:00',
-    prepareScene: page => page.getByTestId('event-dot').first().waitFor(),
+    prepareScene: page => page.getByTestId('event-dot').last().waitFor(),
   },
 };
