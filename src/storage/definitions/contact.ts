@@ -1,3 +1,4 @@
+import { summarizeContact } from '../../domain/contact/text';
 import { contactSchema, type Contact } from '../../types/contact';
 import type { CollectionDefinition } from '../../types/record';
 
@@ -5,8 +6,5 @@ export const contactDefinition: CollectionDefinition<Contact> = {
   name: 'contacts',
   toolId: 'contact',
   schema: contactSchema,
-  summarizeRecord: ({ name, reading, phones, emails, note }) => ({
-    title: name,
-    body: [reading, ...phones, ...emails, note].join('\n'),
-  }),
+  summarizeRecord: summarizeContact,
 };
