@@ -11,6 +11,8 @@ import { createWriteQueue, MAX_BATCH_SIZE } from './writeQueue';
 
 type StorageHealth = {
   writeFailure: WriteFailure | undefined;
+  /** Set by a store while it retries the write of a record's file. */
+  fileWriteFailure?: WriteFailure;
   /** Stored values that failed their schema, since the user last dismissed the report. */
   unreadableCount: number;
 };
@@ -24,10 +26,16 @@ export interface Database {
   listKeys(collectionName: string): Promise<string[]>;
   /** Omits missing keys, and reports and omits values that fail `schema`. */
   readValues<T>(keys: string[], schema: z.ZodType<T>): Promise<T[]>;
+  /** Whether storage keeps an unreadable value of a loaded collection. It may refer to files. */
+  hasUnreadableValues(collectionName: string): boolean;
   writeValue(key: string, value: unknown): void;
   removeValue(key: string): void;
   /** Resolves when every queued write is stored, and rejects when one fails. */
   flushWrites(): Promise<void>;
+}
+
+function getCollectionName(key: string): string {
+  return key.split('/', 1)[0];
 }
 
 export function createDatabase(storage: KeyValueStorage): Database {
@@ -41,6 +49,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
     }
   });
   const unreadableValues = new Map<string, string>();
+  const unreadableCollections = new Set<string>();
   let deviceId: string | undefined;
   let keysByCollection: Record<string, string[]> = {};
 
@@ -54,10 +63,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
   });
 
   const keyLoader = createLoader(async () => {
-    keysByCollection = groupBy(
-      await storage.getAllKeys(),
-      key => key.split('/', 1)[0],
-    );
+    keysByCollection = groupBy(await storage.getAllKeys(), getCollectionName);
   });
 
   function getDeviceId(): string {
@@ -87,11 +93,20 @@ export function createDatabase(storage: KeyValueStorage): Database {
           values.push(value);
         } else if (json !== null) {
           unreadableValues.set(key, json);
+          unreadableCollections.add(getCollectionName(key));
           health.setState({ unreadableCount: unreadableValues.size });
         }
       }
     }
     return values;
+  }
+
+  function hasUnreadableValues(collectionName: string): boolean {
+    const movedKeys = keysByCollection.unreadable ?? [];
+    return (
+      unreadableCollections.has(collectionName) ||
+      movedKeys.some(key => key.startsWith(`unreadable/${collectionName}/`))
+    );
   }
 
   function writeValue(key: string, value: unknown): void {
@@ -109,6 +124,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
     getDeviceId,
     listKeys,
     readValues,
+    hasUnreadableValues,
     writeValue,
     removeValue: key => queue.enqueueWrite(key, null),
     flushWrites: queue.flushWrites,

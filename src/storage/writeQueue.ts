@@ -5,7 +5,7 @@ import { getWriteFailure, type WriteFailure } from '../utils/errors';
 /** SQLite limits the number of variables in one statement. */
 export const MAX_BATCH_SIZE = 500;
 
-const RETRY_DELAY_MS = 3000;
+export const RETRY_DELAY_MS = 3000;
 
 type WriteQueue = {
   /** A `json` of null removes the key. */

@@ -9,14 +9,15 @@ import { TopBar } from './TopBar';
 export function StorageBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { health } = useStores().database;
-  const { writeFailure, unreadableCount } = useStore(health);
-  if (writeFailure) {
+  const { writeFailure, fileWriteFailure, unreadableCount } = useStore(health);
+  const failure = writeFailure ?? fileWriteFailure;
+  if (failure) {
     return (
       <TopBar>
         <Banner
           icon="alert-circle"
           title={t('common.storage.notSavedTitle')}
-          message={t(`common.storage.${writeFailure}`)}
+          message={t(`common.storage.${failure}`)}
         />
       </TopBar>
     );
