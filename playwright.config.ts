@@ -22,6 +22,7 @@ export default defineConfig({
     hasTouch: true,
     timezoneId: 'Asia/Tokyo',
     launchOptions: {
+      args: ['--disable-gpu'],
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     },
   },
