@@ -45,7 +45,8 @@ describe('clock', () => {
       orientation: 'landscape',
       seedData: hideSeconds,
     });
-    await advanceClock(5000);
+    // The second minute, since deferred startup tasks read the clock in the first.
+    await advanceClock(65_000);
     const getWallTimeMs = jest.spyOn(app.services.clock, 'getWallTimeMs');
     await advanceClock(54_000);
     expect(getWallTimeMs).not.toHaveBeenCalled();
