@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DAYS_PER_WEEK } from '../../domain/schedule/dates';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { useLocale } from '../../hooks/useLocale';
 import { Text } from '../common';
 import { useMonthGrid } from './MonthGridContext';

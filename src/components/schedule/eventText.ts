@@ -1,6 +1,7 @@
 import moment from 'moment';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { getEventDay } from '../../domain/schedule/agenda';
-import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/schedule/dates';
+import { countDaysBetween } from '../../domain/schedule/dates';
 import { getLocalDate } from '../../domain/time/calendar';
 import { i18n } from '../../i18n';
 import type { CalendarEvent } from '../../types/schedule';

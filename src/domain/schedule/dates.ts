@@ -1,10 +1,9 @@
 import moment from 'moment';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { TimeRange } from '../../types/schedule';
 import { getNextMidnightMs } from '../time/boundaries';
 
 // A `date` is `YYYY-MM-DD` and a `month` is `YYYY-MM`, both in the device's time zone.
-
-export const DAYS_PER_WEEK = 7;
 
 export function getMonth(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from './dates';
+import { DAYS_PER_WEEK } from '../../constants/time';
 
 export type GridMetrics = {
   weekdayRowHeight: number;
