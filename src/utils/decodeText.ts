@@ -1,22 +1,27 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { detect } from 'jschardet';
 
-const ENCODINGS = [
-  'utf-8',
-  'UTF-16',
-  'CP932',
-  'EUC-JP',
-  'Windows-1252',
-  'ascii',
-];
+/** The WHATWG label of each encoding that the detector may choose. */
+const ENCODING_LABELS: Record<string, string> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'UTF-16': 'utf-16',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  CP932: 'shift_jis',
+  'EUC-JP': 'euc-jp',
+  'Windows-1252': 'windows-1252',
+};
 
 /** Detects the encoding and drops a BOM. Returns undefined when `bytes` are not text. */
 export function decodeText(bytes: Uint8Array): string | undefined {
   // jschardet needs this global when it loads, and Hermes has none. Metro's
   // inline requires load it at the call below, provided the import stays a named one.
   (globalThis as { TextDecoder?: unknown }).TextDecoder ??= TextDecoder;
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  const { encoding } = detect(bytes, {
+    detectEncodings: Object.keys(ENCODING_LABELS),
+  });
   return encoding === null
     ? undefined
-    : legacyHookDecode(bytes, encoding === 'CP932' ? 'shift_jis' : encoding);
+    : legacyHookDecode(bytes, ENCODING_LABELS[encoding]);
 }

@@ -10,6 +10,11 @@ test.each([
   ['UTF-8 with a BOM', 'efbbbfe59381e5908d2ce3838ee383bce38388', '品名,ノート'],
   ['UTF-16LE', 'fffec1540d542c00ce30fc30c830', '品名,ノート'],
   ['UTF-16BE', 'feff54c1540d002c30ce30fc30c8', '品名,ノート'],
+  [
+    'UTF-16 without a BOM',
+    '6900740065006d002c0070007200690063006500',
+    'item,price',
+  ],
   ['CP932', '956996bc2c836d815b83678740', '品名,ノート①'],
   ['EUC-JP', 'c9caccbe2ca5cea1bca5c8', '品名,ノート'],
   ['Windows-1252', '436166e9206372e86d652c352080', 'Café crème,5 €'],

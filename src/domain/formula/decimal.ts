@@ -12,8 +12,6 @@ export type Decimal = DecimalJs;
 
 export type RoundingMode = DecimalJs.Rounding;
 
-type Fraction = { numerator: Decimal; denominator: Decimal };
-
 export const Decimal = DecimalJs.clone({
   precision: PRECISION,
   rounding: DecimalJs.ROUND_HALF_UP,
@@ -34,7 +32,7 @@ const literalCache = new Map<string, Decimal>();
 /** decimal.js divides several times faster by an integer of at most this many digits. */
 const SHORT_DIVISOR_DIGIT_COUNT = 7;
 
-const fractionCache = new WeakMap<Decimal, Fraction>();
+const reciprocalCache = new WeakMap<Decimal, Decimal>();
 
 /** `literal` must be validated first: decimal.js also accepts `0x10` and `Infinity`. */
 export function parseDecimal(literal: string): Decimal {
@@ -78,26 +76,22 @@ export function subtractDecimals(left: Decimal, right: Decimal): Decimal {
   return snapToZero(left.minus(right), left, right);
 }
 
-/** 1.07 is 107/100. An integer, or a value with many digits, is itself over 1. */
-function convertToFraction(value: Decimal): Fraction {
-  if (value.isInteger() || value.precision() > SHORT_DIVISOR_DIGIT_COUNT) {
-    return { numerator: value, denominator: ONE };
+/** Computes 1/1.07 as 100/107, once for all the cells that divide by the same constant or cell. */
+function getReciprocal(value: Decimal): Decimal {
+  let reciprocal = reciprocalCache.get(value);
+  if (!reciprocal) {
+    const scale = parseDecimal(`1e${value.decimalPlaces()}`);
+    reciprocal = scale.dividedBy(value.times(scale));
+    reciprocalCache.set(value, reciprocal);
   }
-  const denominator = parseDecimal(`1e${value.decimalPlaces()}`);
-  return { numerator: value.times(denominator), denominator };
+  return reciprocal;
 }
 
-/** The result of `dividend.dividedBy(divisor)`, computed by short division where possible. */
+/** Avoids long division for a divisor such as 1.07, at the cost of the last guard digit. */
 export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
-  let fraction = fractionCache.get(divisor);
-  if (!fraction) {
-    fraction = convertToFraction(divisor);
-    fractionCache.set(divisor, fraction);
-  }
-  const { numerator, denominator } = fraction;
-  return (
-    denominator === ONE ? dividend : dividend.times(denominator)
-  ).dividedBy(numerator);
+  return divisor.isInteger() || divisor.precision() > SHORT_DIVISOR_DIGIT_COUNT
+    ? dividend.dividedBy(divisor)
+    : dividend.times(getReciprocal(divisor));
 }
 
 /** Unlike `compareDecimals`, it compares the guard digits too. */

@@ -1,5 +1,5 @@
 import type { AstNode, BinaryOperator, OperationStep } from './ast';
-import { parseDecimal } from './decimal';
+import { isRepresentable, parseDecimal } from './decimal';
 import type { CellRange } from './grid';
 import { parseRange } from './reference';
 import { tokenizeFormula, type Token } from './tokenizer';
@@ -134,6 +134,13 @@ function parseName(cursor: Cursor, name: string): AstNode {
     : { type: 'unknownName', text: name };
 }
 
+function createNumberNode(literal: string): AstNode {
+  const value = parseDecimal(literal);
+  return isRepresentable(value)
+    ? { type: 'number', value }
+    : { type: 'error', code: '#NUM' };
+}
+
 function addReference(
   { references }: Cursor,
   { text, start, end }: Token,
@@ -153,7 +160,7 @@ function parsePrimary(cursor: Cursor): AstNode {
     case 'reference':
       return addReference(cursor, token);
     case 'number':
-      return { type: 'number', value: parseDecimal(token.text) };
+      return createNumberNode(token.text);
     case 'string':
       return { type: 'string', value: token.text };
     case 'name':

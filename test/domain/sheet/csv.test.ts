@@ -113,8 +113,8 @@ describe('importCsv', () => {
       'Row 2 of this file has a quotation mark (") without its pair.',
     ],
     [
-      'binary data',
-      `PK\x03\x04${'\0\x01'.repeat(50)}`,
+      'the ZIP header of a workbook',
+      'PK\x03\x04\x14\0\x06\0\x08\0\0\0!\0[Content_Types].xml',
       'This is not a CSV file. Save it as CSV and try again.',
     ],
   ])('refuses a file with %s', (_, text, expected) => {

@@ -57,19 +57,16 @@ export function listCells(graph: DependencyGraph): Cell[] {
   return graph.flatMap(({ cells }) => cells.filter(cell => cell !== undefined));
 }
 
-export function setStatus(
-  graph: DependencyGraph,
-  cell: Cell,
-  status: Cell['status'],
-): void {
-  const column = graph[cell.columnIndex];
+export function markStale(graph: DependencyGraph, cell: Cell): void {
   if (cell.status === 'resolved') {
-    column.unresolvedCount += 1;
+    graph[cell.columnIndex].unresolvedCount += 1;
   }
-  if (status === 'resolved') {
-    column.unresolvedCount -= 1;
-  }
-  cell.status = status;
+  cell.status = 'stale';
+}
+
+export function markResolved(graph: DependencyGraph, cell: Cell): void {
+  graph[cell.columnIndex].unresolvedCount -= 1;
+  cell.status = 'resolved';
 }
 
 function addEdges(
@@ -144,14 +141,16 @@ export function collectDependents(
     unmatchedRanges[columnIndex] = unmatched;
   }
 
+  const cells: Cell[] = [];
   // Set.forEach also visits the cells that are added meanwhile.
   found.forEach(cell => {
+    cells.push(cell);
     cell.dependents.forEach(addCell);
     if (unmatchedRanges[cell.columnIndex].length > 0) {
       addRangeDependents(cell);
     }
   });
-  return Array.from(found);
+  return cells;
 }
 
 /** The first precedent of `formula` whose status is not `resolved`. */

@@ -9,11 +9,11 @@ import {
 import { FUNCTION_DEFINITIONS } from '../functions';
 import { acceptsArgumentCount, getParameter } from '../functions/definition';
 import { CellError, recoverCellError } from '../values/cellError';
-import { createNumberValue, type CellValue } from '../values/cellValue';
+import type { CellValue } from '../values/cellValue';
 import { ZERO_VALUE } from '../values/coercion';
 import {
-  createMatrixFromRows,
-  getElement,
+  computeMatrix,
+  countElements,
   isMatrix,
   requireSingleValue,
   type Matrix,
@@ -26,7 +26,7 @@ import {
 } from './attribution';
 import type { Formula } from './content';
 import { addElementCount, type EvaluationContext } from './context';
-import { callFunction } from './functionCall';
+import { callElementwise, callFunction } from './functionCall';
 import { applyOperator } from './operators';
 
 const LITERAL_ERRORS: Record<string, CellError> = {
@@ -86,16 +86,32 @@ function evaluateCall(
   if (!acceptsArgumentCount(definition, args.length)) {
     throw new CellError('argumentCount', { subject: name });
   }
-  const operands = args.map((node, index) =>
-    node.type === 'reference' &&
-    getParameter(definition, index).kind === 'range'
-      ? readRange(context.ranges[node.index], context)
-      : evaluateNode(node, context),
-  );
-  const result = callFunction(definition, operands, context);
+  const operands: Operand[] = [];
+  let isElementwise = false;
+  // A loop, because Hermes allows few nested calls through native callbacks such as map.
+  for (const node of args) {
+    const { kind } = getParameter(definition, operands.length);
+    const operand =
+      kind === 'range' && node.type === 'reference'
+        ? readRange(context.ranges[node.index], context)
+        : evaluateNode(node, context);
+    operands.push(operand);
+    isElementwise ||= kind === 'scalar' && countElements(operand) > 1;
+  }
+  const result = isElementwise
+    ? callElementwise(definition, operands, context)
+    : callFunction(definition, operands, context);
   return isUnattributedError(result)
     ? attributeToTextCell(result, args, context)
     : result;
+}
+
+function evaluateArray(rows: AstNode[][], context: EvaluationContext): Matrix {
+  return computeMatrix(
+    { rowCount: rows.length, columnCount: rows[0].length },
+    (rowIndex, columnIndex) =>
+      evaluateNode(rows[rowIndex][columnIndex], context),
+  );
 }
 
 function evaluateScaled(
@@ -126,7 +142,7 @@ function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
         : readRange(range, context);
     }
     case 'number':
-      return createNumberValue(node.value);
+      return { kind: 'number', number: node.value, format: undefined };
     case 'operation':
       return evaluateOperation(node, context);
     case 'call':
@@ -147,11 +163,7 @@ function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
         context,
       );
     case 'array':
-      return createMatrixFromRows(
-        node.rows.map(row =>
-          row.map(item => getElement(evaluateNode(item, context), 0, 0)),
-        ),
-      );
+      return evaluateArray(node.rows, context);
     case 'omitted':
       return null;
     case 'error':

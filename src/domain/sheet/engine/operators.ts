@@ -25,9 +25,14 @@ import {
   getQuotientFormat,
   getSumFormat,
 } from '../values/formatInheritance';
-import { getElement, isMatrix, type Operand } from '../values/matrix';
-import { broadcastOperands } from './broadcast';
-import type { EvaluationContext } from './context';
+import {
+  computeMatrix,
+  getBroadcastSize,
+  getElement,
+  isMatrix,
+  type Operand,
+} from '../values/matrix';
+import { addElementCount, type EvaluationContext } from './context';
 
 type Operation = (left: CellValue, right: CellValue) => CellValue;
 
@@ -69,11 +74,16 @@ const OPERATIONS: Record<BinaryOperator, Operation> = {
   ...mapValues(ORDER_TESTS, defineComparison),
 };
 
-function applyToValues(
+/** Given a matrix, it applies the operator to each element. */
+export function applyOperator(
   operator: BinaryOperator,
-  left: CellValue,
-  right: CellValue,
-): CellValue {
+  left: Operand,
+  right: Operand,
+  context: EvaluationContext,
+): Operand {
+  if (isMatrix(left) || isMatrix(right)) {
+    return applyElementwise(operator, left, right, context);
+  }
   try {
     return OPERATIONS[operator](left, right);
   } catch (thrown) {
@@ -81,20 +91,20 @@ function applyToValues(
   }
 }
 
-export function applyOperator(
+function applyElementwise(
   operator: BinaryOperator,
   left: Operand,
   right: Operand,
   context: EvaluationContext,
 ): Operand {
-  if (!isMatrix(left) && !isMatrix(right)) {
-    return applyToValues(operator, left, right);
-  }
-  return broadcastOperands([left, right], context, (rowIndex, columnIndex) =>
-    applyToValues(
+  const size = getBroadcastSize([left, right]);
+  addElementCount(context, size.rowCount * size.columnCount);
+  return computeMatrix(size, (rowIndex, columnIndex) =>
+    applyOperator(
       operator,
       getElement(left, rowIndex, columnIndex),
       getElement(right, rowIndex, columnIndex),
+      context,
     ),
   );
 }

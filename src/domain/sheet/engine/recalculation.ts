@@ -5,7 +5,7 @@ import { areValuesIdentical, type CellValue } from '../values/cellValue';
 import type { EvaluationContext } from './context';
 import {
   findUnresolvedPrecedent,
-  setStatus,
+  markResolved,
   type Cell,
   type DependencyGraph,
 } from './dependencyGraph';
@@ -14,11 +14,7 @@ import { evaluateFormula } from './evaluator';
 /** For each cell that cannot be evaluated, its first precedent that cannot be either. */
 type Blockers = Map<Cell, Cell>;
 
-type AssignValue = (
-  cell: Cell,
-  value: CellValue,
-  status: Cell['status'],
-) => void;
+type AssignValue = (cell: Cell, value: CellValue) => void;
 
 export function createCycleError(
   cellRef: CellRef,
@@ -55,7 +51,10 @@ function assignCycleErrors(blockers: Blockers, assignValue: AssignValue): void {
     const error = visited.has(last)
       ? describeCycle(chain.slice(chain.indexOf(last)))
       : last.value;
-    chain.forEach(cell => assignValue(cell, error, 'circular'));
+    for (const cell of chain) {
+      cell.status = 'circular';
+      assignValue(cell, error);
+    }
   }
 }
 
@@ -73,37 +72,31 @@ export function evaluateStaleCells(
   const blockers: Blockers = new Map();
   const stack: Cell[] = [];
 
-  const assignValue: AssignValue = (cell, value, status) => {
-    setStatus(graph, cell, status);
+  function assignValue(cell: Cell, value: CellValue): void {
     if (!areValuesIdentical(cell.value, value)) {
       cell.value = value;
       changedCells.push(cell);
     }
-  };
-
-  function evaluateCell(cell: Cell): void {
-    const { formula, constant } = cell;
-    assignValue(
-      cell,
-      formula ? evaluateFormula(formula, cell, context) : constant,
-      'resolved',
-    );
   }
 
   function resolveCell(root: Cell): void {
     let cell = root.status === 'stale' ? root : undefined;
     while (cell) {
-      const { formula } = cell;
+      const { formula, constant } = cell;
       const precedent = formula && findUnresolvedPrecedent(graph, formula);
       if (!precedent) {
-        evaluateCell(cell);
+        assignValue(
+          cell,
+          formula ? evaluateFormula(formula, cell, context) : constant,
+        );
+        markResolved(graph, cell);
         cell = stack.pop();
       } else if (precedent.status === 'stale') {
-        setStatus(graph, cell, 'waiting');
+        cell.status = 'waiting';
         stack.push(cell);
         cell = precedent;
       } else {
-        setStatus(graph, cell, 'waiting');
+        cell.status = 'waiting';
         blockers.set(cell, precedent);
         cell = stack.pop();
       }

@@ -16,8 +16,8 @@ import {
   getOrCreateCell,
   listCells,
   findUnresolvedPrecedent,
+  markStale,
   setContent,
-  setStatus,
   type Cell,
 } from './dependencyGraph';
 import { evaluateFormula } from './evaluator';
@@ -86,7 +86,7 @@ export function createSheetEngine(
   }
 
   function recalculateCells(staleCells: Cell[]): Cell[] {
-    staleCells.forEach(cell => setStatus(graph, cell, 'stale'));
+    staleCells.forEach(cell => markStale(graph, cell));
     graph.forEach((column, columnIndex) => {
       if (column.unresolvedCount > 0) {
         aggregateCache.invalidateColumn(columnIndex);

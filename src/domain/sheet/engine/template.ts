@@ -14,13 +14,18 @@ export type Template = {
   resizes: { sourceIndex: number; testedIndex: number }[];
 };
 
+/** Recurses in loops: Hermes allows few nested calls through native callbacks such as forEach. */
 function collectCalls(node: AstNode, calls: CallNode[]): CallNode[] {
   if (node.type === 'operation') {
     collectCalls(node.first, calls);
-    node.steps.forEach(step => collectCalls(step.operand, calls));
+    for (const { operand } of node.steps) {
+      collectCalls(operand, calls);
+    }
   } else if (node.type === 'call') {
     calls.push(node);
-    node.args.forEach(argument => collectCalls(argument, calls));
+    for (const argument of node.args) {
+      collectCalls(argument, calls);
+    }
   } else if (node.type === 'sign' || node.type === 'percent') {
     collectCalls(node.operand, calls);
   }

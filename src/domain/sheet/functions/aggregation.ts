@@ -46,11 +46,11 @@ export function aggregateOperands(
   operands: Operand[],
   reduce: Reducer,
 ): Aggregate {
-  return operands.reduce(
-    (total, operand) =>
-      mergeAggregates(total, aggregateOperand(operand, reduce), reduce),
-    EMPTY_AGGREGATE,
-  );
+  let total = EMPTY_AGGREGATE;
+  for (const operand of operands) {
+    total = mergeAggregates(total, aggregateOperand(operand, reduce), reduce);
+  }
+  return total;
 }
 
 /** The numbers that `aggregateOperands` would reduce. Throws the first error. */

@@ -9,7 +9,7 @@ import {
   type RoundingMode,
 } from '../../formula/decimal';
 import { reduceToSum } from '../values/aggregate';
-import { getQuotient, raiseToPower } from '../values/arithmetic';
+import { getQuotient, getSquareRoot, raiseToPower } from '../values/arithmetic';
 import { CellError } from '../values/cellError';
 import {
   createNumberValue,
@@ -148,7 +148,7 @@ export const MATH_FUNCTIONS = {
     createNumberValue(raiseToPower(base, exponent)),
   ),
   SQRT: defineFunction([NUMBER], number =>
-    createNumberValue(number.squareRoot()),
+    createNumberValue(getSquareRoot(number)),
   ),
   ROUND: defineRounding(Decimal.ROUND_HALF_UP),
   ROUNDUP: defineRounding(Decimal.ROUND_UP),

@@ -1,8 +1,9 @@
+import { range } from 'es-toolkit';
 import type { Aggregate, Reducer } from './aggregate';
 import { CellError } from './cellError';
 import type { CellValue } from './cellValue';
 
-export type MatrixSize = { rowCount: number; columnCount: number };
+type MatrixSize = { rowCount: number; columnCount: number };
 
 /** A range of the sheet, or an array that a formula computed. */
 export type Matrix = MatrixSize & {
@@ -35,6 +36,21 @@ export function createMatrixFromRows(rows: CellValue[][]): Matrix {
   );
 }
 
+/** Calls `computeElement` once for each element. A matrix does not nest, so it gives its first value. */
+export function computeMatrix(
+  { rowCount, columnCount }: MatrixSize,
+  computeElement: (rowIndex: number, columnIndex: number) => Operand,
+): Matrix {
+  const columnIndexes = range(columnCount);
+  return createMatrixFromRows(
+    range(rowCount).map(rowIndex =>
+      columnIndexes.map(columnIndex =>
+        getElement(computeElement(rowIndex, columnIndex), 0, 0),
+      ),
+    ),
+  );
+}
+
 export function countElements(operand: Operand): number {
   return isMatrix(operand) ? operand.rowCount * operand.columnCount : 1;
 }
@@ -63,6 +79,15 @@ export function requireSingleValue(matrix: Matrix): CellValue {
     throw new CellError('multipleValues');
   }
   return matrix.getValue(0, 0);
+}
+
+/** As tall and as wide as the largest matrices among `operands`. */
+export function getBroadcastSize(operands: Operand[]): MatrixSize {
+  const matrices = operands.filter(isMatrix);
+  return {
+    rowCount: Math.max(...matrices.map(matrix => matrix.rowCount)),
+    columnCount: Math.max(...matrices.map(matrix => matrix.columnCount)),
+  };
 }
 
 /** Broadcasts as Excel does: a single value, row or column repeats, and a missing element is #N/A. */
