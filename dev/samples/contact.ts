@@ -40,7 +40,7 @@ const JAPANESE_GIVEN_NAMES = splitWords(`
   千尋/ちひろ 直樹/なおき 葵/あおい 誠/まこと 真由美/まゆみ 拓也/たくや
 `);
 
-const FIRST_CONTACTS: Record<Language, ContactContent> = {
+const DETAILED_CONTACTS: Record<Language, ContactContent> = {
   en: {
     name: 'Abigail Shaw',
     reading: '',
@@ -55,6 +55,26 @@ const FIRST_CONTACTS: Record<Language, ContactContent> = {
     emails: ['aizawa@example.com'],
     note: '見本印刷 営業部。電話は午前中がつながりやすい。金曜は不在。',
   },
+};
+
+/** These sort before the composed names, and vary the first screen of the list. */
+const LEADING_NAMES: Record<Language, SampleName[]> = {
+  en: [
+    { name: 'Aaron Mills', reading: '', mailbox: 'aaron' },
+    { name: 'Acorn Dental', reading: '', mailbox: 'reception' },
+    { name: 'Ada Whitlock', reading: '', mailbox: 'ada' },
+    { name: 'Adam Reyes', reading: '', mailbox: 'reyes' },
+    { name: 'Adèle Fournier', reading: '', mailbox: 'adele' },
+    { name: 'Aditi Nair', reading: '', mailbox: 'aditi' },
+  ],
+  ja: [
+    { name: 'アーク歯科', reading: 'あーくしか', mailbox: 'reception' },
+    { name: '会田 修', reading: 'あいだ おさむ', mailbox: 'aida' },
+    { name: '藍野 千夏', reading: 'あいの ちなつ', mailbox: 'aino' },
+    { name: '饗庭 亮', reading: 'あいば りょう', mailbox: 'aiba' },
+    { name: '蒼井 奈々', reading: 'あおい なな', mailbox: 'aoi' },
+    { name: '葵文具店', reading: 'あおいぶんぐてん', mailbox: 'shop' },
+  ],
 };
 
 function getCyclicItem(items: string[], index: number): string {
@@ -89,9 +109,9 @@ function composeJapaneseName(index: number): SampleName {
 function composeContact(language: Language, index: number): ContactContent {
   const isForeign = index % FOREIGN_NAME_INTERVAL === 0;
   const isJapanese = language === 'ja' ? !isForeign : isForeign;
-  const { name, reading, mailbox } = isJapanese
-    ? composeJapaneseName(index)
-    : composeEnglishName(index);
+  const composeName = isJapanese ? composeJapaneseName : composeEnglishName;
+  const { name, reading, mailbox } =
+    LEADING_NAMES[language][index - 1] ?? composeName(index);
   const digits = String(index).padStart(4, '0');
   const phone = isJapanese
     ? `090-0000-${digits}`
@@ -113,7 +133,7 @@ export function buildSampleContacts({
   scale,
 }: Pick<SampleContext, 'language' | 'scale'>): ContactContent[] {
   return [
-    FIRST_CONTACTS[language],
+    DETAILED_CONTACTS[language],
     ...range(1, USUAL_CONTACT_COUNT * scale).map(index =>
       composeContact(language, index),
     ),

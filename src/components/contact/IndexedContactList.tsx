@@ -57,6 +57,7 @@ export function IndexedContactList({
   );
   const scroll = useSectionScroll(sectionOffsets);
   const hasIndex = sections.length > 1;
+  const paddingRight = hasIndex ? INDEX_VISIBLE_WIDTH : spacing.lg;
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
@@ -107,11 +108,7 @@ export function IndexedContactList({
         showsVerticalScrollIndicator={!hasIndex}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          contentStyle,
-          styles.content,
-          hasIndex && styles.contentBesideIndex,
-        ]}
+        contentContainerStyle={[contentStyle, styles.content, { paddingRight }]}
       />
       <View
         testID="section-index-area"
@@ -139,8 +136,8 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
   },
+  // Item offsets start at 0.
   content: { paddingTop: 0 },
-  contentBesideIndex: { paddingRight: INDEX_VISIBLE_WIDTH },
   count: { paddingTop: spacing.lg },
   indexArea: {
     position: 'absolute',
