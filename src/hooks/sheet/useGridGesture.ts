@@ -60,6 +60,14 @@ export function useGridGesture(viewport: GridViewport): ComposedGesture {
     return { x: scrollX.get(), y: scrollY.get() };
   }
 
+  function findTouchedHandle(): RangeDrag | undefined {
+    'worklet';
+    return (
+      resizableRange &&
+      findResizeDrag(layout, getScroll(), resizableRange, touchStart.get())
+    );
+  }
+
   function moveDrag(current: RangeDrag | undefined, { x, y }: Point): void {
     'worklet';
     drag.set(current && { ...current, point: { x, y } });
@@ -71,15 +79,13 @@ export function useGridGesture(viewport: GridViewport): ComposedGesture {
 
   const holdAndDrag = Gesture.Pan()
     .activateAfterLongPress(isPicking ? REFERENCE_HOLD_MS : SELECTION_HOLD_MS)
-    .onStart(event =>
+    .onStart(event => {
+      const anchor = getTargetAt(layout, getScroll(), touchStart.get());
       moveDrag(
-        {
-          anchor: getTargetAt(layout, getScroll(), touchStart.get()),
-          offset: { x: 0, y: 0 },
-        },
+        findTouchedHandle() ?? { anchor, offset: { x: 0, y: 0 } },
         event,
-      ),
-    )
+      );
+    })
     .onUpdate(event => moveDrag(drag.get(), event))
     .onEnd(() => drag.set(undefined));
 
@@ -91,9 +97,7 @@ export function useGridGesture(viewport: GridViewport): ComposedGesture {
       cancelAnimation(scrollY);
     })
     .onStart(event => {
-      const resize =
-        resizableRange &&
-        findResizeDrag(layout, getScroll(), resizableRange, touchStart.get());
+      const resize = findTouchedHandle();
       const distanceX = Math.abs(event.x - touchStart.get().x);
       const distanceY = Math.abs(event.y - touchStart.get().y);
       moveDrag(resize, event);

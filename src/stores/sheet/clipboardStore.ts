@@ -40,7 +40,8 @@ export function createClipboardStore(
     },
 
     async pasteIntoSelection() {
-      const text = await clipboard.getText();
+      // An unreadable clipboard is reported like an empty one.
+      const text = await clipboard.getText().catch(() => '');
       applyEdit((content, range) => {
         if (text !== clip?.text) {
           return pasteText(content, range, text);

@@ -146,8 +146,10 @@ export function createDraftStore({
     },
 
     openEditor() {
-      firstColumnIndex = getPosition().columnIndex;
-      startDraft(getPosition(), { isSelected: false });
+      if (!draftState.getState().draft) {
+        firstColumnIndex = getPosition().columnIndex;
+        startDraft(getPosition(), { isSelected: false });
+      }
     },
 
     closeEditor() {

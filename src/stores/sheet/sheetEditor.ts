@@ -52,14 +52,16 @@ export function createSheetEditor(
 
   function tapRange(range: CellRange): void {
     const state = draftState.getState();
-    if (!isSingleCell(range) || isPickingReference(state)) {
-      pickRange(range);
-    } else if (state.draft) {
-      draftStore.moveEditor(getTopLeft(range));
-    } else if (isEqual(range, selection.getState())) {
+    if (isSingleCell(range) && isEqual(range, selection.getState())) {
       draftStore.openEditor();
+    } else if (
+      isSingleCell(range) &&
+      state.draft &&
+      !isPickingReference(state)
+    ) {
+      draftStore.moveEditor(getTopLeft(range));
     } else {
-      selection.setState(range);
+      pickRange(range);
     }
   }
 

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { truncateText } from '../../../utils/text';
 import { Chip, Text } from '../../common';
 
 type ChipGroupProps = {
   label: string;
   options: { label: string; isSelected: boolean; onPress: () => void }[];
 };
+
+const MAX_LABEL_LENGTH = 12;
 
 /** A labelled choice of one chip. */
 export function ChipGroup({ label, options }: ChipGroupProps): ReactElement {
@@ -16,7 +19,12 @@ export function ChipGroup({ label, options }: ChipGroupProps): ReactElement {
       </Text>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option, index) => (
-          <Chip key={index} role="radio" {...option} />
+          <Chip
+            key={index}
+            role="radio"
+            {...option}
+            label={truncateText(option.label, MAX_LABEL_LENGTH)}
+          />
         ))}
       </View>
     </View>

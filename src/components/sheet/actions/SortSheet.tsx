@@ -17,13 +17,10 @@ import {
   useSheetEditor,
 } from '../../../hooks/sheet/useSheetEditor';
 import { useModal } from '../../../hooks/useModal';
-import { truncateText } from '../../../utils/text';
 import { BottomSheet, Icon, ListRow, RowGroup, SwitchRow } from '../../common';
 import { ChipGroup } from './ChipGroup';
 
 type SortSheetProps = { onClosed: () => void };
-
-const MAX_LABEL_LENGTH = 12;
 
 const DIRECTIONS = [
   { name: 'sortAscending', icon: 'arrow-up', isDescending: false },
@@ -48,7 +45,7 @@ export function SortSheet({ onClosed }: SortSheetProps): ReactElement {
       getValue(formatCellRef({ rowIndex: range.top, columnIndex: index })),
     );
     return hasHeader && heading
-      ? truncateText(heading, MAX_LABEL_LENGTH)
+      ? heading
       : t('sheet.grid.column', { name: getColumnName(index) });
   }
 

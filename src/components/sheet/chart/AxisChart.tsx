@@ -12,7 +12,9 @@ import { ChartLegend, getChartColor } from './ChartLegend';
 
 type AxisChartProps = { kind: 'bar' | 'line'; data: ChartData; size: Size };
 
-const MAX_LABEL_LENGTH = 10;
+const MAX_LABEL_LENGTH = 12;
+const BAR_THICKNESS = 12;
+const MAX_FULL_SIZE_BAR_COUNT = 2;
 
 export function AxisChart({ kind, data, size }: AxisChartProps): ReactElement {
   const { labels, series } = data;
@@ -47,12 +49,25 @@ export function AxisChart({ kind, data, size }: AxisChartProps): ReactElement {
       truncateText(labels[Number(pointKey)], MAX_LABEL_LENGTH),
     formatYLabel: (value: number) => formatChartValue(data, value),
   };
+  // Horizontal bars leave room for every label on a narrow screen.
+  const barChartHeight = Math.max(
+    size.height,
+    labels.length *
+      (Math.min(series.length, MAX_FULL_SIZE_BAR_COUNT) + 1) *
+      BAR_THICKNESS,
+  );
   return (
     <>
       {kind === 'bar' ? (
-        <BarChart {...chartProps} />
+        <BarChart
+          {...chartProps}
+          orientation="horizontal"
+          labelStrategy="show"
+          yTickCount={3}
+          height={barChartHeight}
+        />
       ) : (
-        <LineChart {...chartProps} />
+        <LineChart {...chartProps} axisLabelAnimation={false} />
       )}
       <ChartLegend entries={series} />
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PieChart } from 'react-native-chart-kit/v2';
 import {
@@ -7,35 +7,47 @@ import {
 } from '../../../domain/sheet/editing/chartData';
 import { useChartTheme } from '../../../hooks/sheet/useChartTheme';
 import type { Size } from '../../../hooks/useLayoutSize';
-import { Banner, Text } from '../../common';
+import { Banner } from '../../common';
+import { ChipGroup } from '../actions/ChipGroup';
 import { ChartLegend, getChartColor } from './ChartLegend';
 
 type ShareChartProps = { data: ChartData; size: Size };
 
-/** A pie chart of the last series, which in a table is usually the amount. */
-export function ShareChart({ data, size }: ShareChartProps): ReactElement {
+/** A pie chart of one series. It starts with the last, which in a table is usually the amount. */
+export function ShareChart({
+  data: { labels, series },
+  size,
+}: ShareChartProps): ReactElement {
   const { t } = useTranslation();
   const theme = useChartTheme();
-  const { name, points } = data.series[data.series.length - 1];
-  const slices = listSlices(data.labels, points);
-  if (slices.length === 0) {
-    return <Banner icon="pie-chart" message={t('sheet.chart.noSlices')} />;
-  }
+  const [seriesIndex, setSeriesIndex] = useState(series.length - 1);
+  const slices = listSlices(labels, series[seriesIndex].points);
   return (
     <>
-      <Text variant="label" weight="semibold" align="center" numberOfLines={1}>
-        {name}
-      </Text>
-      <PieChart
-        {...size}
-        data={slices}
-        valueKey="fraction"
-        colors={slices.map((_slice, index) => getChartColor(index))}
-        theme={theme}
-        legend={false}
-        sliceSeparator
-        accessibilityLabel={t('sheet.chart.pie')}
-      />
+      {series.length > 1 && (
+        <ChipGroup
+          label={t('sheet.chart.series')}
+          options={series.map(({ name }, index) => ({
+            label: name,
+            isSelected: index === seriesIndex,
+            onPress: () => setSeriesIndex(index),
+          }))}
+        />
+      )}
+      {slices.length === 0 ? (
+        <Banner icon="pie-chart" message={t('sheet.chart.noSlices')} />
+      ) : (
+        <PieChart
+          {...size}
+          data={slices}
+          valueKey="fraction"
+          colors={slices.map((_slice, index) => getChartColor(index))}
+          theme={theme}
+          legend={false}
+          sliceSeparator
+          accessibilityLabel={t('sheet.chart.pie')}
+        />
+      )}
       <ChartLegend
         entries={slices.map(({ label, text, fraction }) => ({
           name: label,

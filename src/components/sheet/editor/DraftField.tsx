@@ -34,7 +34,8 @@ export function DraftField({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasFormula = isFormula(draft.text);
   // Empty cells share one input, so that the keyboard stays up while a column is typed in.
-  const keyboardKey = cellRef in cells ? cellRef : 'emptyCell';
+  const keyboardKey =
+    cellRef in cells ? `${cellRef} ${cells[cellRef]}` : 'emptyCell';
 
   function handleContentSizeChange(): void {
     if (draft.end === draft.text.length) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
 import { replaceText, type Draft } from '../../../domain/sheet/editing/draft';
+import { isFormula } from '../../../domain/sheet/values/input';
 import { useSheetEditor } from '../../../hooks/sheet/useSheetEditor';
 import {
   TextInput,
@@ -60,6 +61,7 @@ export function DraftInput({
       multiline
       scrollEnabled={false}
       autoCapitalize="none"
+      autoCorrect={usesKeyboard && !isFormula(text)}
       spellCheck={false}
       showSoftInputOnFocus={usesKeyboard}
       enterKeyHint="next"

@@ -26,8 +26,8 @@ type ColumnResizeHandleProps = { columnOffsets: number[] };
 
 const TARGET_WIDTH = 36;
 
-/** Less than the grid's pan needs, so that this gesture activates first. */
-const ACTIVATION_DISTANCE = 2;
+/** The gesture activates on touch, before the grid's own gestures can. */
+const ACTIVATION_DELAY_MS = 1;
 
 /** On the right edge of selected whole columns. The Format sheet does the same without a drag. */
 export function ColumnResizeHandle({
@@ -54,7 +54,7 @@ export function ColumnResizeHandle({
   }
 
   const pan = Gesture.Pan()
-    .minDistance(ACTIVATION_DISTANCE)
+    .activateAfterLongPress(ACTIVATION_DELAY_MS)
     .onUpdate(({ translationX }) =>
       offset.set(
         clamp(

@@ -1,10 +1,11 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
 import { createStylesHook, useTheme } from '../../../context/ThemeContext';
 import { listColoredReferences } from '../../../domain/sheet/editing/draftReferences';
+import { formatRange } from '../../../domain/sheet/editing/ranges';
 import {
   useSelection,
   useSheetEditor,
@@ -23,6 +24,10 @@ export function GridOverlay(geometry: PaneGeometry): ReactElement {
   const state = useStore(draftState);
   const resizableRange = getResizableRange(state, selection);
   const { draft, isTouched } = state;
+  const references = uniqBy(
+    listColoredReferences(draft?.text ?? '', formulaReferences.length),
+    ({ range }) => formatRange(range),
+  );
   return (
     <>
       {markedRange && (
@@ -33,18 +38,16 @@ export function GridOverlay(geometry: PaneGeometry): ReactElement {
           color={colors.textMuted}
         />
       )}
-      {listColoredReferences(draft?.text ?? '', formulaReferences.length).map(
-        ({ start, range, colorIndex }) => (
-          <RangeOutline
-            key={start}
-            {...geometry}
-            isDashed
-            isResizable={isEqual(range, resizableRange)}
-            range={range}
-            color={formulaReferences[colorIndex]}
-          />
-        ),
-      )}
+      {references.map(({ start, range, colorIndex }) => (
+        <RangeOutline
+          key={start}
+          {...geometry}
+          isDashed
+          isResizable={isEqual(range, resizableRange)}
+          range={range}
+          color={formulaReferences[colorIndex]}
+        />
+      ))}
       <RangeOutline
         {...geometry}
         isResizable={!draft}

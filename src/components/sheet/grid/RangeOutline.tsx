@@ -59,7 +59,7 @@ export function RangeOutline({
       ]}
     >
       {children}
-      {hasHandles && (
+      {hasHandles && (range.top > 0 || range.left > 0) && (
         <View
           style={[
             styles.handle,

@@ -104,9 +104,12 @@ export function getChartData(
   };
 }
 
-/** Formats an axis value like the numbers of the last series. */
+/** Formats an axis value like the plotted cells, when their series share a type of format. */
 export function formatChartValue({ series }: ChartData, value: number): string {
-  const format = series[series.length - 1].points.find(hasNumber)?.format;
+  const formats = series.map(({ points }) => points.find(hasNumber)?.format);
+  const format = formats.every(other => other?.type === formats[0]?.type)
+    ? formats[0]
+    : undefined;
   return getDisplayText({
     kind: 'number',
     number: new Decimal(value).toSignificantDigits(MAX_AXIS_DIGIT_COUNT),

@@ -14,7 +14,7 @@ import { updateEntries, type SheetContent, type ValueGetter } from './content';
 import { GRID_RANGE, listColumnIndexes, listPositions } from './ranges';
 import { isFilled } from './regions';
 
-export const DEFAULT_COLUMN_WIDTH = 86;
+const DEFAULT_COLUMN_WIDTH = 86;
 export const MIN_COLUMN_WIDTH = 44;
 export const MAX_COLUMN_WIDTH = 280;
 

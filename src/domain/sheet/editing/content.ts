@@ -14,7 +14,7 @@ const CONTENT_KEYS = [
 /** The part of a sheet that editing changes and undo restores. It is immutable. */
 export type SheetContent = Pick<Sheet, (typeof CONTENT_KEYS)[number]>;
 
-export type CellEntry = { input: string; format: CellFormat | undefined };
+type CellEntry = { input: string; format: CellFormat | undefined };
 
 export type CellWrite = CellEntry & { position: CellPosition };
 

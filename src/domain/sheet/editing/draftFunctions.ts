@@ -9,8 +9,9 @@ import {
   listTokensBeforeCaret,
   type Draft,
 } from './draft';
+import { isOperandExpected } from './draftReferences';
 
-export type FunctionCall = { name: FunctionName; argumentIndex: number };
+type FunctionCall = { name: FunctionName; argumentIndex: number };
 
 const COMMON_FUNCTIONS: FunctionName[] = [
   'SUM',
@@ -44,11 +45,12 @@ export function suggestFunctions(prefix: string | undefined): FunctionName[] {
     : COMMON_FUNCTIONS;
 }
 
-/** Outside a formula it starts one, with the unselected text as the first argument. */
+/** Where no operand can go, the unselected text becomes the function's first argument. */
 export function insertFunction(draft: Draft, name: FunctionName): Draft {
   const call = name === 'TODAY' ? `${name}()` : `${name}(`;
-  if (isFormula(draft.text.slice(0, draft.start))) {
-    return insertText(draft, call, findPartialName(draft));
+  const partialName = findPartialName(draft);
+  if (partialName || isOperandExpected(draft)) {
+    return insertText(draft, call, partialName);
   }
   const { text } = insertText(draft, '');
   return createDraft(`=${call}${isFormula(text) ? text.slice(1) : text}`);

@@ -2,6 +2,7 @@ import { takeWhile } from 'es-toolkit';
 import type { Cells } from '../../../types/sheet';
 import {
   createRange,
+  isInRange,
   type CellPosition,
   type CellRange,
 } from '../../formula/grid';
@@ -19,12 +20,12 @@ import {
   type Axis,
 } from './ranges';
 import { shiftReferences } from './references';
-import { expandRange, isFilled } from './regions';
+import { expandRange, findTable, isFilled } from './regions';
 import { detectSeries } from './series';
 
 /**
  * The range that a fill along `axis` covers, if there is anything to fill. A selection one
- * cell long extends over the empty cells after it, as far as the adjacent data goes.
+ * cell long extends over the empty cells after it, to the end of its table.
  */
 export function getFillRange(
   cells: Cells,
@@ -36,7 +37,9 @@ export function getFillRange(
   }
   const start = getTopLeft(selection);
   const end = getBottomRight(selection);
-  const blockEndIndex = getBottomRight(expandRange(cells, selection))[axis];
+  const table = findTable(cells, start);
+  const block = isInRange(start, table) ? table : expandRange(cells, selection);
+  const blockEndIndex = getBottomRight(block)[axis];
   const emptyCount = Math.min(
     ...listLines(
       createRange(start, { ...end, [axis]: blockEndIndex }),

@@ -17,6 +17,9 @@ export const HEADER_INDEX = -1;
 /** Keeps the handle of the last row and column within reach. */
 const END_PADDING = 24;
 
+/** Room for the handle of a revealed cell. */
+const REVEAL_MARGIN = 8;
+
 export type Point = { x: number; y: number };
 
 export type GridLayout = {
@@ -93,12 +96,12 @@ export function getRevealingScroll(
   const isFrozen = range.bottom < frozenRowCount;
   return {
     x: Math.min(
-      Math.max(scroll.x, columnOffsets[range.left + 1] - width),
+      Math.max(scroll.x, columnOffsets[range.left + 1] + REVEAL_MARGIN - width),
       columnOffsets[range.right],
       maxScroll.x,
     ),
     y: Math.min(
-      Math.max(scroll.y, (range.top + 1) * ROW_HEIGHT - height),
+      Math.max(scroll.y, (range.top + 1) * ROW_HEIGHT + REVEAL_MARGIN - height),
       isFrozen ? scroll.y : (range.bottom - frozenRowCount) * ROW_HEIGHT,
       maxScroll.y,
     ),
