@@ -1,5 +1,10 @@
-import { dragFinger, getButton, getCenter } from '../support/phone';
-import { getCell, tapButtons, tapCell } from '../support/sheet';
+import { getButton } from '../support/phone';
+import {
+  dragAcrossCells,
+  getCell,
+  tapButtons,
+  tapCell,
+} from '../support/sheet';
 
 const SUPPLIES = /^(Supplies|備品の注文)$/;
 const TIMESHEET = /^(Timesheet|勤務表)$/;
@@ -62,14 +67,7 @@ export const scenes = {
     await editCell(page, t, 'C7');
     await getButton(page, t('sheet.editor.functions')).tap();
   }),
-  range: createEditorScene(SUPPLIES, async page => {
-    await dragFinger(
-      page,
-      await getCenter(getCell(page, 'D2')),
-      await getCenter(getCell(page, 'D5')),
-      { holdMs: 600 },
-    );
-  }),
+  range: createEditorScene(SUPPLIES, page => dragAcrossCells(page, 'D2', 'D5')),
   error: createEditorScene(SUPPLIES, async (page, t) => {
     await editCell(page, t, 'B10');
     await tapButtons(page, [

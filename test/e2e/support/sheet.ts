@@ -1,4 +1,4 @@
-import { getButton, getCenter } from './phone';
+import { dragFinger, getButton, getCenter, openApp } from './phone';
 
 /** Cells are labelled with their reference and what they show, as in "A3, 10". */
 export function getCell(page, cellRef) {
@@ -15,4 +15,17 @@ export async function tapButtons(page, names) {
   for (const name of names) {
     await getButton(page, name).tap();
   }
+}
+
+/** Rests a finger on one cell, then drags it to another. */
+export async function dragAcrossCells(page, fromCellRef, toCellRef) {
+  const from = await getCenter(getCell(page, fromCellRef));
+  const to = await getCenter(getCell(page, toCellRef));
+  await dragFinger(page, from, to, { holdMs: 600, stepCount: 4 });
+}
+
+export async function openNewSheet(page) {
+  await openApp(page, { link: '/sheet' });
+  await getButton(page, 'New sheet').tap();
+  await getCell(page, 'A1').waitFor();
 }

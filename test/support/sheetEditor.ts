@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { applyChange, enterText, finishAnimations, renderApp } from './app';
+import { buildContent } from './sheetContent';
+
+export const SHEET_ID = 'supplies';
+
+export function renderSheetList(cells = {}, options = {}) {
+  return renderApp({
+    ...options,
+    link: '/sheet',
+    seedData: ({ stores }) =>
+      stores.collections.sheets.createRecord(
+        { name: 'Supplies', ...buildContent(cells) },
+        SHEET_ID,
+      ),
+  });
+}
+
+export async function renderSheetEditor(cells, options) {
+  const app = await renderSheetList(cells, options);
+  await pressText('Supplies');
+  return app;
+}
+
+export function getSavedSheet(app) {
+  return app.stores.collections.sheets.getRecord(SHEET_ID);
+}
+
+/** Presses controls by label, because a query by role and name is slow among hundreds of cells. */
+export async function pressLabels(...labels) {
+  for (const label of labels) {
+    await applyChange(() => fireEvent.press(screen.getByLabelText(label)));
+  }
+}
+
+/** Presses a row or chip, and waits for the modal or screen that it closes or opens. */
+export async function pressText(text) {
+  await finishAnimations();
+  await applyChange(() => fireEvent.press(screen.getByText(text)));
+  await finishAnimations();
+}
+
+export function getCell(cellRef) {
+  return screen.getByLabelText(new RegExp(`^${cellRef},`));
+}
+
+export function performGridAction(element, actionName) {
+  return applyChange(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+export function activateCell(cellRef) {
+  return performGridAction(getCell(cellRef), 'activate');
+}
+
+/** Selects from the selected cell to `cellRef`. */
+export function extendSelection(cellRef) {
+  return performGridAction(getCell(cellRef), 'extendSelection');
+}
+
+/** Opens the editor on the selected cell and types `text` without committing it. */
+export async function typeDraft(text) {
+  await pressLabels(/^Edit /);
+  await enterText('Cell content', text);
+}
