@@ -52,8 +52,8 @@ export const backup = defineStrings({
   ja: {
     title: 'バックアップ',
     rowHint: 'ファイルへの保存と復元',
-    heading: 'データを1つのファイルに',
-    description: '万一の備えや、機種変更のときに。',
+    heading: 'データをまとめて保存',
+    description: '万一の備えや機種変更に。',
     lastSaved: '前回の保存：{{dateTime}}',
     neverSaved: 'この端末ではまだ保存していません',
     save: 'バックアップを保存',
@@ -73,7 +73,7 @@ export const backup = defineStrings({
       restore: '復元を完了できませんでした。{{reason}}',
     },
     tryAgain: 'ファイルの保存場所を確認して、もう一度お試しください。',
-    previewTitle: 'この内容を復元しますか？',
+    previewTitle: '復元しますか？',
     savedOn: '{{dateTime}}に保存',
     mergeHint:
       'この端末のデータは削除されません。内容が異なる項目は新しいほうを残し、もう一方は「最近削除した項目」に入ります。',

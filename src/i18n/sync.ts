@@ -69,7 +69,7 @@ export const sync = defineStrings({
       accountChanged: '{{provider}}のアカウントが変わりました。',
       deviceStorage: '同期を中断しました。',
     },
-    savedLocally: '変更はこの端末に保存されています。',
+    savedLocally: '変更は端末に保存済みです。',
     turnOnICloud: 'サインインしてiCloud Driveをオンにしてください。',
     paused: '同期を一時停止しています。',
     checkStorage: '端末のストレージがいっぱいか、使用できません。',

@@ -9,7 +9,7 @@ import type { Database } from '../storage/database';
 export const MAX_PARALLEL_CALLS = 4;
 
 /** Why a run left a file for a later run. */
-export type SkipReason = CloudFileProblem | 'unavailable';
+type SkipReason = CloudFileProblem | 'unavailable';
 
 /** What the steps of one run share. */
 export type SyncRun = {

@@ -10,7 +10,7 @@ import {
   type SyncResult,
 } from '../../sync/engine';
 import { subscribeToSyncTriggers } from '../../sync/triggers';
-import { combineUnsubscribes, type Unsubscribe } from '../../utils/emitter';
+import { combineUnsubscribes } from '../../utils/emitter';
 import type { StoreContext } from '../context';
 
 /** How long iCloud gets to download the files that it has only listed. */
@@ -48,15 +48,14 @@ export function createSyncStore({
   const retryUnavailableFiles = debounce(requestSync, UNAVAILABLE_RETRY_MS);
   let queuedRun: Promise<void> | undefined;
   /** Defined while sync is active. */
-  let activation:
-    { signal: AbortSignal; deactivateSync: Unsubscribe } | undefined;
+  let abortController: AbortController | undefined;
 
   async function runSync(): Promise<void> {
     queuedRun = undefined;
-    if (!activation) {
+    if (!abortController) {
       return;
     }
-    const { signal } = activation;
+    const { signal } = abortController;
     const startedAt = clock.getWallTimeMs();
     state.setState({ isRunning: true });
     const result = await engine.runSync({
@@ -84,19 +83,16 @@ export function createSyncStore({
   }
 
   function setActive(isActive: boolean): void {
-    if (isActive && !activation) {
-      const controller = new AbortController();
-      activation = {
-        signal: controller.signal,
-        deactivateSync: combineUnsubscribes(
-          subscribeToSyncTriggers(lifecycle, syncedCollections, requestSync),
-          retryUnavailableFiles.cancel,
-          () => controller.abort(),
-        ),
-      };
-    } else if (!isActive && activation) {
-      activation.deactivateSync();
-      activation = undefined;
+    if (!isActive) {
+      abortController?.abort();
+      abortController = undefined;
+    } else if (!abortController) {
+      const stopTriggers = combineUnsubscribes(
+        subscribeToSyncTriggers(lifecycle, syncedCollections, requestSync),
+        retryUnavailableFiles.cancel,
+      );
+      abortController = new AbortController();
+      abortController.signal.addEventListener('abort', stopTriggers);
     }
   }
 
