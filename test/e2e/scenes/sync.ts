@@ -1,0 +1,62 @@
+import { getButton } from '../support/phone';
+
+function syncWithFault(page, fault) {
+  return page.evaluate(async cloudFault => {
+    const { services, stores } = window.preview;
+    await stores.collections.memos.ensureLoaded();
+    for (let index = 0; index < 240; index += 1) {
+      stores.collections.memos.createRecord({
+        title: `${index}`,
+        body: '',
+        createdAt: 0,
+      });
+    }
+    services.cloudStore.setFault(cloudFault);
+    stores.settings.updateState({ premium: true });
+    void stores.sync.setSyncEnabled(true);
+  }, fault);
+}
+
+function createBannerScene(link, fault) {
+  return {
+    link,
+    async prepareScene(page) {
+      await syncWithFault(page, fault);
+      await page.getByRole('alert').waitFor();
+    },
+  };
+}
+
+export const scenes = {
+  synced: {
+    link: '/settings',
+    async prepareScene(page, t) {
+      await syncWithFault(page, 'none');
+      await page.getByText(t('sync.syncNow')).scrollIntoViewIfNeeded();
+    },
+  },
+  progress: {
+    link: '/settings',
+    async prepareScene(page) {
+      await page.evaluate(() =>
+        window.preview.services.cloudStore.setLatency(400),
+      );
+      await syncWithFault(page, 'none');
+      await page.getByRole('progressbar').scrollIntoViewIfNeeded();
+    },
+  },
+  full: createBannerScene('/settings', 'full'),
+  unreachable: createBannerScene('/settings', 'unreachable'),
+  'signed-out': createBannerScene('/', 'signedOut'),
+  'account-changed': {
+    link: '/settings',
+    async prepareScene(page, t) {
+      await syncWithFault(page, 'none');
+      await page.evaluate(() => {
+        window.preview.services.cloudStore.setAccountId('work');
+        return window.preview.stores.sync.requestSync();
+      });
+      await getButton(page, t('sync.review')).tap();
+    },
+  },
+};

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../src/constants/time';
+import {
+  applyChange,
+  finishAnimations,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
+import {
+  addDeletedMemo,
+  addMemo,
+  getMemoTitles,
+  getTrashTitles,
+} from '../../sync/support/records';
+
+function renderSettings(elapsedDays = 3) {
+  return renderApp({
+    link: '/settings',
+    seedData({ stores: { collections }, services }) {
+      addDeletedMemo(collections, 'Gift ideas', 'Fountain pen ink');
+      services.clock.skipTime(elapsedDays * DAY_MS);
+      const memo = addMemo(collections, 'Agenda');
+      collections.memos.updateRecord(memo.id, { title: 'Old agenda' });
+      collections.memos.saveEdit(memo, { title: 'New agenda' });
+    },
+  });
+}
+
+async function renderTrash() {
+  const app = await renderSettings();
+  await pressButton('Recently deleted');
+  return app;
+}
+
+test.each([
+  [29, '2 items'],
+  [30, '1 item'],
+])(
+  '%i days after a deletion Settings counts %s',
+  async (elapsedDays, expectedText) => {
+    await renderSettings(elapsedDays);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test.each(['Memos · 27 days left', 'Replaced version · 30 days left'])(
+  'the list shows "%s"',
+  async expectedText => {
+    await renderTrash();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('an entry shows its content before it is restored', async () => {
+  await renderTrash();
+  await pressButton('Gift ideas');
+  await finishAnimations();
+  expect(screen.getByText('Fountain pen ink')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Gift ideas', 'Restore', ['Gift ideas', 'New agenda']],
+  ['Old agenda', 'Restore as a copy', ['New agenda', 'Old agenda']],
+])(
+  '"%s" returns to the memos with "%s"',
+  async (title, action, expectedTitles) => {
+    const { stores } = await renderTrash();
+    await pressButton(title);
+    await pressInModal(action);
+    expect(getMemoTitles(stores.collections)).toEqual(expectedTitles);
+  },
+);
+
+test('restoring an entry that sync has purged says so', async () => {
+  const { stores } = await renderTrash();
+  await pressButton('Gift ideas');
+  await applyChange(() => stores.trash.purgeEntries(stores.trash.getRecords()));
+  await pressInModal('Restore');
+  expect(
+    screen.getByText('This item has already been deleted permanently.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Delete', ['Old agenda']],
+  ['Cancel', ['Old agenda', 'Gift ideas']],
+])(
+  'answering a permanent deletion with "%s" leaves %j',
+  async (answer, expectedTitles) => {
+    const app = await renderTrash();
+    await pressButton('Gift ideas');
+    await pressInModal('Delete permanently');
+    await pressInModal(answer);
+    expect(getTrashTitles(app)).toEqual(expectedTitles);
+  },
+);
+
+test('Delete all leaves the empty state', async () => {
+  await renderTrash();
+  await pressButton('Delete all');
+  await pressInModal('Delete');
+  expect(
+    screen.getByRole('heading', { name: 'Nothing deleted' }),
+  ).toBeOnTheScreen();
+});
