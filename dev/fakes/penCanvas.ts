@@ -1,8 +1,9 @@
+import { createVectorPenCanvas } from '../../src/components/drawing/canvas/vectorPenCanvas';
 import type { PenCanvas } from '../../src/services/penCanvas';
 
-// SCAFFOLD
-export interface FakePenCanvas extends PenCanvas {}
+export type FakePenCanvas = PenCanvas;
 
+/** The Android canvas has no native code of its own, so the preview and the tests run it as it is. */
 export function createFakePenCanvas(): FakePenCanvas {
-  return {};
+  return createVectorPenCanvas();
 }

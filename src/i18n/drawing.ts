@@ -1,3 +1,89 @@
 import { defineStrings } from './defineStrings';
 
-export const drawing = defineStrings({ en: {}, ja: {} });
+export const drawing = defineStrings({
+  en: {
+    newNote: 'New note',
+    emptyTitle: 'No handwritten notes yet',
+    emptyMessage:
+      'Write or sketch with a finger or a stylus. Notes save as you draw.',
+    copyTitle: '{{title}} copy',
+    duplicated: '“{{title}}” created',
+    page: 'Handwritten page',
+    pageWithStrokes_one: 'Page with {{count, number}} stroke',
+    pageWithStrokes_other: 'Page with {{count, number}} strokes',
+    blankHint: 'Draw with one finger.\nMove and zoom with two.',
+    tool: 'Tool',
+    tools: { pen: 'Pen', marker: 'Marker', eraser: 'Eraser' },
+    width: 'Width',
+    widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
+    color: 'Colour',
+    colors: {
+      black: 'Black',
+      blue: 'Blue',
+      red: 'Red',
+      orange: 'Orange',
+      yellow: 'Yellow',
+      green: 'Green',
+      purple: 'Purple',
+      pink: 'Pink',
+    },
+    readOnlyTitle: 'View only.',
+    readOnlyMessages: {
+      pencilKit: 'This note was drawn on an iPhone or iPad. Edit it there.',
+      vector: 'This note was drawn on an Android device. Edit it there.',
+    },
+    deletedRemotely: 'This note was deleted on another device.',
+    restore: 'Restore',
+    deleted: {
+      title: 'This note was deleted',
+      message: 'Look for it under Recently deleted in Settings.',
+    },
+    unreadable: {
+      title: 'Could not open this note',
+      message:
+        'Its drawing is missing, damaged or from a newer version of Fudebako. Nothing has been changed.',
+    },
+  },
+  ja: {
+    newNote: '新規ノート',
+    emptyTitle: '手書きノートはまだありません',
+    emptyMessage:
+      '指やペンで、文字も絵も自由に。書いた内容は自動で保存されます。',
+    copyTitle: '{{title}}のコピー',
+    duplicated: '「{{title}}」を作成しました',
+    page: '手書きのページ',
+    pageWithStrokes_other: '線が{{count, number}}本あるページ',
+    blankHint: '1本の指で書けます。\n2本の指で移動・拡大。',
+    tool: 'ツール',
+    tools: { pen: 'ペン', marker: 'マーカー', eraser: '消しゴム' },
+    width: '太さ',
+    widths: { thin: '細い', medium: '標準', thick: '太い' },
+    color: '色',
+    colors: {
+      black: '黒',
+      blue: '青',
+      red: '赤',
+      orange: 'オレンジ',
+      yellow: '黄',
+      green: '緑',
+      purple: '紫',
+      pink: 'ピンク',
+    },
+    readOnlyTitle: '閲覧のみ。',
+    readOnlyMessages: {
+      pencilKit: 'このノートはiPhoneまたはiPadで編集できます。',
+      vector: 'このノートはAndroid端末で編集できます。',
+    },
+    deletedRemotely: 'このノートは別の端末で削除されました。',
+    restore: '復元',
+    deleted: {
+      title: 'このノートは削除されました',
+      message: '設定の「最近削除した項目」をご確認ください。',
+    },
+    unreadable: {
+      title: 'ノートを開けません',
+      message:
+        '手書きデータが見つからないか、破損しているか、新しいバージョンで保存されています。データは変更されていません。',
+    },
+  },
+});

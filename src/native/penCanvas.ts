@@ -1,6 +1,10 @@
+import { createVectorPenCanvas } from '../components/drawing/canvas/vectorPenCanvas';
 import type { PenCanvas } from '../services/penCanvas';
+import { createPencilKitCanvas } from './pen/pencilKitCanvas';
+import NativePenThumbnail from './specs/NativePenThumbnail';
 
-// SCAFFOLD
 export function createNativePenCanvas(): PenCanvas {
-  return {};
+  return NativePenThumbnail
+    ? createPencilKitCanvas(NativePenThumbnail)
+    : createVectorPenCanvas();
 }
