@@ -1,0 +1,92 @@
+import { dragFinger, getButton, getCenter } from '../support/phone';
+
+const EMPTY = { link: '/drawing' };
+const FILLED = { link: '/drawing', sample: '1' };
+
+function tapFirstCard(page) {
+  return getButton(page, /^(New Year card|年賀状の下絵),/).tap();
+}
+
+async function openFirstNote(page, t) {
+  await tapFirstCard(page);
+  await page.getByRole('radiogroup', { name: t('drawing.tool') }).waitFor();
+}
+
+async function openMenu(page, t) {
+  await openFirstNote(page, t);
+  await getButton(page, t('common.more')).tap();
+}
+
+function replaceFirstStrokeFile(page, text) {
+  return page.evaluate(
+    json =>
+      window.preview.services.files.writeText('drawings/sample0.json', json),
+    text,
+  );
+}
+
+export const scenes = {
+  empty: EMPTY,
+  gallery: FILLED,
+  new: {
+    ...EMPTY,
+    async prepareScene(page, t) {
+      await getButton(page, t('drawing.newNote')).tap();
+      await page.getByRole('radio', { name: t('drawing.tools.marker') }).tap();
+    },
+  },
+  editor: { ...FILLED, prepareScene: openFirstNote },
+  menu: { ...FILLED, prepareScene: openMenu },
+  rename: {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await openMenu(page, t);
+      await getButton(page, t('common.rename')).tap();
+      await page.getByRole('textbox').waitFor();
+    },
+  },
+  'read-only': {
+    ...FILLED,
+    async prepareScene(page, t) {
+      const png = await page.locator('svg:has(path)').first().screenshot();
+      await replaceFirstStrokeFile(
+        page,
+        JSON.stringify({
+          format: 'pencilKit',
+          base64: '',
+          previewPng: png.toString('base64'),
+        }),
+      );
+      await tapFirstCard(page);
+      await page.getByRole('img', { name: t('drawing.page') }).waitFor();
+    },
+  },
+  unreadable: {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await replaceFirstStrokeFile(page, '{');
+      await tapFirstCard(page);
+      await page.getByText(t('drawing.unreadable.title')).waitFor();
+    },
+  },
+  'storage-full': {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await openFirstNote(page, t);
+      await page.evaluate(() => window.preview.services.files.setFault('full'));
+      await page.getByRole('radio', { name: t('drawing.colors.green') }).tap();
+      const start = await getCenter(page.getByRole('img').first());
+      await dragFinger(page, start, { x: start.x + 60, y: start.y + 40 });
+      await page.getByText(t('common.storage.storageFull')).last().waitFor();
+    },
+  },
+  'deleted-remotely': {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await openFirstNote(page, t);
+      await page.evaluate(() =>
+        window.preview.stores.collections.drawings.deleteRecord('drawing0'),
+      );
+    },
+  },
+};

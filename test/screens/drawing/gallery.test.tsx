@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import {
+  applyChange,
+  enterText,
+  pressButton,
+  pressInModal,
+  renderApp,
+} from '../../support/app';
+import { getPage, openEditor, renderGallery } from './support';
+
+async function chooseAction(label) {
+  await pressButton('More actions for Sketch');
+  await pressInModal(label);
+}
+
+test('an empty gallery offers a new note', async () => {
+  await renderApp({ link: '/drawing' });
+  expect(screen.getByText('No handwritten notes yet')).toBeOnTheScreen();
+});
+
+test('Rename changes the title of the card', async () => {
+  await renderGallery();
+  await chooseAction('Rename');
+  await enterText('Name', 'Floor plan');
+  await pressInModal('Save');
+  expect(
+    screen.getByRole('button', { name: /^Floor plan,/ }),
+  ).toBeOnTheScreen();
+});
+
+test('renaming a note that was purged meanwhile says so', async () => {
+  const app = await renderGallery();
+  await chooseAction('Duplicate');
+  await chooseAction('Rename');
+  await applyChange(() =>
+    app.stores.collections.drawings.purgeRecord('sketch'),
+  );
+  await pressInModal('Save');
+  expect(screen.getByText('This note was deleted')).toBeOnTheScreen();
+});
+
+test('Duplicate creates a note with the same strokes', async () => {
+  await renderGallery();
+  await chooseAction('Duplicate');
+  await openEditor(/^Sketch copy,/);
+  expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
+});
+
+test('Undo restores a deleted note', async () => {
+  await renderGallery();
+  await chooseAction('Delete');
+  expect(screen.queryByRole('button', { name: /^Sketch,/ })).toBeNull();
+  await pressButton('Undo');
+  expect(screen.getByRole('button', { name: /^Sketch,/ })).toBeOnTheScreen();
+});

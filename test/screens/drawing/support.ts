@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import { addDrawing } from '../../fixtures/drawing';
+import {
+  applyChange,
+  finishAnimations,
+  pressButton,
+  renderApp,
+} from '../../support/app';
+
+/** At this size the page has scale 1 and its corner is at (8, 8). */
+const VIEW_SIZE = { width: 616, height: 976 };
+
+export function renderGallery(strokeData, options) {
+  return renderApp({
+    link: '/drawing',
+    seedData: app => addDrawing(app, strokeData),
+    ...options,
+  });
+}
+
+export function getPage() {
+  return screen.getByRole('img', { name: /page/i });
+}
+
+export async function openEditor(buttonName = /^Sketch,/) {
+  await pressButton(buttonName);
+  await finishAnimations();
+  await applyChange(() =>
+    fireEvent(getPage(), 'layout', { nativeEvent: { layout: VIEW_SIZE } }),
+  );
+}
+
+export async function renderEditor(strokeData, options) {
+  const app = await renderGallery(strokeData, options);
+  await openEditor();
+  return app;
+}
+
+/** From (200, 50) to (200, 150) on the page. */
+export function dragOnPage() {
+  return applyChange(() =>
+    fireGestureHandler(getByGestureTestId('canvas-input'), [
+      { state: State.BEGAN, x: 208, y: 58 },
+      { state: State.ACTIVE, x: 208, y: 58 },
+      { state: State.ACTIVE, x: 208, y: 158 },
+      { state: State.END, x: 208, y: 158 },
+    ]),
+  );
+}
