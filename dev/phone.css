@@ -55,3 +55,7 @@ body > [style*='safe-area-inset'] {
     padding: 24px 0 20px !important;
   }
 }
+
+svg text {
+  font-family: Roboto, sans-serif;
+}
