@@ -117,7 +117,8 @@ export const timer = defineStrings({
       entryDeleted: 'Session deleted',
       emptyWeek: 'No focus sessions in this week.',
       emptyTitle: 'No focus sessions yet',
-      emptyMessage: 'Finish a focus phase, and your time adds up here.',
+      emptyMessage:
+        'Each focus phase that you finish is added up here, by day and by week.',
       openFocus: 'Go to Focus',
     },
     laps: {

@@ -5,6 +5,11 @@ import { createStores } from '../../src/stores';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 
+export const ADD_TEA_TIMER = buildAddTimer('Tea', 3 * MINUTE);
+export const START_FOCUS = { type: 'start', id: 'focus' };
+export const START_STOPWATCH = { type: 'start', id: 'stopwatch' };
+export const ADD_LAP = { type: 'addLap' };
+
 /** A time of day, `hh:mm:ss`, on the default date of tests. */
 export function parseTime(time) {
   return Date.parse(`2027-01-08T${time}+09:00`);

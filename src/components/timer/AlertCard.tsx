@@ -14,34 +14,46 @@ import type { Alert } from '../../domain/timer/alerts';
 import { formatOvertime, formatWholeMinutes } from '../../domain/timer/format';
 import { useMonotonicTime } from '../../hooks/timer/useMonotonicTime';
 import { useIsAppVisible } from '../../hooks/useIsAppVisible';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Button, Icon, Text } from '../common';
+
+/** `compact` puts the icon beside the text, and `full` grows to fill its container. */
+export type AlertCardSize = 'compact' | 'regular' | 'full';
 
 type AlertCardProps = {
   alert: Alert;
-  /** Puts the icon beside the text, to cover less of a screen. */
-  isCompact: boolean;
+  size: AlertCardSize;
   /** The number of further alerts that wait behind this one. */
   queuedCount?: number;
 };
 
 type OvertimeProps = { deadlineMs: number; fontSize: number };
 
-const LARGE_FONT_SIZE = 52;
+const SIZES = {
+  compact: { iconSize: 30, fontSize: fontSizes.display },
+  regular: { iconSize: 30, fontSize: 52 },
+  full: { iconSize: 52, fontSize: 68 },
+};
 
 export function AlertCard({
   alert,
-  isCompact,
+  size,
   queuedCount = 0,
 }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dispatchAction } = useStores().timer;
   const { targetId: id, title, deadlineMs, idlePhaseKind } = alert;
+  const { iconSize, fontSize } = SIZES[size];
+  const isCompact = size === 'compact';
+  const fullStyle = useIsLandscape()
+    ? styles.landscapeCard
+    : styles.portraitCard;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, size === 'full' && fullStyle]}>
       <View style={[styles.summary, isCompact && styles.compactSummary]}>
-        <Icon name="notifications" size={30} color="onAlarmSurface" />
-        <View style={isCompact ? styles.compactTexts : styles.summary}>
+        <Icon name="notifications" size={iconSize} color="onAlarmSurface" />
+        <View style={isCompact ? styles.compactTexts : styles.texts}>
           <Text
             role="heading"
             variant="heading"
@@ -53,10 +65,7 @@ export function AlertCard({
           >
             {title}
           </Text>
-          <Overtime
-            deadlineMs={deadlineMs}
-            fontSize={isCompact ? fontSizes.display : LARGE_FONT_SIZE}
-          />
+          <Overtime deadlineMs={deadlineMs} fontSize={fontSize} />
           {queuedCount > 0 && (
             <Text
               variant="caption"
@@ -68,28 +77,30 @@ export function AlertCard({
           )}
         </View>
       </View>
-      <View style={styles.buttons}>
-        <Button
-          variant="alarm"
-          label={t('timer.alert.extend')}
-          onPress={() => dispatchAction({ type: 'extend', id })}
-          style={styles.button}
-        />
-        <Button
-          variant={idlePhaseKind ? 'alarm' : 'onAlarm'}
-          label={t('timer.alert.dismiss')}
-          onPress={() => dispatchAction({ type: 'dismiss', id })}
-          style={styles.button}
-        />
+      <View style={styles.actions}>
+        <View style={styles.buttons}>
+          <Button
+            variant="alarm"
+            label={t('timer.alert.extend')}
+            onPress={() => dispatchAction({ type: 'extend', id })}
+            style={styles.button}
+          />
+          <Button
+            variant={idlePhaseKind ? 'alarm' : 'onAlarm'}
+            label={t('timer.alert.dismiss')}
+            onPress={() => dispatchAction({ type: 'dismiss', id })}
+            style={styles.button}
+          />
+        </View>
+        {idlePhaseKind && (
+          <Button
+            variant="onAlarm"
+            icon="play"
+            label={t(`timer.alert.startPhase.${idlePhaseKind}`)}
+            onPress={() => dispatchAction({ type: 'start', id })}
+          />
+        )}
       </View>
-      {idlePhaseKind && (
-        <Button
-          variant="onAlarm"
-          icon="play"
-          label={t(`timer.alert.startPhase.${idlePhaseKind}`)}
-          onPress={() => dispatchAction({ type: 'start', id })}
-        />
-      )}
     </View>
   );
 }
@@ -135,9 +146,19 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.alarmSurface,
   },
-  summary: { alignItems: 'center', gap: spacing.xs },
+  portraitCard: { flexGrow: 1 },
+  landscapeCard: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   compactSummary: { flexDirection: 'row', gap: spacing.md },
+  texts: { alignSelf: 'stretch', alignItems: 'center', gap: 2 },
   compactTexts: { flex: 1, gap: 2 },
+  actions: { gap: spacing.md, minWidth: 240 },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 }));

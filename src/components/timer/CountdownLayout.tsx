@@ -14,6 +14,11 @@ type CountdownLayoutProps = ReadoutContent & {
   footer: ReactNode;
 };
 
+/** Leaves room for the controls below the ring, in a window of any size. */
+function getRingSize(width: number, height: number): number {
+  return Math.round(clamp(Math.min(width * 0.74, height * 0.38), 200, 440));
+}
+
 /** One countdown with its controls: in the large ring in portrait, as large digits in landscape. */
 export function CountdownLayout({
   accent,
@@ -35,9 +40,7 @@ export function CountdownLayout({
       </LandscapePanes>
     );
   }
-  const ringSize = Math.round(
-    clamp(Math.min(width * 0.74, height * 0.38), 200, 440),
-  );
+  const ringSize = getRingSize(width, height);
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <View style={styles.main}>

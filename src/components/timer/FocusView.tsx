@@ -7,6 +7,7 @@ import { hasCycleStarted } from '../../domain/timer/focus';
 import { useFinishTime } from '../../hooks/timer/useFinishTime';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import { showUndoToast } from '../../utils/toast';
+import { AlertView } from './AlertView';
 import { ControlRow } from './ControlRow';
 import { CountdownLayout } from './CountdownLayout';
 import { FocusWeekCard } from './FocusWeekCard';
@@ -31,6 +32,9 @@ export function FocusView(): ReactElement {
     );
   }
 
+  if (focus.endedPhase) {
+    return <AlertView />;
+  }
   return (
     <CountdownLayout
       countdown={countdown}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../constants/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { DigitBounds } from './Digits';
 
@@ -19,6 +19,9 @@ const CAPTIONS_HEIGHT = 56;
 const LINE_HEIGHT_EM = 1.2;
 const MIN_FONT_SIZE = 32;
 
+/** Lets the panes of a tablet, which has the height for larger digits, exceed `MAX_CONTENT_WIDTH`. */
+const MAX_ASPECT_RATIO = 1.5;
+
 /** Digits that read across a desk, beside a pane of controls. */
 export function LandscapePanes({
   renderDisplay,
@@ -26,13 +29,17 @@ export function LandscapePanes({
   children,
 }: LandscapePanesProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const maxWidth = Math.max(
+    MAX_CONTENT_WIDTH,
+    useWindowDimensions().height * MAX_ASPECT_RATIO,
+  );
   const [{ width, height } = INITIAL_SIZE, handleLayout] = useLayoutSize();
   const maxFontSize = Math.max(
     (height - CAPTIONS_HEIGHT) / LINE_HEIGHT_EM,
     MIN_FONT_SIZE,
   );
   return (
-    <View style={styles.panes}>
+    <View style={[styles.panes, { maxWidth }]}>
       <View
         onLayout={handleLayout}
         style={[styles.display, { marginBottom: bottom + spacing.sm }]}
@@ -45,7 +52,13 @@ export function LandscapePanes({
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', paddingLeft: spacing.lg },
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    paddingLeft: spacing.lg,
+  },
   display: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   side: { maxWidth: '58%' },
 });

@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
+import { HOUR_MS } from '../../constants/time';
 import { createStylesHook } from '../../context/ThemeContext';
 import { formatLapTime } from '../../domain/timer/format';
 import { listLaps, type Lap } from '../../domain/timer/stopwatch';
@@ -9,12 +10,15 @@ import { Card, Text, type TextProps } from '../common';
 
 type LapListProps = { splitsMs: readonly number[] };
 
+type LapRowProps = Lap & { timeVariant: TextProps['variant'] };
+
 const RANK_COLORS = { fastest: 'success', slowest: 'danger' } as const;
 
 export function LapList({ splitsMs }: LapListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const laps = useMemo(() => listLaps(splitsMs).reverse(), [splitsMs]);
+  const timeVariant = (splitsMs.at(-1) ?? 0) < HOUR_MS ? 'body' : 'label';
   return (
     <Card variant="flush" style={styles.card}>
       <View style={styles.row}>
@@ -32,7 +36,9 @@ export function LapList({ splitsMs }: LapListProps): ReactElement {
         tabIndex={0}
         data={laps}
         keyExtractor={lap => String(lap.lapNumber)}
-        renderItem={({ item }) => <MemoizedLapRow {...item} />}
+        renderItem={({ item }) => (
+          <MemoizedLapRow {...item} timeVariant={timeVariant} />
+        )}
         windowSize={5}
         ListEmptyComponent={
           <View style={[styles.row, styles.lapRow]}>
@@ -46,7 +52,13 @@ export function LapList({ splitsMs }: LapListProps): ReactElement {
   );
 }
 
-function LapRow({ lapNumber, durationMs, splitMs, rank }: Lap): ReactElement {
+function LapRow({
+  lapNumber,
+  durationMs,
+  splitMs,
+  rank,
+  timeVariant,
+}: LapRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = rank ? RANK_COLORS[rank] : 'text';
@@ -62,10 +74,17 @@ function LapRow({ lapNumber, durationMs, splitMs, rank }: Lap): ReactElement {
           </CellText>
         )}
       </View>
-      <CellText weight="semibold" color={color} style={styles.timeCell}>
+      <CellText
+        variant={timeVariant}
+        weight="semibold"
+        color={color}
+        style={styles.timeCell}
+      >
         {formatLapTime(durationMs)}
       </CellText>
-      <CellText style={styles.timeCell}>{formatLapTime(splitMs)}</CellText>
+      <CellText variant={timeVariant} style={styles.timeCell}>
+        {formatLapTime(splitMs)}
+      </CellText>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -15,18 +15,25 @@ import {
   RowGroup,
   Text,
 } from '../common';
-import { PresetFormSheet } from './PresetFormSheet';
 
-type PresetListSheetProps = { onClosed: () => void };
+type PresetListSheetProps = {
+  /** Runs after the sheet has closed. An undefined `preset` adds one. */
+  onEdit: (preset?: Preset) => void;
+  onClosed: () => void;
+};
 
 export function PresetListSheet({
+  onEdit,
   onClosed,
 }: PresetListSheetProps): ReactElement {
   const { t } = useTranslation();
   const modal = useModal(onClosed);
   const { presets } = useTimerState();
   const { deletePreset, runWithinLimit } = useTimerActions();
-  const [openForm, setOpenForm] = useState<{ preset?: Preset }>();
+
+  function openForm(preset?: Preset): void {
+    modal.closeModalThen(() => onEdit(preset));
+  }
 
   function renderPreset(preset: Preset): ReactElement {
     const name = formatTimerName(preset);
@@ -40,7 +47,7 @@ export function PresetListSheet({
             <IconButton
               icon="create-outline"
               label={t('timer.actionFor', { action: t('common.edit'), name })}
-              onPress={() => setOpenForm({ preset })}
+              onPress={() => openForm(preset)}
             />
             <IconButton
               icon="trash-outline"
@@ -61,7 +68,7 @@ export function PresetListSheet({
         <Button
           icon="add"
           label={t('timer.presets.add')}
-          onPress={() => runWithinLimit('presets', () => setOpenForm({}))}
+          onPress={() => runWithinLimit('presets', openForm)}
         />
       }
     >
@@ -69,12 +76,6 @@ export function PresetListSheet({
         <RowGroup variant="inset">{presets.map(renderPreset)}</RowGroup>
       ) : (
         <Text color="textMuted">{t('timer.presets.empty')}</Text>
-      )}
-      {openForm && (
-        <PresetFormSheet
-          preset={openForm.preset}
-          onClosed={() => setOpenForm(undefined)}
-        />
       )}
     </BottomSheet>
   );

@@ -15,6 +15,10 @@ import { LandscapePanes } from './LandscapePanes';
 import { LapList } from './LapList';
 import { StopwatchReadout } from './StopwatchReadout';
 
+// Fractions of the window height, in portrait.
+const FONT_SIZE_RATIO = 0.1;
+const READOUT_PADDING_RATIO = 0.025;
+
 export function StopwatchView(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
@@ -42,11 +46,11 @@ export function StopwatchView(): ReactElement {
   const content = (
     <View style={[contentStyle, styles.content]}>
       {!isLandscape && (
-        <View style={{ paddingVertical: height * 0.025 }}>
+        <View style={{ paddingVertical: height * READOUT_PADDING_RATIO }}>
           <StopwatchReadout
             stopwatch={stopwatch}
             maxWidth={Math.min(width, MAX_CONTENT_WIDTH) - spacing.xxl}
-            maxFontSize={height * 0.1}
+            maxFontSize={height * FONT_SIZE_RATIO}
           />
         </View>
       )}

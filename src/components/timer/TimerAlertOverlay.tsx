@@ -33,7 +33,7 @@ export function TimerAlertOverlay({
   }
   return (
     <View style={[styles.overlay, { top: top + spacing.sm }]}>
-      <AlertCard alert={alert} isCompact queuedCount={alerts.length - 1} />
+      <AlertCard alert={alert} size="compact" queuedCount={alerts.length - 1} />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -6,45 +5,41 @@ import { spacing } from '../../constants/theme';
 import {
   createTimerActivity,
   getPrimaryActivity,
+  type CountdownActivity,
 } from '../../domain/timer/activities';
 import { listDueAlerts } from '../../domain/timer/alerts';
-import { useAlertHost } from '../../hooks/timer/useAlertHost';
 import { useStatusText } from '../../hooks/timer/useStatusText';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Timer } from '../../types/timer';
-import { AddButton } from '../common';
+import { AddButton, Button } from '../common';
 import { ActivityRow } from './ActivityRow';
-import { AlertCard } from './AlertCard';
 import { CountdownReadout } from './CountdownReadout';
 import type { DigitBounds } from './Digits';
+import { DueAlerts } from './DueAlerts';
 import { LandscapePanes } from './LandscapePanes';
 
 type TimerListProps = {
+  timers: Timer[];
   onAdd: () => void;
   onShowActions: (timer: Timer) => void;
 };
 
-/** The due alerts above the other timers. In landscape the next timer to end has the large digits. */
+type TimerReadoutProps = DigitBounds & { activity: CountdownActivity };
+
+/** The due alerts above `timers`. In landscape the next timer to end has the large digits. */
 export function TimerList({
+  timers,
   onAdd,
   onShowActions,
 }: TimerListProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
-  const contentStyle = useContentStyle({ hasAddButton: true });
+  const contentStyle = useContentStyle({ hasAddButton: !isLandscape });
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const state = useTimerState();
-  const isFocused = useIsFocused();
-  const isAlertHost = useAlertHost(isFocused ? 'screen' : undefined);
-  const alerts = isAlertHost ? listDueAlerts(state) : [];
-  const latestAlertId = alerts.at(0)?.id;
-  const timers = state.timers.filter(
-    ({ countdown }) => countdown.status !== 'ended',
-  );
-  const primaryId = getPrimaryActivity(timers.map(createTimerActivity))?.id;
-  const primaryTimer = timers.find(({ id }) => id === primaryId);
+  const latestAlertId = listDueAlerts(useTimerState()).at(0)?.id;
+  const primaryActivity = getPrimaryActivity(timers.map(createTimerActivity));
 
   useEffect(() => {
     if (latestAlertId) {
@@ -53,57 +48,60 @@ export function TimerList({
   }, [latestAlertId]);
 
   const list = (
-    <>
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={[contentStyle, styles.content]}
-      >
-        {alerts.map(alert => (
-          <AlertCard
-            key={alert.id}
-            alert={alert}
-            isCompact={isLandscape && timers.length > 0}
-          />
-        ))}
-        {timers.map(timer => (
-          <ActivityRow
-            key={timer.id}
-            activity={createTimerActivity(timer)}
-            variant="flush"
-            onPress={() => onShowActions(timer)}
-          />
-        ))}
-      </ScrollView>
-      <AddButton label={t('timer.add')} onPress={onAdd} />
-    </>
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={[contentStyle, styles.content]}
+    >
+      <DueAlerts size={isLandscape ? 'compact' : 'regular'} />
+      {timers.map(timer => (
+        <ActivityRow
+          key={timer.id}
+          activity={createTimerActivity(timer)}
+          variant="flush"
+          onPress={() => onShowActions(timer)}
+        />
+      ))}
+      {isLandscape && (
+        <Button
+          variant="tinted"
+          icon="add"
+          label={t('timer.add')}
+          onPress={onAdd}
+        />
+      )}
+    </ScrollView>
   );
-  if (!isLandscape || !primaryTimer) {
-    return list;
-  }
-  return (
+  return isLandscape ? (
     <LandscapePanes
       sideWidth={350}
-      renderDisplay={bounds => (
-        <TimerReadout timer={primaryTimer} {...bounds} />
-      )}
+      renderDisplay={bounds =>
+        primaryActivity && (
+          <TimerReadout activity={primaryActivity} {...bounds} />
+        )
+      }
     >
       {list}
     </LandscapePanes>
+  ) : (
+    <>
+      {list}
+      <AddButton label={t('timer.add')} onPress={onAdd} />
+    </>
   );
 }
 
 function TimerReadout({
-  timer,
+  activity,
   ...bounds
-}: DigitBounds & { timer: Timer }): ReactElement {
-  const activity = createTimerActivity(timer);
+}: TimerReadoutProps): ReactElement {
+  const statusText = useStatusText(activity);
   return (
     <CountdownReadout
       {...bounds}
-      countdown={timer.countdown}
+      countdown={activity.countdown}
       title={activity.name}
       statusIcon="notifications-outline"
-      statusText={useStatusText(activity)}
+      statusText={statusText}
     />
   );
 }

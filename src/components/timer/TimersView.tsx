@@ -4,6 +4,7 @@ import { useStores } from '../../context/StoresContext';
 import { useTimerActions } from '../../hooks/timer/useTimerActions';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import type { Timer } from '../../types/timer';
+import { AlertView } from './AlertView';
 import { LabelSheet } from './LabelSheet';
 import { SingleTimerView } from './SingleTimerView';
 import { TimerActionSheet } from './TimerActionSheet';
@@ -42,14 +43,24 @@ export function TimersView(): ReactElement {
         />
       );
     }
-    return timers.length === 1 && timers[0].countdown.status !== 'ended' ? (
+    const unfinishedTimers = timers.filter(
+      ({ countdown }) => countdown.status !== 'ended',
+    );
+    if (unfinishedTimers.length === 0) {
+      return <AlertView />;
+    }
+    return timers.length === 1 ? (
       <SingleTimerView
         timer={timers[0]}
         onAdd={handleAdd}
         onShowActions={setSelectedTimer}
       />
     ) : (
-      <TimerList onAdd={handleAdd} onShowActions={setSelectedTimer} />
+      <TimerList
+        timers={unfinishedTimers}
+        onAdd={handleAdd}
+        onShowActions={setSelectedTimer}
+      />
     );
   }
 

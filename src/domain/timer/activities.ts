@@ -6,6 +6,7 @@ import type {
   Countdown,
   Stopwatch,
   Timer,
+  TimerMode,
   TimerState,
 } from '../../types/timer';
 import { FOCUS_ID, STOPWATCH_ID } from './actions';
@@ -18,11 +19,25 @@ export const PHASE_ACCENTS = {
   longBreak: accents.sky,
 };
 
+type BaseActivity = {
+  id: string;
+  mode: TimerMode;
+  name: string;
+  accent: string;
+};
+
+export type CountdownActivity = BaseActivity & {
+  countdown: Countdown;
+  stopwatch?: undefined;
+};
+
+type StopwatchActivity = BaseActivity & {
+  countdown?: undefined;
+  stopwatch: Stopwatch;
+};
+
 /** A timer, the focus cycle or the stopwatch, in the form that lists and summaries share. */
-export type Activity = { id: string; name: string; accent: string } & (
-  | { mode: 'timer' | 'focus'; countdown: Countdown; stopwatch?: undefined }
-  | { mode: 'stopwatch'; countdown?: undefined; stopwatch: Stopwatch }
-);
+export type Activity = CountdownActivity | StopwatchActivity;
 
 export function getActivityStatus({
   countdown,
@@ -31,7 +46,7 @@ export function getActivityStatus({
   return countdown ? countdown.status : getStopwatchStatus(stopwatch);
 }
 
-export function createTimerActivity(timer: Timer): Activity {
+export function createTimerActivity(timer: Timer): CountdownActivity {
   const { id, countdown } = timer;
   return {
     id,
@@ -72,9 +87,9 @@ export function listActivities({
 }
 
 /** The countdown that ends first, or else the running stopwatch, or else the first activity. */
-export function getPrimaryActivity(
-  activities: readonly Activity[],
-): Activity | undefined {
+export function getPrimaryActivity<T extends Activity>(
+  activities: readonly T[],
+): T | undefined {
   const runningActivities = activities.filter(
     activity => getActivityStatus(activity) === 'running',
   );

@@ -9,6 +9,7 @@ import { AlertAccessBanner } from '../../components/timer/AlertAccessBanner';
 import { FocusSettingsSheet } from '../../components/timer/FocusSettingsSheet';
 import { FocusView } from '../../components/timer/FocusView';
 import { ModeBar } from '../../components/timer/ModeBar';
+import { PresetFormSheet } from '../../components/timer/PresetFormSheet';
 import { PresetListSheet } from '../../components/timer/PresetListSheet';
 import { StopwatchView } from '../../components/timer/StopwatchView';
 import { TimersView } from '../../components/timer/TimersView';
@@ -19,7 +20,7 @@ import { useActivitySummary } from '../../hooks/timer/useActivitySummary';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import { useTextActions } from '../../hooks/useTextActions';
 import type { ScreenProps } from '../../types/navigation';
-import type { TimerMode } from '../../types/timer';
+import type { Preset, TimerMode } from '../../types/timer';
 
 export function TimerScreen(props: ScreenProps<'Timer'>): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ function LoadedTimerScreen({
   const { primaryActivity } = useActivitySummary();
   const [defaultMode] = useState(primaryActivity?.mode ?? 'timer');
   const [openSheet, setOpenSheet] = useState<'presets' | 'focusSettings'>();
+  const [presetForm, setPresetForm] = useState<{ preset?: Preset }>();
   const mode = route.params?.mode ?? defaultMode;
   const { splitsMs } = state.stopwatch;
   const hasUpcomingAlert = listUpcomingAlerts(state).some(
@@ -89,7 +91,19 @@ function LoadedTimerScreen({
       {mode === 'focus' && <FocusView />}
       {mode === 'stopwatch' && <StopwatchView />}
       {openSheet === 'presets' && (
-        <PresetListSheet onClosed={() => setOpenSheet(undefined)} />
+        <PresetListSheet
+          onEdit={preset => setPresetForm({ preset })}
+          onClosed={() => setOpenSheet(undefined)}
+        />
+      )}
+      {presetForm && (
+        <PresetFormSheet
+          preset={presetForm.preset}
+          onClosed={() => {
+            setPresetForm(undefined);
+            setOpenSheet('presets');
+          }}
+        />
       )}
       {openSheet === 'focusSettings' && (
         <FocusSettingsSheet onClosed={() => setOpenSheet(undefined)} />

@@ -4,18 +4,18 @@ import {
 } from '../../../src/domain/timer/state';
 import { listLaps } from '../../../src/domain/timer/stopwatch';
 import {
+  ADD_LAP,
+  ADD_TEA_TIMER,
   buildAddTimer,
   buildFocusSettings,
   HOUR,
   MINUTE,
+  START_FOCUS,
+  START_STOPWATCH,
 } from '../../support/timer';
 
-const TEA = buildAddTimer('Tea', 3 * MINUTE);
-const START_FOCUS = { type: 'start', id: 'focus' };
-const START_STOPWATCH = { type: 'start', id: 'stopwatch' };
 const AUTO_START = buildFocusSettings({ isAutoStart: true });
 const SKIP = { type: 'skipPhase' };
-const LAP = { type: 'addLap' };
 
 /** Applies actions in order from time 0. A number lets that many milliseconds pass. */
 function applySteps(...steps) {
@@ -76,9 +76,9 @@ describe('timer', () => {
       { status: 'running' },
     ],
   ])('%s', (_behaviour, steps, expected) => {
-    expect(applySteps(TEA, ...steps).timers[0].countdown).toMatchObject(
-      expected,
-    );
+    expect(
+      applySteps(ADD_TEA_TIMER, ...steps).timers[0].countdown,
+    ).toMatchObject(expected);
   });
 
   test('+1 min stops at 99:59:59', () => {
@@ -87,7 +87,7 @@ describe('timer', () => {
   });
 
   test('adding the same id twice adds one timer', () => {
-    expect(applySteps(TEA, TEA).timers).toHaveLength(1);
+    expect(applySteps(ADD_TEA_TIMER, ADD_TEA_TIMER).timers).toHaveLength(1);
   });
 
   test('an eleventh timer is not added', () => {
@@ -191,14 +191,15 @@ describe('stopwatch', () => {
   });
 
   test('truncates a split to hundredths', () => {
-    expect(applySteps(START_STOPWATCH, 1239, LAP).stopwatch.splitsMs).toEqual([
-      1230,
-    ]);
+    expect(
+      applySteps(START_STOPWATCH, 1239, ADD_LAP).stopwatch.splitsMs,
+    ).toEqual([1230]);
   });
 
   test('keeps 999 laps at most', () => {
     expect(
-      applySteps(START_STOPWATCH, ...Array(1000).fill(LAP)).stopwatch.splitsMs,
+      applySteps(START_STOPWATCH, ...Array(1000).fill(ADD_LAP)).stopwatch
+        .splitsMs,
     ).toHaveLength(999);
   });
 

@@ -175,7 +175,7 @@ export const scenes = {
     link: '/desk',
     async prepareScene(page) {
       await runSteps(page, START_FOCUS, START_STOPWATCH, 400, TEA, 30);
-      await page.getByText('Tea +2').tap();
+      await getButton(page, /Tea \+2/).tap();
     },
   },
 };

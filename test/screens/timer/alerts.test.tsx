@@ -16,13 +16,13 @@ import {
   seedSteps,
 } from '../../support/timer';
 
-const TEA = buildAddTimer('Tea', 2000);
+const ADD_TEA_TIMER = buildAddTimer('Tea', 2000);
 const WARNING = /May not alert in the background/;
 
 async function renderAlert(link, ...otherTimers) {
   const app = await renderApp({
     link,
-    seedData: seedSteps(TEA, ...otherTimers),
+    seedData: seedSteps(ADD_TEA_TIMER, ...otherTimers),
   });
   await advanceClock(2000);
   return app;
@@ -42,6 +42,11 @@ describe('alert', () => {
       expect(screen.getAllByText('Tea is done')).toHaveLength(1);
     },
   );
+
+  test('appears once above the other timers', async () => {
+    await renderAlert('/timer', buildAddTimer('Eggs', 60_000));
+    expect(screen.getAllByText('Tea is done')).toHaveLength(1);
+  });
 
   test('counts the overtime', async () => {
     await renderAlert('/settings');
@@ -63,7 +68,7 @@ describe('alert', () => {
   });
 
   test('appears inside an open modal', async () => {
-    await renderApp({ link: '/focus', seedData: seedSteps(TEA) });
+    await renderApp({ link: '/focus', seedData: seedSteps(ADD_TEA_TIMER) });
     await pressButton('Focus settings');
     await advanceClock(2000);
     expect(
@@ -72,7 +77,7 @@ describe('alert', () => {
   });
 
   test('remains after the modal closes', async () => {
-    await renderApp({ link: '/focus', seedData: seedSteps(TEA) });
+    await renderApp({ link: '/focus', seedData: seedSteps(ADD_TEA_TIMER) });
     await pressButton('Focus settings');
     await advanceClock(2000);
     await pressInModal('Close');

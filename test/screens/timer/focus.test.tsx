@@ -6,9 +6,13 @@ import {
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { HOUR, MINUTE, parseTime, seedSteps } from '../../support/timer';
-
-const START_FOCUS = { type: 'start', id: 'focus' };
+import {
+  HOUR,
+  MINUTE,
+  parseTime,
+  seedSteps,
+  START_FOCUS,
+} from '../../support/timer';
 
 function renderFocus(...steps) {
   return renderApp({ link: '/focus', seedData: seedSteps(...steps) });

@@ -6,12 +6,10 @@ import {
   renderApp,
   setLifecycleState,
 } from '../../support/app';
-import { buildAddTimer, MINUTE, seedSteps } from '../../support/timer';
+import { ADD_LAP, buildAddTimer, MINUTE, seedSteps } from '../../support/timer';
 
 const Text = jest.spyOn(textModule, 'Text');
 const ProgressRing = jest.spyOn(progressRingModule, 'ProgressRing');
-
-const LAP = { type: 'addLap' };
 
 function renderRunning(link) {
   return renderApp({
@@ -19,9 +17,9 @@ function renderRunning(link) {
     seedData: seedSteps(
       { type: 'start', id: 'stopwatch' },
       1000,
-      LAP,
+      ADD_LAP,
       2000,
-      LAP,
+      ADD_LAP,
       buildAddTimer('Tea', 3 * MINUTE),
     ),
   });

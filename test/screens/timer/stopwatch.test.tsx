@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { advanceClock, pressButton, renderApp } from '../../support/app';
-import { seedSteps } from '../../support/timer';
+import { ADD_LAP, seedSteps, START_STOPWATCH } from '../../support/timer';
 
-const START = { type: 'start', id: 'stopwatch' };
-const LAP = { type: 'addLap' };
-const THREE_LAPS = [START, 88_520, LAP, 107_730, LAP, 81_160, LAP];
+const THREE_LAPS = [
+  START_STOPWATCH,
+  88_520,
+  ADD_LAP,
+  107_730,
+  ADD_LAP,
+  81_160,
+  ADD_LAP,
+];
 
 function renderStopwatch(...steps) {
   return renderApp({ link: '/stopwatch', seedData: seedSteps(...steps) });
@@ -20,7 +26,7 @@ test('Stop holds the time to a hundredth', async () => {
 });
 
 test('Lap starts the next lap from zero', async () => {
-  await renderStopwatch(START, 5000);
+  await renderStopwatch(START_STOPWATCH, 5000);
   await pressButton('Lap');
   await advanceClock(500);
   expect(screen.getByText('Lap 2 · 00:00.50')).toBeVisible();
@@ -60,7 +66,7 @@ test('the laps are shared as a table', async () => {
 });
 
 test('lap 1,000 is refused with the limit', async () => {
-  await renderStopwatch(START, ...Array(999).fill(LAP));
+  await renderStopwatch(START_STOPWATCH, ...Array(999).fill(ADD_LAP));
   await pressButton('Lap');
   expect(
     screen.getByText('The stopwatch keeps up to 999 laps.'),

@@ -6,11 +6,12 @@ import {
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { buildAddTimer, MINUTE, seedSteps } from '../../support/timer';
-
-const TEA = buildAddTimer('Tea', 3 * MINUTE);
-const START_FOCUS = { type: 'start', id: 'focus' };
-const START_STOPWATCH = { type: 'start', id: 'stopwatch' };
+import {
+  ADD_TEA_TIMER,
+  seedSteps,
+  START_FOCUS,
+  START_STOPWATCH,
+} from '../../support/timer';
 
 function renderDesk(...steps) {
   return renderApp({ orientation: 'landscape', seedData: seedSteps(...steps) });
@@ -26,7 +27,9 @@ describe('menu', () => {
   });
 
   test('the cell shows what ends first and counts the rest', async () => {
-    await renderApp({ seedData: seedSteps(START_FOCUS, START_STOPWATCH, TEA) });
+    await renderApp({
+      seedData: seedSteps(START_FOCUS, START_STOPWATCH, ADD_TEA_TIMER),
+    });
     await advanceClock(2000);
     expect(screen.getByRole('button', { name: /Tea/ })).toHaveTextContent(
       '02:58Tea +2',
@@ -34,7 +37,7 @@ describe('menu', () => {
   });
 
   test('the panel pauses a timer', async () => {
-    await renderApp({ seedData: seedSteps(TEA) });
+    await renderApp({ seedData: seedSteps(ADD_TEA_TIMER) });
     await pressButton(/Tea/);
     await pressInModal('Pause: Tea');
     expect(
@@ -51,7 +54,7 @@ describe('menu', () => {
 
 describe('Desk display', () => {
   test('a tap pauses a single timer', async () => {
-    await renderDesk(TEA);
+    await renderDesk(ADD_TEA_TIMER);
     await pressButton(/Tea/);
     await advanceClock(2000);
     expect(screen.getByRole('button', { name: /Paused/ })).toHaveTextContent(
@@ -60,14 +63,14 @@ describe('Desk display', () => {
   });
 
   test('a tap resumes a single timer', async () => {
-    await renderDesk(TEA, { type: 'pause', id: 'tea' });
+    await renderDesk(ADD_TEA_TIMER, { type: 'pause', id: 'tea' });
     await pressButton(/Paused/);
     await advanceClock(2000);
     expect(screen.getByText('02:58')).toBeVisible();
   });
 
   test('a row of the panel opens its mode', async () => {
-    await renderDesk(TEA, START_STOPWATCH);
+    await renderDesk(ADD_TEA_TIMER, START_STOPWATCH);
     await pressButton(/Tea \+1/);
     await pressInModal(/^Stopwatch/);
     await finishAnimations();

@@ -9,6 +9,7 @@ import {
   setLifecycleState,
 } from '../../support/app';
 import {
+  ADD_LAP,
   buildAddTimer,
   buildFocusSettings,
   getAlarmTimes,
@@ -16,10 +17,8 @@ import {
   MINUTE,
   parseTime,
   seedSteps,
+  START_STOPWATCH,
 } from '../../support/timer';
-
-const START_STOPWATCH = { type: 'start', id: 'stopwatch' };
-const LAP = { type: 'addLap' };
 
 function renderTimer(minutes, ...steps) {
   return renderApp({
@@ -53,9 +52,9 @@ describe('10 minutes after the start, with the app killed', () => {
       25,
       START_STOPWATCH,
       MINUTE,
-      LAP,
+      ADD_LAP,
       MINUTE,
-      LAP,
+      ADD_LAP,
     );
     app.services.clock.skipTime(8 * MINUTE);
     await restartApp(app, { link: '/timer' });

@@ -10,9 +10,13 @@ import {
   renderApp,
   rotateDevice,
 } from '../../support/app';
-import { buildAddTimer, MINUTE, seedSteps } from '../../support/timer';
+import {
+  ADD_TEA_TIMER,
+  buildAddTimer,
+  MINUTE,
+  seedSteps,
+} from '../../support/timer';
 
-const TEA = buildAddTimer('Tea', 3 * MINUTE);
 const LAUNDRY = buildAddTimer('Laundry', 45 * MINUTE);
 
 function renderTimers(...steps) {
@@ -73,7 +77,7 @@ describe('entry', () => {
   });
 
   test('back closes the keypad before it leaves the screen', async () => {
-    await renderTimers(TEA);
+    await renderTimers(ADD_TEA_TIMER);
     await pressButton('Add a timer');
     await pressButton('Back');
     await finishAnimations();
@@ -81,7 +85,7 @@ describe('entry', () => {
   });
 
   test('a link leaves the open keypad', async () => {
-    const app = await renderTimers(TEA);
+    const app = await renderTimers(ADD_TEA_TIMER);
     await pressButton('Add a timer');
     await applyChange(() =>
       app.services.linking.receiveUrl('fudebako://stopwatch'),
@@ -93,7 +97,7 @@ describe('entry', () => {
 
 describe('a single timer', () => {
   test('shows its finishing time', async () => {
-    await renderTimers(TEA);
+    await renderTimers(ADD_TEA_TIMER);
     expect(screen.getByText('Ends at 9:44')).toBeVisible();
   });
 
@@ -104,7 +108,7 @@ describe('a single timer', () => {
   ])(
     '%s after 2 seconds reads %s after 3 more',
     async (buttonName, expectedText) => {
-      await renderTimers(TEA);
+      await renderTimers(ADD_TEA_TIMER);
       await advanceClock(2000);
       await pressButton(buttonName);
       await advanceClock(3000);
@@ -113,7 +117,7 @@ describe('a single timer', () => {
   );
 
   test('can be deleted once it is reset', async () => {
-    await renderTimers(TEA);
+    await renderTimers(ADD_TEA_TIMER);
     await pressButton('Reset');
     await pressButton('Delete');
     expect(screen.getByRole('button', { name: 'Add a label' })).toBeVisible();
@@ -122,7 +126,7 @@ describe('a single timer', () => {
 
 describe('several timers', () => {
   test('pausing one leaves the other running', async () => {
-    await renderTimers(TEA, LAUNDRY);
+    await renderTimers(ADD_TEA_TIMER, LAUNDRY);
     await pressButton('Pause: Tea');
     await advanceClock(2000);
     expect(screen.getByText('03:00')).toBeVisible();
@@ -130,7 +134,7 @@ describe('several timers', () => {
   });
 
   test('a timer can be renamed', async () => {
-    await renderTimers(TEA, LAUNDRY);
+    await renderTimers(ADD_TEA_TIMER, LAUNDRY);
     await pressButton(/^Tea/);
     await pressInModal('Rename');
     await enterText('Label', 'Sencha');
@@ -139,7 +143,7 @@ describe('several timers', () => {
   });
 
   test('Undo restores a deleted timer with its deadline', async () => {
-    await renderTimers(TEA, LAUNDRY);
+    await renderTimers(ADD_TEA_TIMER, LAUNDRY);
     await pressButton(/^Tea/);
     await pressInModal('Delete');
     await pressButton('Undo');

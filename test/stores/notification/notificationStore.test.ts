@@ -1,16 +1,14 @@
 import { range } from 'es-toolkit';
 import { installFakeTimers, setTimeZone } from '../../support/time';
 import {
+  ADD_TEA_TIMER,
   buildAddTimer,
   getAlarmTimes,
   HOUR,
   launchStores,
-  MINUTE,
   parseTime,
   runSteps,
 } from '../../support/timer';
-
-const TEA = buildAddTimer('Tea', 3 * MINUTE);
 
 let app;
 let planReminders;
@@ -58,7 +56,7 @@ beforeEach(async () => {
 afterEach(() => app.stores.startup.stopApp());
 
 test('an unchanged plan schedules nothing again', async () => {
-  await runSteps(app, TEA);
+  await runSteps(app, ADD_TEA_TIMER);
   await setReminders([buildReminder(0)]);
   const scheduleNotification = spyOnNotifications('scheduleNotification');
   await enterForeground();
@@ -66,7 +64,7 @@ test('an unchanged plan schedules nothing again', async () => {
 });
 
 test('a timer change does not plan the reminders again', async () => {
-  await runSteps(app, TEA);
+  await runSteps(app, ADD_TEA_TIMER);
   expect(planReminders).not.toHaveBeenCalled();
 });
 
@@ -126,20 +124,20 @@ describe('an unreadable source', () => {
   });
 
   test('does not block the other source', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     expect(getAlarmTimes(app)).toEqual([parseTime('09:44:00')]);
   });
 });
 
 test('a notification that the system lost is scheduled on foreground', async () => {
-  await runSteps(app, TEA);
+  await runSteps(app, ADD_TEA_TIMER);
   await app.services.notifications.cancelNotification('alarm-tea');
   await enterForeground();
   expect(getAlarmTimes(app)).toEqual([parseTime('09:44:00')]);
 });
 
 test('a launch schedules again what the system still lists', async () => {
-  await runSteps(app, TEA);
+  await runSteps(app, ADD_TEA_TIMER);
   app.stores.startup.stopApp();
   app = await launchStores(app.memory, ({ services }) =>
     jest.spyOn(services.notifications, 'scheduleNotification'),
@@ -161,7 +159,7 @@ test('a time zone change schedules the same instant again', async () => {
 
 test('an inexact alarm becomes exact once that is allowed', async () => {
   app.services.notifications.setAlarmAccess({ exactTiming: false });
-  await runSteps(app, TEA);
+  await runSteps(app, ADD_TEA_TIMER);
   app.services.notifications.setAlarmAccess({ exactTiming: true });
   await enterForeground();
   expect(app.services.notifications.getNotifications('alarm')).toMatchObject([

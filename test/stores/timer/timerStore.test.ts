@@ -1,5 +1,6 @@
 import { installFakeTimers } from '../../support/time';
 import {
+  ADD_TEA_TIMER,
   buildAddTimer,
   buildFocusSettings,
   getAlarmTimes,
@@ -8,8 +9,6 @@ import {
   parseTime,
   runSteps,
 } from '../../support/timer';
-
-const TEA = buildAddTimer('Tea', 3 * MINUTE);
 
 let app;
 
@@ -37,7 +36,7 @@ describe('storage', () => {
 
   test('a timer writes once at its start and once at its end', async () => {
     const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await jest.advanceTimersByTimeAsync(10 * MINUTE);
     expect(setMany).toHaveBeenCalledTimes(2);
   });
@@ -61,26 +60,26 @@ describe('sound', () => {
   ])(
     '%i ms into a 3-minute timer, sounding is %s',
     async (durationMs, expected) => {
-      await runSteps(app, TEA);
+      await runSteps(app, ADD_TEA_TIMER);
       await jest.advanceTimersByTimeAsync(durationMs);
       expect(app.services.alarm.isSounding()).toBe(expected);
     },
   );
 
   test('two overlapping alerts share one sound', async () => {
-    await runSteps(app, TEA, buildAddTimer('Eggs', 190_000));
+    await runSteps(app, ADD_TEA_TIMER, buildAddTimer('Eggs', 190_000));
     await jest.advanceTimersByTimeAsync(200_000);
     expect(app.services.alarm.getStartCount()).toBe(1);
   });
 
   test('an alert that sounds in the app has no notification', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await jest.advanceTimersByTimeAsync(3 * MINUTE);
     expect(app.services.notifications.getNotifications()).toEqual([]);
   });
 
   test('an alert that sounded as a notification is silent in the app', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     app.services.lifecycle.setState('background');
     await jest.advanceTimersByTimeAsync(185_000);
     app.services.lifecycle.setState('active');
@@ -88,14 +87,14 @@ describe('sound', () => {
   });
 
   test('the app sounds while inactive, when iOS suppresses the notification', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     app.services.lifecycle.setState('inactive');
     await jest.advanceTimersByTimeAsync(3 * MINUTE);
     expect(app.services.alarm.isSounding()).toBe(true);
   });
 
   test('leaving the app stops the sound', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await jest.advanceTimersByTimeAsync(3 * MINUTE);
     app.services.lifecycle.setState('background');
     expect(app.services.alarm.isSounding()).toBe(false);
@@ -104,7 +103,7 @@ describe('sound', () => {
 
 describe('notifications', () => {
   test('an alarm names the timer and has both actions', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     expect(app.services.notifications.getNotifications('alarm')).toMatchObject([
       {
         title: 'Tea is done',
@@ -123,7 +122,7 @@ describe('notifications', () => {
     'on %s the countdowns of a running timer are %j',
     async (platform, expected) => {
       app.services.device.platform = platform;
-      await runSteps(app, TEA);
+      await runSteps(app, ADD_TEA_TIMER);
       expect(
         app.services.notifications.getNotifications('countdown'),
       ).toMatchObject(expected);
@@ -145,7 +144,7 @@ describe('notifications', () => {
   });
 
   test('a delivery keeps the alarm and turns the countdown into overtime', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await wakeInBackground(181_000, { type: 'delivery' });
     expect(app.services.notifications.getNotifications()).toMatchObject([
       { kind: 'alarm', title: 'Tea is done' },
@@ -154,7 +153,7 @@ describe('notifications', () => {
   });
 
   test('+1 min in the background schedules the next alarm', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await wakeInBackground(190_000, {
       type: 'action',
       action: 'extend',
@@ -164,7 +163,7 @@ describe('notifications', () => {
   });
 
   test('Stop in the background is stored before the task ends', async () => {
-    await runSteps(app, TEA);
+    await runSteps(app, ADD_TEA_TIMER);
     await wakeInBackground(190_000, {
       type: 'action',
       action: 'dismiss',
