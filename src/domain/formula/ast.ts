@@ -1,6 +1,6 @@
 import type { Decimal } from './decimal';
 
-export type ArithmeticOperator = '+' | '-' | '*' | '/' | '^';
+type ArithmeticOperator = '+' | '-' | '*' | '/' | '^';
 
 export type ComparisonOperator = '=' | '<>' | '<' | '<=' | '>' | '>=';
 

@@ -7,7 +7,7 @@ import { tokenizeFormula, type Token } from './tokenizer';
 /** Parentheses and function calls count alike. */
 export const MAX_NESTING_DEPTH = 50;
 
-export type ParseFailure = 'syntax' | 'tooDeep';
+type ParseFailure = 'syntax' | 'tooDeep';
 
 /** A reference inside the grid, with its offsets in the source. */
 type SourceReference = { range: CellRange; start: number; end: number };

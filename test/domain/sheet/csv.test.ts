@@ -33,6 +33,7 @@ describe('importCsv', () => {
     ['semicolons and decimal points', 'item;price\npen;1.5'],
     ['quoted decimal commas', 'item,price\npen,"1,5"'],
     ['a space after each comma', 'item, price\npen, "1.5"'],
+    ['a space before unquoted fields only', 'item, price\npen,"1.5"'],
     ['a sep= line', 'sep=|\nitem|price\npen|1.5'],
     [
       'empty cells past the grid',

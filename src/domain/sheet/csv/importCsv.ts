@@ -12,7 +12,7 @@ import { escapeInput } from '../values/input';
 import { CsvImportError } from './csvImportError';
 import { convertYearLastDates } from './dateOrder';
 import { convertDecimalComma, detectDecimalComma } from './decimalComma';
-import { chooseDelimiter } from './delimiter';
+import { chooseDelimiter, removeDelimiterSpaces } from './delimiter';
 import { removeFormulaGuard } from './formulaGuard';
 import { getColumnCount, trimTable } from './table';
 
@@ -24,8 +24,7 @@ const TRAILING_MINUS_PATTERN = /^([1-9][\d.,]*|0[.,]\d+)-$/;
 
 type Table = { rows: string[][]; delimiter: string };
 
-/** Throws a CsvImportError. Call it before reading a file, so that a huge one is never loaded. */
-export function assertCsvFileSize(sizeBytes: number): void {
+function assertByteSize(sizeBytes: number): void {
   if (sizeBytes > MAX_SHEET_SIZE_BYTES) {
     throw new CsvImportError({ reason: 'tooLarge', sizeBytes });
   }
@@ -37,7 +36,7 @@ function parseTable(fileText: string): Table {
   const delimiter =
     DELIMITER_LINE_PATTERN.exec(text)?.[1] ?? chooseDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(
-    text.replace(DELIMITER_LINE_PATTERN, ''),
+    removeDelimiterSpaces(text.replace(DELIMITER_LINE_PATTERN, ''), delimiter),
     { delimiter },
   );
   if (errors.length > 0) {
@@ -83,7 +82,7 @@ function readColumns({ rows, delimiter }: Table): string[][] {
 
 /** Throws a CsvImportError that names the cause. A file is never cut to fit. */
 export function importCsv(bytes: Uint8Array): Cells {
-  assertCsvFileSize(bytes.length);
+  assertByteSize(bytes.length);
   const text = decodeText(bytes);
   if (text === undefined) {
     throw new CsvImportError({ reason: 'notText' });
@@ -108,6 +107,6 @@ export function importCsv(bytes: Uint8Array): Cells {
     }),
   );
   // Text can grow when it is converted to UTF-8.
-  assertCsvFileSize(getSheetSizeBytes(cells));
+  assertByteSize(getSheetSizeBytes(cells));
   return cells;
 }
