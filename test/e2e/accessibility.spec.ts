@@ -11,6 +11,8 @@ async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     // A phone scrolls by touch and by screen reader gesture, with no keyboard focus.
     .disableRules(['scrollable-region-focusable'])
+    // react-native-web removes the role of a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .setLegacyMode()
     .analyze();
   return violations
