@@ -131,7 +131,8 @@ const SAMPLES: Sample[] = [
   },
 ];
 
-/** The large sample has three years of history. */
+/** Six months of history, and three years in the large sample. */
+const MIN_HISTORY_DAYS = 180;
 const HISTORY_DAYS_PER_SCALE = 110;
 const SKIPPED_PERIOD_AGES = [38, 39];
 
@@ -145,7 +146,8 @@ function isSampleDone(
     return itemIndex < doneCount;
   }
   const isWeakPeriod =
-    age === streak + 1 || (age > streak && (age * age) % 23 < 3);
+    age === streak + 1 ||
+    (age > streak && age % 100 < 80 && (age * age) % 23 < 3);
   return (
     !SKIPPED_PERIOD_AGES.includes(age) && (!isWeakPeriod || itemIndex < age % 5)
   );
@@ -183,7 +185,7 @@ function addSample(
   const startDays = listStartDays(
     settings,
     nowMs,
-    HISTORY_DAYS_PER_SCALE * scale,
+    Math.max(MIN_HISTORY_DAYS, HISTORY_DAYS_PER_SCALE * scale),
   );
   const { id: checklistId } = stores.checklist.createChecklist(settings);
   checklists.updateRecord(checklistId, {

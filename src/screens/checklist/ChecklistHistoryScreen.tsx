@@ -69,16 +69,17 @@ function HistoryContent({ checklist }: HistoryContentProps): ReactElement {
     );
   }
 
+  const streakKey = `checklist.history.streakLength.${period}` as const;
   const header = (
     <>
       <StatCard>
         <StatCell
-          value={formatPeriodCount(period, currentStreak)}
+          value={t(streakKey, { count: currentStreak })}
           label={t('checklist.history.streak')}
           accent={accents.orange}
         />
         <StatCell
-          value={formatPeriodCount(period, bestStreak)}
+          value={t(streakKey, { count: bestStreak })}
           label={t('checklist.history.best')}
           accent={accents.amber}
         />

@@ -6,7 +6,10 @@ const MONTHLY_TITLE = /^(Bills and receipts|支払いと領収書)$/;
 const LONG_TEXT =
   'Go through everything left over from the quarterly planning meeting 📎 四半期計画会議の積み残しをすべて確認する';
 
-const tapText = text => page => page.getByText(text).tap();
+const openList = title => async page => {
+  await page.getByText(title).tap();
+  await page.getByRole('checkbox').first().waitFor();
+};
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
 const tapRow = key => (page, t) =>
   getButton(page, new RegExp(`^${t(key)}: `)).tap();
@@ -26,6 +29,12 @@ function createScene(steps, options = { link: '/checklist', sample: 1 }) {
   };
 }
 
+async function openHistory(page, t) {
+  const name = t('checklist.history.title');
+  await getButton(page, name).tap();
+  await page.getByRole('heading', { name, exact: true }).waitFor();
+}
+
 async function checkRemainingItems(page) {
   for (const index of [3, 4, 5]) {
     await page.getByRole('checkbox').nth(index).tap();
@@ -33,12 +42,12 @@ async function checkRemainingItems(page) {
 }
 
 const openForm = tapButton('checklist.list.add');
-const openHistory = tapButton('checklist.history.title');
-const OPEN_MENU = [tapText(DAILY_TITLE), tapButton('common.more')];
+const OPEN_MENU = [openList(DAILY_TITLE), tapButton('common.more')];
 const CREATE_LONG_LIST = [
   openForm,
   fillField('checklist.form.title', LONG_TEXT),
   tapButton('checklist.form.create'),
+  (page, t) => getButton(page, t('common.add')).waitFor(),
 ];
 
 export const scenes = {
@@ -72,8 +81,8 @@ export const scenes = {
     tapRow('checklist.reminder.title'),
     page => getButton(page, /09:00/).tap(),
   ]),
-  detail: createScene([tapText(DAILY_TITLE)]),
-  'detail-weekly': createScene([tapText(WEEKLY_TITLE)]),
+  detail: createScene([openList(DAILY_TITLE)]),
+  'detail-weekly': createScene([openList(WEEKLY_TITLE)]),
   'detail-empty': createScene(CREATE_LONG_LIST),
   'detail-long-text': createScene([
     ...CREATE_LONG_LIST,
@@ -81,7 +90,7 @@ export const scenes = {
     fillField('checklist.detail.addField', LONG_TEXT.repeat(6)),
     tapButton('common.add'),
   ]),
-  'detail-finished': createScene([tapText(DAILY_TITLE), checkRemainingItems]),
+  'detail-finished': createScene([openList(DAILY_TITLE), checkRemainingItems]),
   'detail-actions': createScene(OPEN_MENU),
   'detail-rename': createScene([
     ...OPEN_MENU,
@@ -101,12 +110,12 @@ export const scenes = {
     tapButton('checklist.actions.skip.daily'),
   ]),
   'detail-deleted': { link: '/checklist/unknown' },
-  history: createScene([tapText(DAILY_TITLE), openHistory]),
-  'history-weekly': createScene([tapText(WEEKLY_TITLE), openHistory]),
-  'history-monthly': createScene([tapText(MONTHLY_TITLE), openHistory]),
+  history: createScene([openList(DAILY_TITLE), openHistory]),
+  'history-weekly': createScene([openList(WEEKLY_TITLE), openHistory]),
+  'history-monthly': createScene([openList(MONTHLY_TITLE), openHistory]),
   'history-empty': createScene([...CREATE_LONG_LIST, openHistory]),
   'history-correction': createScene([
-    tapText(DAILY_TITLE),
+    openList(DAILY_TITLE),
     openHistory,
     page => getButton(page, /December 26|12月26日/).tap(),
   ]),

@@ -86,6 +86,13 @@ describe('adding', () => {
     expect(getItemTexts()).toEqual(['Mail', 'Plan']);
   });
 
+  test('asks before leaving with text that was not added', async () => {
+    await renderDetail();
+    await enterText('Add an item', 'Stretch');
+    await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('a list of 500 items renders only the first rows', async () => {
     await renderDetail({ items: range(500).map(index => `Item ${index}`) });
     expect(getItemTexts()).toHaveLength(14);

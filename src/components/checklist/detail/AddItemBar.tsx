@@ -7,6 +7,7 @@ import { createStylesHook } from '../../../context/ThemeContext';
 import { hasLineBreak, type ItemError } from '../../../domain/checklist';
 import {
   BottomBar,
+  DiscardGuard,
   IconButton,
   TextInput,
   type TextInputHandle,
@@ -25,6 +26,7 @@ export function AddItemBar({
   const inputRef = useRef<TextInputHandle>(null);
   const textRef = useRef('');
   const [error, setError] = useState<ItemError>();
+  const [hasText, setHasText] = useState(false);
   const [clearCount, setClearCount] = useState(0);
 
   // The native input ignores clear() until React has rendered its latest change event.
@@ -35,6 +37,7 @@ export function AddItemBar({
     setError(result);
     if (result === undefined || result === 'blank') {
       textRef.current = '';
+      setHasText(false);
       setClearCount(count => count + 1);
     }
     if (result === undefined) {
@@ -45,6 +48,7 @@ export function AddItemBar({
   function handleChangeText(text: string): void {
     const isPastedList = hasLineBreak(text) && !hasLineBreak(textRef.current);
     textRef.current = text;
+    setHasText(text.trim() !== '');
     setError(undefined);
     if (isPastedList) {
       submitText();
@@ -76,6 +80,7 @@ export function AddItemBar({
           />
         </View>
       </View>
+      <DiscardGuard hasUnsavedInput={hasText} />
     </BottomBar>
   );
 }

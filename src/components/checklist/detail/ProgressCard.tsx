@@ -44,7 +44,7 @@ export function ProgressCard({ checklist }: ProgressCardProps): ReactElement {
           </Text>
         </View>
         <View style={styles.schedule}>
-          <Icon name="refresh" size={14} color="textMuted" />
+          <Icon name="refresh" size={13} color="textMuted" />
           <Text variant="caption" weight="medium" style={styles.scheduleText}>
             {`${periodText} · ${formatTimeToReset(checklist, nowMs)}`}
           </Text>
@@ -74,14 +74,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: 6,
-    minWidth: 108,
+    minWidth: 100,
   },
   schedule: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,

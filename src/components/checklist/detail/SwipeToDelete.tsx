@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { spacing } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { Icon } from '../../common';
@@ -10,6 +13,8 @@ type SwipeToDeleteProps = {
   onDelete: () => void;
   children: ReactNode;
 };
+
+type UnderlayProps = { translation: SharedValue<number> };
 
 const DELETE_DISTANCE = 110;
 const ACTIVATION_DISTANCE = 20;
@@ -30,14 +35,30 @@ export function SwipeToDelete({
       overshootRight={false}
       onSwipeableOpen={onDelete}
       childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={styles.underlay}>
-          <Icon name="trash" color="onPrimary" />
-        </View>
-      )}
+      renderRightActions={renderUnderlay}
     >
       {children}
     </Swipeable>
+  );
+}
+
+function renderUnderlay(
+  _progress: SharedValue<number>,
+  translation: SharedValue<number>,
+): ReactElement {
+  return <Underlay translation={translation} />;
+}
+
+function Underlay({ translation }: UnderlayProps): ReactElement {
+  const styles = useStyles();
+  // At rest, its colour would show through the anti-aliased corners of the card.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: translation.get() < 0 ? 1 : 0,
+  }));
+  return (
+    <Animated.View style={[styles.underlay, visibilityStyle]}>
+      <Icon name="trash" color="onPrimary" />
+    </Animated.View>
   );
 }
 

@@ -77,6 +77,9 @@ export function ChecklistFormSheet({
       title={t(checklist ? 'checklist.form.editTitle' : 'checklist.list.add')}
       submitLabel={t(checklist ? 'common.save' : 'checklist.form.create')}
     >
+      {field.value.reminderMinuteOfDay !== undefined && (
+        <ReminderPermissionBanner />
+      )}
       <FormTextField
         control={form.control}
         name="title"
@@ -89,9 +92,6 @@ export function ChecklistFormSheet({
         settings={field.value}
         onChange={changes => field.onChange({ ...field.value, ...changes })}
       />
-      {field.value.reminderMinuteOfDay !== undefined && (
-        <ReminderPermissionBanner />
-      )}
       <NextResetHint schedule={field.value} checklist={checklist} />
     </FormSheet>
   );
