@@ -1,6 +1,7 @@
-import { delay, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { formatEpochDay, planReminders } from '../../domain/checklist';
 import { i18n } from '../../i18n';
+import type { Loadable } from '../../storage/loader';
 import type { SyncedCollection } from '../../storage/syncedCollection';
 import type {
   Checklist,
@@ -13,8 +14,21 @@ import type { StoreContext } from '../context';
 import type { NotificationSource } from '../notification/source';
 import type { ChecklistQueries } from './checklistQueries';
 
-/** At launch, the first screen renders before the completion logs are parsed. */
-const LAUNCH_DELAY_MS = 1000;
+const LOAD_START_TIMEOUT_MS = 1000;
+
+/** Resolves when a screen starts loading `source`, or after the timeout. */
+function waitForLoadStart(source: Loadable): Promise<void> {
+  return new Promise(resolve => {
+    const timeout = setTimeout(stopWaiting, LOAD_START_TIMEOUT_MS);
+    const unsubscribe = source.subscribeToLoadStatus(stopWaiting);
+
+    function stopWaiting(): void {
+      clearTimeout(timeout);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
 
 function hasReminder(checklist: Checklist | undefined): boolean {
   return checklist?.reminderMinuteOfDay !== undefined;
@@ -72,7 +86,8 @@ export function createReminderSource(
         return [];
       }
       if (completionLogs.getLoadStatus() === 'idle') {
-        await delay(LAUNCH_DELAY_MS);
+        // At launch, let the first screen render before the logs are parsed.
+        await waitForLoadStart(completionLogs);
       }
       await Promise.all(sources.map(source => source.ensureLoaded()));
       return checklists
