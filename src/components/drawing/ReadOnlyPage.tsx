@@ -15,6 +15,8 @@ type ReadOnlyPageProps = { strokeData: StrokeData };
 export function ReadOnlyPage({ strokeData }: ReadOnlyPageProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const isPreviewMissing =
+    strokeData.format === 'pencilKit' && !strokeData.previewPng;
 
   function renderLayers(viewBox: string): ReactElement {
     return strokeData.format === 'vector' ? (
@@ -37,7 +39,11 @@ export function ReadOnlyPage({ strokeData }: ReadOnlyPageProps): ReactElement {
           message={t(`drawing.readOnlyMessages.${strokeData.format}`)}
         />
       </TopBar>
-      <PageView label={t('drawing.page')} renderLayers={renderLayers} />
+      <PageView
+        label={t('drawing.page')}
+        hint={isPreviewMissing ? t('drawing.previewMissing') : undefined}
+        renderLayers={renderLayers}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { getStroke } from 'perfect-freehand';
 import type { Brush, Stroke } from '../../types/drawing';
 import { memoizeWeakly } from '../../utils/memoizeWeakly';
 
-/** Outlines use integers at this multiple of page coordinates: Hermes formats fractions slowly. */
+/** Outlines use integers at this multiple of page coordinates, which keeps path data short. */
 export const OUTLINE_SCALE = 10;
 
 /** How much a fast movement narrows the line. */

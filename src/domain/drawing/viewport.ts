@@ -48,11 +48,15 @@ export function clampViewport(
   };
 }
 
-/** The whole page, or in a landscape view, where that is too small to write on, its top. */
+export function getWholePageViewport(size: ViewSize): Viewport {
+  return clampViewport({ x: 0, y: 0, scale: getFitPageScale(size) }, size);
+}
+
+/** In landscape the whole page is too small to write on, so its top fills the width. */
 export function getInitialViewport(size: ViewSize): Viewport {
-  const scale =
-    size.width > size.height ? getFitWidthScale(size) : getFitPageScale(size);
-  return clampViewport({ x: PAGE_MARGIN, y: PAGE_MARGIN, scale }, size);
+  return size.width > size.height
+    ? { x: PAGE_MARGIN, y: PAGE_MARGIN, scale: getFitWidthScale(size) }
+    : getWholePageViewport(size);
 }
 
 /** Keeps the page point under `focus` where it is. */

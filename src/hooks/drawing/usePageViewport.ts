@@ -1,12 +1,14 @@
 import { throttle } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   clampViewport,
   getInitialViewport,
+  getPagePoint,
   zoomViewport,
   type Viewport,
 } from '../../domain/drawing/viewport';
+import type { CanvasStore } from '../../stores/drawing/canvasStore';
 import type { Size } from '../useLayoutSize';
 
 const RASTER_INTERVAL_MS = 120;
@@ -15,32 +17,64 @@ type PageViewport = {
   viewport: Viewport;
   /** `viewport`, throttled. Ink is rasterized for it, and only transformed in between. */
   rasterViewport: Viewport;
-  /** Pans and zooms with two fingers. */
-  viewportGesture: ComposedGesture;
+  setViewport: (viewport: Viewport) => void;
+  /** One finger draws on `input`, and two fingers pan and zoom. */
+  gesture: ComposedGesture;
 };
 
-export function usePageViewport(size: Size): PageViewport {
+function resolveViewport(
+  movedViewport: Viewport | undefined,
+  size: Size,
+): Viewport {
+  return movedViewport
+    ? clampViewport(movedViewport, size)
+    : getInitialViewport(size);
+}
+
+export function usePageViewport(
+  size: Size,
+  input: CanvasStore | undefined,
+): PageViewport {
   // Undefined until the user moves the page, so that the page follows `size` until then.
-  const [movedViewport, setMovedViewport] = useState<Viewport>();
+  const [movedViewport, setViewport] = useState<Viewport>();
   const viewport = useMemo(
     () => resolveViewport(movedViewport, size),
     [movedViewport, size],
   );
+  const viewportRef = useRef(viewport);
   const [rasterViewport, setRasterViewport] = useState(viewport);
   const [updateRaster] = useState(() =>
     throttle(setRasterViewport, RASTER_INTERVAL_MS),
   );
 
-  useEffect(() => updateRaster(viewport), [updateRaster, viewport]);
+  useLayoutEffect(() => {
+    viewportRef.current = viewport;
+    updateRaster(viewport);
+  }, [updateRaster, viewport]);
   useEffect(() => updateRaster.cancel, [updateRaster]);
 
-  const viewportGesture = useMemo(() => {
+  const gesture = useMemo(() => {
     function moveViewport(getNext: (current: Viewport) => Viewport): void {
-      setMovedViewport(previous => getNext(resolveViewport(previous, size)));
+      setViewport(previous => getNext(resolveViewport(previous, size)));
     }
+    const draw = Gesture.Pan()
+      .withTestId('canvas-input')
+      .runOnJS(true)
+      .minDistance(0)
+      .maxPointers(1)
+      .onBegin(event =>
+        input?.beginInput(getPagePoint(viewportRef.current, event)),
+      )
+      .onUpdate(event =>
+        input?.extendInput(getPagePoint(viewportRef.current, event)),
+      )
+      // A second finger cancels the input, so that a pinch leaves no mark.
+      .onFinalize(({ numberOfPointers }) =>
+        numberOfPointers > 1 ? input?.cancelInput() : input?.finishInput(),
+      );
     const pan = Gesture.Pan()
       .runOnJS(true)
-      .minPointers(2)
+      .minPointers(input ? 2 : 1)
       .averageTouches(true)
       .onChange(({ changeX, changeY }) =>
         moveViewport(({ x, y, scale }) => ({
@@ -56,17 +90,8 @@ export function usePageViewport(size: Size): PageViewport {
           zoomViewport(current, size, { x: focalX, y: focalY }, scaleChange),
         ),
       );
-    return Gesture.Simultaneous(pan, pinch);
-  }, [size]);
+    return Gesture.Simultaneous(draw, pan, pinch);
+  }, [size, input]);
 
-  return { viewport, rasterViewport, viewportGesture };
-}
-
-function resolveViewport(
-  movedViewport: Viewport | undefined,
-  size: Size,
-): Viewport {
-  return movedViewport
-    ? clampViewport(movedViewport, size)
-    : getInitialViewport(size);
+  return { viewport, rasterViewport, setViewport, gesture };
 }

@@ -1,3 +1,6 @@
+import sharp from 'sharp';
+import { SKETCHES } from '../../../dev/samples/drawing/sketches';
+import { INK_OPACITIES } from '../../../src/domain/drawing/tools';
 import { dragFinger, getButton, getCenter } from '../support/phone';
 
 const EMPTY = { link: '/drawing' };
@@ -25,6 +28,17 @@ function replaceFirstStrokeFile(page, text) {
   );
 }
 
+function renderPreviewPng() {
+  const lines = SKETCHES[0]
+    .drawSketch()
+    .map(
+      ({ tool, color, width, points }) =>
+        `<polyline points="${points}" stroke="${color}" stroke-width="${width}" opacity="${INK_OPACITIES[tool]}"/>`,
+    );
+  const svg = `<svg width="600" height="960" fill="none" stroke-linecap="round" stroke-linejoin="round">${lines.join('')}</svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
 export const scenes = {
   empty: EMPTY,
   gallery: FILLED,
@@ -48,7 +62,7 @@ export const scenes = {
   'read-only': {
     ...FILLED,
     async prepareScene(page, t) {
-      const png = await page.locator('svg:has(path)').first().screenshot();
+      const png = await renderPreviewPng();
       await replaceFirstStrokeFile(
         page,
         JSON.stringify({

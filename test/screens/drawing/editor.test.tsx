@@ -22,6 +22,7 @@ import {
   openEditor,
   renderEditor,
   renderGallery,
+  resizePageView,
 } from './support';
 
 const AUTOSAVE_MS = 500;
@@ -66,6 +67,15 @@ describe('drawing', () => {
     expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
     await pressButton('Redo');
     expect(getPage()).toHaveAccessibleName('Page with 2 strokes');
+  });
+
+  test('in landscape the fit button switches between the page and its width', async () => {
+    await renderEditor();
+    await resizePageView({ width: 750, height: 250 });
+    await pressButton('Show the whole page');
+    expect(
+      screen.getByRole('button', { name: 'Fit to width' }),
+    ).toBeOnTheScreen();
   });
 
   test('a new stroke does not render the earlier ones', async () => {
@@ -148,6 +158,7 @@ describe('changes from another device', () => {
     await applyChange(() =>
       stores.collections.drawings.updateRecord('sketch', { strokePath }),
     );
+    await resizePageView();
     expect(getPage()).toHaveAccessibleName('Page with 3 strokes');
   });
 

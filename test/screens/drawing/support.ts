@@ -27,12 +27,18 @@ export function getPage() {
   return screen.getByRole('img', { name: /page/i });
 }
 
+export function resizePageView(layout = VIEW_SIZE) {
+  return applyChange(() =>
+    fireEvent(screen.getByTestId('page-view'), 'layout', {
+      nativeEvent: { layout },
+    }),
+  );
+}
+
 export async function openEditor(buttonName = /^Sketch,/) {
   await pressButton(buttonName);
   await finishAnimations();
-  await applyChange(() =>
-    fireEvent(getPage(), 'layout', { nativeEvent: { layout: VIEW_SIZE } }),
-  );
+  await resizePageView();
 }
 
 export async function renderEditor(strokeData, options) {

@@ -1,23 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { lightTheme, radii, spacing } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../../../domain/drawing/page';
 import { PAGE_COLOR } from '../../../domain/drawing/tools';
-import {
-  getPagePoint,
-  getViewBox,
-  type Viewport,
-} from '../../../domain/drawing/viewport';
+import { getViewBox } from '../../../domain/drawing/viewport';
 import { usePageViewport } from '../../../hooks/drawing/usePageViewport';
 import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
 import type { CanvasStore } from '../../../stores/drawing/canvasStore';
 import { Text } from '../../common';
+import { FitButton } from './FitButton';
 
 type PageViewProps = {
   label: string;
@@ -30,52 +23,30 @@ type PageViewProps = {
 };
 
 /** A page that two fingers pan and zoom. Rotation fits it to the view again. */
-export function PageView({ label, ...pageProps }: PageViewProps): ReactElement {
+export function PageView(props: PageViewProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={handleLayout}
-      style={styles.view}
-    >
-      {size && <MeasuredPage key={size.width} size={size} {...pageProps} />}
+    <View testID="page-view" onLayout={handleLayout} style={styles.view}>
+      {size && <MeasuredPage key={size.width} size={size} {...props} />}
     </View>
   );
 }
 
-/** A second finger cancels the input, so that a pinch leaves no mark. */
-function createInputGesture(
-  input: CanvasStore,
-  viewport: Viewport,
-): PanGesture {
-  return Gesture.Pan()
-    .withTestId('canvas-input')
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(event => input.beginInput(getPagePoint(viewport, event)))
-    .onUpdate(event => input.extendInput(getPagePoint(viewport, event)))
-    .onFinalize(({ numberOfPointers }) =>
-      numberOfPointers > 1 ? input.cancelInput() : input.finishInput(),
-    );
-}
-
-type MeasuredPageProps = Omit<PageViewProps, 'label'> & { size: Size };
+type MeasuredPageProps = PageViewProps & { size: Size };
 
 function MeasuredPage({
+  label,
   size,
   hint,
   input,
   renderLayers,
 }: MeasuredPageProps): ReactElement {
   const styles = useStyles();
-  const { viewport, rasterViewport, viewportGesture } = usePageViewport(size);
-  const gesture = input
-    ? Gesture.Simultaneous(createInputGesture(input, viewport), viewportGesture)
-    : viewportGesture;
+  const { viewport, rasterViewport, setViewport, gesture } = usePageViewport(
+    size,
+    input,
+  );
   const pageFrame = {
     left: viewport.x,
     top: viewport.y,
@@ -90,22 +61,31 @@ function MeasuredPage({
     { scale: layerScale },
   ];
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.view}>
-        <View style={[styles.page, pageFrame]}>
-          {hint && (
-            <View style={[styles.hint, { maxHeight: size.height }]}>
-              <Text align="center" style={styles.hintText}>
-                {hint}
-              </Text>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          style={styles.view}
+        >
+          <View style={[styles.page, pageFrame]}>
+            {hint && (
+              <View style={[styles.hint, { maxHeight: size.height }]}>
+                <Text align="center" style={styles.hintText}>
+                  {hint}
+                </Text>
+              </View>
+            )}
+            <View style={[styles.layers, size, { transform }]}>
+              {renderLayers(getViewBox(rasterViewport, size))}
             </View>
-          )}
-          <View style={[styles.layers, size, { transform }]}>
-            {renderLayers(getViewBox(rasterViewport, size))}
           </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      <FitButton size={size} scale={viewport.scale} onChange={setViewport} />
+    </>
   );
 }
 
