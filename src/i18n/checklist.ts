@@ -281,9 +281,9 @@ export const checklist = defineStrings({
         'チェックリストに項目を追加すると、ここに記録が表示されます。',
     },
     summary: {
-      daily: '今日の完了',
-      weekly: '今週の完了',
-      monthly: '今月の完了',
+      daily: '今日の分',
+      weekly: '今週の分',
+      monthly: '今月の分',
       emptyValue: '作成',
       label: 'リスト',
       freeValue: 'お休み',

@@ -8,7 +8,8 @@ const LONG_TEXT =
 
 const openList = title => async page => {
   await page.getByText(title).tap();
-  await page.getByRole('checkbox').first().waitFor();
+  // A trial tap waits until the screen has finished opening.
+  await page.getByRole('checkbox').first().tap({ trial: true });
 };
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
 const tapRow = key => (page, t) =>
