@@ -1,3 +1,118 @@
 import { defineStrings } from './defineStrings';
 
-export const premium = defineStrings({ en: {}, ja: {} });
+export const premium = defineStrings({
+  en: {
+    title: 'Premium',
+    storeNames: { ios: 'the App Store', android: 'Google Play' },
+    headline: 'Your desk, everywhere',
+    tagline: 'Sync your devices and make the menu your own.',
+    ownedHeadline: 'Premium is yours',
+    ownedTagline: 'Thank you for supporting Fudebako.',
+    benefits: {
+      sync: {
+        title: 'Sync across your devices',
+        message:
+          'Memos, checklists, sheets and more follow you, even to a new phone.',
+      },
+      menu: {
+        title: 'Arrange your menu',
+        message:
+          'Put your favourite tools first and hide the ones you never use.',
+      },
+      privacy: {
+        title: 'Still private',
+        message:
+          'Everything goes through your own {{provider}}. We never see it.',
+      },
+    },
+    terms: 'Pay once and keep it. No subscription.',
+    unlockFor: 'Unlock for {{price}}',
+    unlock: 'Unlock Premium',
+    restore: 'Restore purchase',
+    loadingPrice: 'Getting the price…',
+    pendingTitle: 'Payment pending.',
+    pendingMessage: 'Premium unlocks by itself once {{store}} confirms it.',
+    refundTitle: 'Premium has ended.',
+    refundMessage:
+      'The purchase was refunded or is no longer on this account. Sync is off, and your data is still here.',
+    restored: 'Your purchase is restored',
+    results: {
+      owned: 'Premium is unlocked',
+      notOwned:
+        'Nothing to restore. Check that {{store}} is using the account that bought Premium.',
+      pending: 'Your payment is waiting to be confirmed',
+      revoked: 'This purchase was refunded, so it cannot be restored.',
+      cancelled: 'Cancelled. You have not been charged.',
+      unreachable:
+        'Could not reach {{store}}. Check your connection and try again.',
+      unavailable:
+        'Premium cannot be bought from {{store}} on this phone. Check your account and purchase restrictions.',
+      failed: 'Something went wrong with {{store}}. Try again in a moment.',
+    },
+    menuEditor: {
+      title: 'Edit menu',
+      description: 'Reorder or hide tools',
+      hint: 'Drag a handle to reorder. A hidden tool keeps its data.',
+      visibleCount: '{{visibleCount}} of {{totalCount}} tools shown',
+      lastTool: 'Keep at least one tool on the menu.',
+      restoreDefaults: 'Restore defaults',
+      defaultsRestored: 'Default menu restored',
+    },
+  },
+  ja: {
+    title: 'プレミアム',
+    storeNames: { ios: 'App Store', android: 'Google Play' },
+    headline: 'いつもの机を、どこでも',
+    tagline: '端末間で同期。メニューも自分好みに。',
+    ownedHeadline: 'プレミアムをご利用中',
+    ownedTagline: 'ご購入ありがとうございます。',
+    benefits: {
+      sync: {
+        title: '端末間で自動同期',
+        message:
+          'メモもチェックリストも表計算も、機種変更後までそのまま使えます。',
+      },
+      menu: {
+        title: 'メニューを自由に編集',
+        message: 'よく使うツールを先頭に。使わないツールは非表示にできます。',
+      },
+      privacy: {
+        title: 'プライバシーはそのまま',
+        message: '同期先はご自身の{{provider}}だけ。開発者には届きません。',
+      },
+    },
+    terms: '買い切りです。月額料金はかかりません。',
+    unlockFor: '{{price}}で購入',
+    unlock: 'プレミアムを購入',
+    restore: '購入を復元',
+    loadingPrice: '価格を確認中…',
+    pendingTitle: 'お支払いの確認待ちです。',
+    pendingMessage: '{{store}}で確認されると、自動で有効になります。',
+    refundTitle: 'プレミアムが終了しました。',
+    refundMessage:
+      '返金されたか、このアカウントに購入履歴がありません。同期はオフになりましたが、データは残っています。',
+    restored: '購入を復元しました',
+    results: {
+      owned: 'プレミアムが有効になりました',
+      notOwned:
+        '復元できる購入がありません。購入時のアカウントで{{store}}を使用しているかご確認ください。',
+      pending: 'お支払いの確認を待っています',
+      revoked: 'この購入は返金済みのため、復元できません。',
+      cancelled: 'キャンセルしました。料金はかかりません。',
+      unreachable:
+        '{{store}}に接続できません。通信環境を確認して、もう一度お試しください。',
+      unavailable:
+        'この端末では{{store}}から購入できません。アカウントと購入制限の設定をご確認ください。',
+      failed: '{{store}}で問題が発生しました。しばらくしてからお試しください。',
+    },
+    menuEditor: {
+      title: 'メニューを編集',
+      description: 'ツールの並べ替えと非表示',
+      hint: 'ハンドルをドラッグして並べ替えます。非表示にしてもデータは残ります。',
+      visibleCount: '{{totalCount}}個中{{visibleCount}}個を表示',
+      lastTool: 'ツールは1つ以上表示してください。',
+      restoreDefaults: '初期設定に戻す',
+      defaultsRestored: 'メニューを初期設定に戻しました',
+    },
+  },
+});

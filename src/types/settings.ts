@@ -17,6 +17,7 @@ export const settingsSchema = z.object({
   hiddenTools: z.array(z.string()),
   syncEnabled: z.boolean(),
   premium: z.boolean(),
+  hasRefundNotice: z.boolean().optional(),
   lastSyncAt: timestampSchema.optional(),
 });
 

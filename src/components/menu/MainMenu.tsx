@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { ChecklistSummaryCell } from '../checklist/ChecklistSummaryCell';
 import { ScrollContent, StatCard, StorageBanner, TopBar } from '../common';
+import { RefundBanner } from '../premium/RefundBanner';
 import { NextEventSummaryCell } from '../schedule/NextEventSummaryCell';
 import { SyncBanner } from '../sync/SyncBanner';
 import { TimerSummaryCell } from '../timer/TimerSummaryCell';
@@ -24,6 +25,7 @@ export function MainMenu(): ReactElement {
       </TopBar>
       <StorageBanner />
       <SyncBanner />
+      <RefundBanner />
       <ScrollContent contentContainerStyle={styles.content}>
         <StatCard>
           <ChecklistSummaryCell />

@@ -30,7 +30,12 @@ const headerSchema = z.object({
 
 /** The entitlement comes from the store alone, and the sync state belongs to the device. */
 const portableSettingsSchema = settingsSchema
-  .omit({ premium: true, syncEnabled: true, lastSyncAt: true })
+  .omit({
+    premium: true,
+    hasRefundNotice: true,
+    syncEnabled: true,
+    lastSyncAt: true,
+  })
   .partial();
 
 const backupSchema = z.object({

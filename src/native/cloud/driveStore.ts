@@ -1,7 +1,8 @@
 import { createDriveClient } from '../../api/drive/client';
 import type { CloudStore } from '../../services/cloudStore';
 import type { Spec } from '../specs/NativeDriveToken';
-import { getErrorCode, throwCloudError } from './errors';
+import { getErrorCode } from '../errors';
+import { throwCloudError } from './errors';
 
 export function createDriveStore(
   fetchUrl: typeof fetch,

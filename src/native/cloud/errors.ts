@@ -1,8 +1,5 @@
 import { CloudError } from '../../services/cloudStore';
-
-export function getErrorCode(error: unknown): string | undefined {
-  return (error as { code?: string } | undefined)?.code;
-}
+import { getErrorCode } from '../errors';
 
 /** Translates a rejection of either native module. */
 export function throwCloudError(error: unknown): never {

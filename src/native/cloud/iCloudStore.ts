@@ -5,7 +5,8 @@ import {
   type CloudStore,
 } from '../../services/cloudStore';
 import type { Spec } from '../specs/NativeICloud';
-import { getErrorCode, throwCloudError } from './errors';
+import { getErrorCode } from '../errors';
+import { throwCloudError } from './errors';
 
 /**
  * iCloud accepts every write locally and reports a failed upload in a later listing.

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
+import { MenuEditor } from '../../components/premium/MenuEditor';
+import { Upsell } from '../../components/premium/Upsell';
+import { useSetting } from '../../hooks/useSetting';
 
-// SCAFFOLD
 export function MenuEditorScreen(): ReactElement {
-  return <Screen title="MenuEditor">{null}</Screen>;
+  const { t } = useTranslation();
+  const isPremium = useSetting('premium');
+  return (
+    <Screen title={t('premium.menuEditor.title')}>
+      {isPremium ? <MenuEditor /> : <Upsell />}
+    </Screen>
+  );
 }

@@ -11,6 +11,7 @@ import {
 } from '../../components/common';
 import { SlideIntervalRow } from '../../components/photo/SlideIntervalRow';
 import { PremiumSettingsRows } from '../../components/premium/PremiumSettingsRows';
+import { RefundBanner } from '../../components/premium/RefundBanner';
 import { AppearanceRow } from '../../components/settings/AppearanceRow';
 import { ShowSecondsRow } from '../../components/settings/ShowSecondsRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -29,6 +30,7 @@ export function SettingsScreen({
   return (
     <Screen title={t('settings.title')}>
       <SyncBanner />
+      <RefundBanner />
       <ScrollContent>
         <SectionTitle title={t('desk.title')} />
         <RowGroup>

@@ -12,7 +12,7 @@ function syncWithFault(page, fault) {
       });
     }
     services.cloudStore.setFault(cloudFault);
-    stores.settings.updateState({ premium: true });
+    services.billing.grantPurchase();
     void stores.sync.setSyncEnabled(true);
   }, fault);
 }

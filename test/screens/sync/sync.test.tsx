@@ -22,6 +22,7 @@ async function renderPremiumApp({
   const app = await renderApp({
     link,
     async seedData({ stores, services }) {
+      services.billing.setEntitlement('owned');
       stores.settings.updateState({ premium: true, syncEnabled });
       services.cloudStore.setFault(fault);
       addMemo(stores.collections, 'Agenda', 'Budget first');

@@ -10,6 +10,9 @@ let list;
 async function startApp(settings = { premium: true, syncEnabled: true }) {
   [device, otherDevice] = await loadDevicePair();
   list = jest.spyOn(device.cloud, 'list');
+  device.services.billing.setEntitlement(
+    settings.premium ? 'owned' : 'notOwned',
+  );
   device.stores.settings.updateState(settings);
   await device.stores.startup.startApp();
   await jest.advanceTimersByTimeAsync(2000);

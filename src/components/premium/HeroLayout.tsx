@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { lightTheme, radii, spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { ScrollContent, Text } from '../common';
+import { PremiumIllustration } from './PremiumIllustration';
+
+type HeroLayoutProps = {
+  headline: string;
+  tagline: string;
+  children: ReactNode;
+};
+
+const MIN_LARGE_HEADLINE_HEIGHT = 700;
+
+/** An illustrated card that takes the spare height, with `children` below it, or beside it in landscape. */
+export function HeroLayout({
+  headline,
+  tagline,
+  children,
+}: HeroLayoutProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollContent
+      contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}
+    >
+      <View style={[styles.hero, isLandscape && styles.heroColumn]}>
+        <View aria-hidden style={styles.illustration}>
+          <View style={StyleSheet.absoluteFill}>
+            <PremiumIllustration />
+          </View>
+        </View>
+        <Text
+          role="heading"
+          variant={height >= MIN_LARGE_HEADLINE_HEIGHT ? 'display' : 'title'}
+          weight="bold"
+          align="center"
+          style={styles.heroText}
+        >
+          {headline}
+        </Text>
+        <Text variant="label" align="center" style={styles.heroText}>
+          {tagline}
+        </Text>
+      </View>
+      <View style={isLandscape && styles.detailColumn}>{children}</View>
+    </ScrollContent>
+  );
+}
+
+// The card keeps the indigo of the app icon in both themes.
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.bottomSheet,
+    backgroundColor: lightTheme.colors.primary,
+  },
+  heroColumn: { flexBasis: 0 },
+  detailColumn: { flex: 1.3, justifyContent: 'center' },
+  illustration: { flexGrow: 1, minHeight: 110, maxHeight: 360 },
+  heroText: { color: lightTheme.colors.onPrimary },
+});

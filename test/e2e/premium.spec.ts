@@ -1,0 +1,14 @@
+import { expect, test } from '@playwright/test';
+import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+
+test('dragging a handle reorders the menu', async ({ page }) => {
+  await openApp(page, { link: '/settings' });
+  await page.getByText('Edit menu').tap();
+  await getButton(page, 'Unlock for ¥600').tap();
+  await page.getByRole('switch', { name: 'Checklists' }).tap({ trial: true });
+  const start = await getCenter(getButton(page, 'Reorder Checklists'));
+  await dragFinger(page, start, { x: start.x, y: start.y + 140 });
+  await expect(page.getByRole('switch').nth(2)).toHaveAccessibleName(
+    'Checklists',
+  );
+});
