@@ -1,6 +1,6 @@
 import type { Browser } from '../services/browser';
+import { WebViewSurface } from './webView/WebViewSurface';
 
-// SCAFFOLD
 export function createNativeBrowser(): Browser {
-  return {};
+  return { Surface: WebViewSurface };
 }

@@ -1,4 +1,5 @@
 import { attempt } from 'es-toolkit';
+import { toASCII, toUnicode } from 'punycode/punycode.js';
 
 export const MAX_URL_LENGTH = 8000;
 
@@ -21,6 +22,9 @@ const SCHEMELESS_PATTERN =
 /** Line breaks, which `URL` drops silently, and bidirectional controls, which disguise a host. */
 const FORBIDDEN_PATTERN = /[\t\r\n\u200e\u200f\u202a-\u202e\u2066-\u2069]/;
 
+const JAPANESE_LABEL_PATTERN =
+  /^[\d-]*[々ぁ-ゖァ-ヺー一-鿿][々ぁ-ゖァ-ヺー一-鿿\d-]*$/;
+
 /**
  * Maps the full-width forms of a Japanese keyboard to ASCII, which react-native-url-polyfill
  * does not. The path is kept, because a full-width character there can be intended.
@@ -31,8 +35,12 @@ function normalizeOrigin(text: string): string {
   );
 }
 
+/** react-native-url-polyfill leaves a non-ASCII host as it is, while a web view reports Punycode. */
 function createUrl(text: string): URL | null {
-  const [, url] = attempt(() => new URL(text));
+  const [, url] = attempt(() => {
+    const { href, hostname } = new URL(text);
+    return new URL(href.replace(hostname, host => toASCII(host.toLowerCase())));
+  });
   return url;
 }
 
@@ -66,7 +74,24 @@ export function hasWebScheme(text: string): boolean {
   return WEB_SCHEME_PATTERN.test(text);
 }
 
+export function isSameHost(firstUrl: string, secondUrl: string): boolean {
+  return createUrl(firstUrl)?.hostname === createUrl(secondUrl)?.hostname;
+}
+
+/** Any other script stays in Punycode, because its letters can imitate Latin ones. */
+function decodeJapaneseLabel(label: string): string {
+  const [, decodedLabel] = attempt(() => toUnicode(label));
+  return decodedLabel !== null && JAPANESE_LABEL_PATTERN.test(decodedLabel)
+    ? decodedLabel
+    : label;
+}
+
 /** The host of an absolute URL for display, without `www.` and the port. Empty when it has none. */
 export function getHostName(url: string): string {
-  return createUrl(url)?.hostname.replace(/^www\.(?=.+\.)/, '') ?? '';
+  const hostName = createUrl(url)?.hostname ?? '';
+  return hostName
+    .replace(/^www\.(?=.+\.)/, '')
+    .split('.')
+    .map(decodeJapaneseLabel)
+    .join('.');
 }

@@ -1,8 +1,0 @@
-import type { Browser } from '../../src/services/browser';
-
-// SCAFFOLD
-export interface FakeBrowser extends Browser {}
-
-export function createFakeBrowser(): FakeBrowser {
-  return {};
-}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getBookmarkTitle } from '../../domain/web/bookmarks';
+import { getHostName, parseWebUrl } from '../../domain/web/url';
+import type { Bookmark } from '../../types/web';
+import { RecordCard } from '../common';
+import { LetterIcon } from './LetterIcon';
+
+type BookmarkCardProps = {
+  bookmark: Bookmark;
+  dragHandle?: ReactElement;
+  onShowActions: (bookmark: Bookmark) => void;
+};
+
+export const BookmarkCard = memo(function BookmarkCardContent({
+  bookmark,
+  dragHandle,
+  onShowActions,
+}: BookmarkCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = getBookmarkTitle(bookmark);
+  const result = parseWebUrl(bookmark.url);
+  const hostName = result.isValid ? getHostName(result.url) : '';
+  return (
+    <RecordCard
+      title={title}
+      subtitle={hostName || t('web.refusedTitle')}
+      leading={<LetterIcon title={title} hostName={hostName} />}
+      trailing={dragHandle}
+      onPress={() => navigation.navigate('Browser', { url: bookmark.url })}
+      onShowActions={() => onShowActions(bookmark)}
+    />
+  );
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useStores } from '../../context/StoresContext';
+import { getMoveChanges } from '../../domain/ordering';
+import { getBookmarkTitle } from '../../domain/web/bookmarks';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { SortableList } from '../common';
+import type { BookmarkListProps } from './BookmarkList';
+
+export function BookmarkReorderList({
+  bookmarks,
+  renderCard,
+}: BookmarkListProps): ReactElement {
+  const collection = useStores().collections.bookmarks;
+  const contentStyle = useContentStyle();
+
+  function handleMove(fromIndex: number, toIndex: number): void {
+    for (const { id, order } of getMoveChanges(bookmarks, fromIndex, toIndex)) {
+      collection.updateRecord(id, { order });
+    }
+  }
+
+  return (
+    <SortableList
+      data={bookmarks}
+      renderRow={renderCard}
+      getTitle={getBookmarkTitle}
+      onMove={handleMove}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
