@@ -4,13 +4,14 @@ export const premium = defineStrings({
   en: {
     title: 'Premium',
     storeNames: { ios: 'the App Store', android: 'Google Play' },
+    deviceNames: { ios: 'iPhone and iPad', android: 'Android devices' },
     headline: 'Your desk, everywhere',
-    tagline: 'Sync your devices and make the menu your own.',
+    tagline: 'Always in sync, arranged your way.',
     ownedHeadline: 'Premium is yours',
     ownedTagline: 'Thank you for supporting Fudebako.',
     benefits: {
       sync: {
-        title: 'Sync across your devices',
+        title: 'Sync your {{devices}}',
         message:
           'Memos, checklists, sheets and more follow you, even to a new phone.',
       },
@@ -62,23 +63,23 @@ export const premium = defineStrings({
   ja: {
     title: 'プレミアム',
     storeNames: { ios: 'App Store', android: 'Google Play' },
+    deviceNames: { ios: 'iPhoneとiPad', android: 'Android端末間' },
     headline: 'いつもの机を、どこでも',
-    tagline: '端末間で同期。メニューも自分好みに。',
+    tagline: '自動で同期。メニューも自分好みに。',
     ownedHeadline: 'プレミアムをご利用中',
     ownedTagline: 'ご購入ありがとうございます。',
     benefits: {
       sync: {
-        title: '端末間で自動同期',
-        message:
-          'メモもチェックリストも表計算も、機種変更後までそのまま使えます。',
+        title: '{{devices}}で同期',
+        message: 'メモもリストも表も、新しい端末へ。',
       },
       menu: {
         title: 'メニューを自由に編集',
-        message: 'よく使うツールを先頭に。使わないツールは非表示にできます。',
+        message: 'よく使う順に並べ、不要なものは非表示に。',
       },
       privacy: {
         title: 'プライバシーはそのまま',
-        message: '同期先はご自身の{{provider}}だけ。開発者には届きません。',
+        message: '同期先はご自身の{{provider}}だけです。',
       },
     },
     terms: '買い切りです。月額料金はかかりません。',

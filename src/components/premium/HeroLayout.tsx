@@ -8,6 +8,8 @@ import { PremiumIllustration } from './PremiumIllustration';
 type HeroLayoutProps = {
   headline: string;
   tagline: string;
+  /** The bar then covers the bottom safe area. */
+  hasBottomBar?: boolean;
   children: ReactNode;
 };
 
@@ -17,42 +19,63 @@ const MIN_LARGE_HEADLINE_HEIGHT = 700;
 export function HeroLayout({
   headline,
   tagline,
+  hasBottomBar,
   children,
 }: HeroLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollContent
-      contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}
+      contentContainerStyle={[
+        isLandscape && styles.centered,
+        hasBottomBar && styles.aboveBottomBar,
+      ]}
     >
-      <View style={[styles.hero, isLandscape && styles.heroColumn]}>
-        <View aria-hidden style={styles.illustration}>
-          <View style={StyleSheet.absoluteFill}>
-            <PremiumIllustration />
-          </View>
-        </View>
-        <Text
-          role="heading"
-          variant={height >= MIN_LARGE_HEADLINE_HEIGHT ? 'display' : 'title'}
-          weight="bold"
-          align="center"
-          style={styles.heroText}
+      <View
+        style={
+          isLandscape
+            ? [styles.sideBySide, { minHeight: height / 2 }]
+            : styles.stacked
+        }
+      >
+        <View
+          style={[
+            styles.hero,
+            isLandscape
+              ? styles.heroColumn
+              : { maxHeight: (height / 2) * Math.max(1, fontScale) },
+          ]}
         >
-          {headline}
-        </Text>
-        <Text variant="label" align="center" style={styles.heroText}>
-          {tagline}
-        </Text>
+          <View aria-hidden style={styles.illustration}>
+            <View style={StyleSheet.absoluteFill}>
+              <PremiumIllustration />
+            </View>
+          </View>
+          <Text
+            role="heading"
+            variant={height >= MIN_LARGE_HEADLINE_HEIGHT ? 'display' : 'title'}
+            weight="bold"
+            align="center"
+            style={styles.heroText}
+          >
+            {headline}
+          </Text>
+          <Text variant="label" align="center" style={styles.heroText}>
+            {tagline}
+          </Text>
+        </View>
+        <View style={isLandscape && styles.detailColumn}>{children}</View>
       </View>
-      <View style={isLandscape && styles.detailColumn}>{children}</View>
     </ScrollContent>
   );
 }
 
 // The card keeps the indigo of the app icon in both themes.
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  sideBySide: { flexDirection: 'row' },
+  centered: { justifyContent: 'center' },
+  aboveBottomBar: { paddingBottom: spacing.lg },
+  stacked: { flexGrow: 1, gap: spacing.md },
+  sideBySide: { flexDirection: 'row', gap: spacing.md },
   hero: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -62,7 +85,7 @@ const styles = StyleSheet.create({
     backgroundColor: lightTheme.colors.primary,
   },
   heroColumn: { flexBasis: 0 },
-  detailColumn: { flex: 1.3, justifyContent: 'center' },
-  illustration: { flexGrow: 1, minHeight: 110, maxHeight: 360 },
+  detailColumn: { flex: 1.5, justifyContent: 'center' },
+  illustration: { flexGrow: 1, minHeight: 110, marginBottom: spacing.xs },
   heroText: { color: lightTheme.colors.onPrimary },
 });

@@ -22,7 +22,7 @@ const SPARKLE_TRANSFORMS = [
   'translate(46 20) scale(0.5)',
   'translate(292 34) scale(0.8)',
   'translate(208 14) scale(0.55)',
-  'translate(112 92) scale(0.6)',
+  'translate(108 72) scale(0.6)',
 ];
 
 /** A pencil case between two phones that sync through a cloud. It fills its parent. */

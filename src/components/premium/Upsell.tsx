@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accents } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { useCloudProvider } from '../../hooks/sync/useCloudProvider';
 import { IconBadge, ListRow, RowGroup } from '../common';
 import { HeroLayout } from './HeroLayout';
@@ -15,11 +16,13 @@ const BENEFITS = [
 
 export function Upsell(): ReactElement {
   const { t } = useTranslation();
+  const { platform } = useServices().device;
   const { providerName } = useCloudProvider();
   return (
     <>
       <PendingPaymentBanner />
       <HeroLayout
+        hasBottomBar
         headline={t('premium.headline')}
         tagline={t('premium.tagline')}
       >
@@ -28,7 +31,9 @@ export function Upsell(): ReactElement {
             <ListRow
               key={id}
               leading={<IconBadge icon={icon} accent={accent} />}
-              title={t(`premium.benefits.${id}.title`)}
+              title={t(`premium.benefits.${id}.title`, {
+                devices: t(`premium.deviceNames.${platform}`),
+              })}
               subtitle={t(`premium.benefits.${id}.message`, {
                 provider: providerName,
               })}
