@@ -1,8 +1,16 @@
 import type { PhotoLibrary } from '../../src/services/photoLibrary';
 
-// SCAFFOLD
-export interface FakePhotoLibrary extends PhotoLibrary {}
+export interface FakePhotoLibrary extends PhotoLibrary {
+  /** The `data:` URI of each saved image, oldest first. */
+  savedImageUris: string[];
+}
 
 export function createFakePhotoLibrary(): FakePhotoLibrary {
-  return {};
+  const savedImageUris: string[] = [];
+  return {
+    savedImageUris,
+    async saveImage(fileUri) {
+      savedImageUris.push(fileUri);
+    },
+  };
 }

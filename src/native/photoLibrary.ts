@@ -1,6 +1,11 @@
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import type { PhotoLibrary } from '../services/photoLibrary';
 
-// SCAFFOLD
 export function createNativePhotoLibrary(): PhotoLibrary {
-  return {};
+  return {
+    async saveImage(fileUri) {
+      // An `album` would need read access to the library on iOS.
+      await CameraRoll.saveAsset(fileUri, { type: 'photo' });
+    },
+  };
 }

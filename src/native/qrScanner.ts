@@ -1,6 +1,0 @@
-import type { QrScanner } from '../services/qrScanner';
-
-// SCAFFOLD
-export function createNativeQrScanner(): QrScanner {
-  return {};
-}
