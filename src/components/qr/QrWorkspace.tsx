@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { findCreatedEntry } from '../../domain/qr/history';
+import { useQrHistory } from '../../hooks/qr/useQrHistory';
+import { useSightings } from '../../hooks/qr/useSightings';
+import {
+  DiscardGuard,
+  Screen,
+  SegmentedControl,
+  TopBar,
+  type IconButtonProps,
+} from '../common';
+import { CameraPermissionGate } from './CameraPermissionGate';
+import { CreatePanel } from './CreatePanel';
+import { EntrySheet } from './EntrySheet';
+import { HistoryPanel } from './HistoryPanel';
+import { useEntryActions } from './useEntryActions';
+import { Viewfinder } from './Viewfinder';
+
+type QrWorkspaceProps = { initialEntryId: string | undefined };
+
+const TABS = ['scan', 'create', 'history'] as const;
+
+type Tab = (typeof TABS)[number];
+
+export function QrWorkspace({
+  initialEntryId,
+}: QrWorkspaceProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { entries, addEntry, deleteEntry, clearHistory } = useQrHistory();
+  const [tab, setTab] = useState<Tab>(initialEntryId ? 'history' : 'scan');
+  const getActions = useEntryActions(
+    tab === 'history' ? deleteEntry : undefined,
+  );
+  const [draftText, setDraftText] = useState('');
+  const [openEntry, setOpenEntry] = useState(() =>
+    entries.find(entry => entry.id === initialEntryId),
+  );
+  const { handleDetect, resumeScanning } = useSightings(content => {
+    haptics.playHaptic('success');
+    setOpenEntry(addEntry('scanned', content));
+  });
+
+  function handleSheetClosed(): void {
+    setOpenEntry(undefined);
+    resumeScanning();
+  }
+
+  const clearAction: IconButtonProps = {
+    icon: 'trash-outline',
+    label: t('qr.history.clear'),
+    onPress: clearHistory,
+  };
+
+  return (
+    <Screen
+      title={t('tools.qr')}
+      actions={tab === 'history' && entries.length > 0 ? [clearAction] : []}
+    >
+      <TopBar>
+        <SegmentedControl
+          options={TABS.map(value => ({ value, label: t(`qr.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </TopBar>
+      {tab === 'scan' && (
+        <CameraPermissionGate>
+          <Viewfinder onDetect={handleDetect} />
+        </CameraPermissionGate>
+      )}
+      {tab === 'create' && (
+        <CreatePanel
+          text={draftText}
+          onChangeText={setDraftText}
+          onCreate={content => addEntry('created', content)}
+        />
+      )}
+      {tab === 'history' && (
+        <HistoryPanel
+          entries={entries}
+          getActions={getActions}
+          onOpen={setOpenEntry}
+          onStartScan={() => setTab('scan')}
+        />
+      )}
+      {openEntry && (
+        <EntrySheet
+          entry={openEntry}
+          actions={getActions(openEntry)}
+          hasImage={tab === 'history'}
+          onClosed={handleSheetClosed}
+        />
+      )}
+      <DiscardGuard
+        hasUnsavedInput={
+          draftText.trim() !== '' && !findCreatedEntry(entries, draftText)
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { refreshSightings, type Sightings } from '../../domain/qr/sightings';
+
+type SightingController = {
+  handleDetect: (contents: string[]) => void;
+  resumeScanning: () => void;
+};
+
+/**
+ * Turns the detections of every frame into one `onScan` call per sighting. After a
+ * call, further codes wait for `resumeScanning`.
+ */
+export function useSightings(
+  onScan: (content: string) => void,
+): SightingController {
+  const { clock } = useServices();
+  const sightingsRef = useRef<Sightings>(new Map());
+  // A ref, because the next frame can arrive before React renders the result.
+  const shownContentRef = useRef<string>(undefined);
+
+  function handleDetect(contents: string[]): void {
+    const nowMs = clock.getWallTimeMs();
+    const sightings = refreshSightings(sightingsRef.current, contents, nowMs);
+    sightingsRef.current = sightings;
+    const newContent = contents.find(content => !sightings.has(content));
+    if (newContent !== undefined && shownContentRef.current === undefined) {
+      shownContentRef.current = newContent;
+      onScan(newContent);
+    }
+  }
+
+  // The sighting starts here, so that closing a result never reopens it at once.
+  function resumeScanning(): void {
+    if (shownContentRef.current !== undefined) {
+      sightingsRef.current.set(shownContentRef.current, clock.getWallTimeMs());
+      shownContentRef.current = undefined;
+    }
+  }
+
+  return { handleDetect, resumeScanning };
+}

@@ -1,0 +1,81 @@
+import { getButton } from '../support/phone';
+
+const MENU_URL = 'https://cafe.example.com/menu?table=12';
+
+function createScene(prepareScene) {
+  return { link: '/qr', prepareScene };
+}
+
+function selectTab(page, t, tab) {
+  return page.getByRole('tab', { name: t(`qr.tabs.${tab}`) }).tap();
+}
+
+function denyPrompts(page) {
+  return page.evaluate(() =>
+    window.preview.services.permissions.setPromptAnswer('denied'),
+  );
+}
+
+function createScanScene(scannerState, expectedButtonKey) {
+  return createScene(async (page, t) => {
+    await page.evaluate(
+      state => window.preview.services.qrScanner.state.setState(state),
+      scannerState,
+    );
+    await getButton(page, t('qr.scan.start')).tap();
+    if (expectedButtonKey) {
+      await getButton(page, t(expectedButtonKey)).waitFor();
+    }
+  });
+}
+
+function createHistoryScene(getTarget) {
+  return {
+    link: '/qr',
+    sample: '1',
+    async prepareScene(page, t) {
+      await selectTab(page, t, 'history');
+      await getTarget?.(page, t).tap();
+    },
+  };
+}
+
+async function enterContent(page, t, content) {
+  await selectTab(page, t, 'create');
+  await page.getByLabel(t('qr.create.label')).fill(content);
+}
+
+export const scenes = {
+  'camera-request': createScene(),
+  'camera-denied': createScene(async (page, t) => {
+    await denyPrompts(page);
+    await getButton(page, t('qr.scan.start')).tap();
+  }),
+  'camera-unavailable': createScanScene({ camera: undefined }),
+  'camera-failed': createScanScene({ isFailing: true }, 'common.retry'),
+  viewfinder: createScanScene({}),
+  'result-link': createScanScene(
+    { visibleContents: [MENU_URL] },
+    'common.close',
+  ),
+  'result-text': createScanScene(
+    { visibleContents: ['Parcel locker 27, 宅配ロッカー. '.repeat(6)] },
+    'common.close',
+  ),
+  'create-empty': createScene((page, t) => selectTab(page, t, 'create')),
+  'create-filled': createScene((page, t) => enterContent(page, t, MENU_URL)),
+  'create-too-long': createScene((page, t) =>
+    enterContent(page, t, 'あ'.repeat(778)),
+  ),
+  'photos-denied': createScene(async (page, t) => {
+    await denyPrompts(page);
+    await enterContent(page, t, 'hello desk');
+    await getButton(page, t('qr.image.save')).tap();
+  }),
+  'history-empty': createScene((page, t) => selectTab(page, t, 'history')),
+  'history-list': createHistoryScene(),
+  'history-entry': createHistoryScene(page =>
+    page.getByRole('button', { name: /4B/ }).first(),
+  ),
+  'history-menu': createHistoryScene(page => page.getByLabel(/cafe\.example/)),
+};
