@@ -11,9 +11,12 @@ import {
   SearchBar,
   TopBar,
 } from '../../components/common';
-import licenses from '../../constants/licenses.generated.json';
+import { DATA_LICENSES } from '../../constants/dataLicenses';
+import packageLicenses from '../../constants/licenses.generated.json';
 import { createRecordFilter } from '../../domain/search/matcher';
 import { useContentStyle } from '../../hooks/useContentStyle';
+
+const LICENSES = [...DATA_LICENSES, ...packageLicenses];
 
 const filterLicenses = createRecordFilter<PackageLicense>(
   ({ name, license }) => `${name} ${license}`,
@@ -23,7 +26,7 @@ export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const [query, setQuery] = useState('');
-  const matches = filterLicenses(licenses, query);
+  const matches = filterLicenses(LICENSES, query);
   return (
     <Screen title={t('settings.licenses')}>
       <TopBar>
