@@ -1,3 +1,4 @@
+import { formatResult } from '../../domain/calculator/numbers';
 import { calcEntrySchema, type CalcEntry } from '../../types/calculator';
 import type { CollectionDefinition } from '../../types/record';
 
@@ -6,7 +7,7 @@ export const calcEntryDefinition: CollectionDefinition<CalcEntry> = {
   toolId: 'calculator',
   schema: calcEntrySchema,
   summarizeRecord: ({ expression, result }) => ({
-    title: result,
+    title: formatResult(result),
     body: expression,
   }),
 };
