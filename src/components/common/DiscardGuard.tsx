@@ -6,11 +6,16 @@ import {
 import { useState, type ReactElement } from 'react';
 import { DiscardDialog } from './DiscardDialog';
 
-type DiscardGuardProps = { hasUnsavedInput: boolean };
+type DiscardGuardProps = {
+  hasUnsavedInput: boolean;
+  title?: string;
+  message?: string;
+};
 
 /** Asks before the user leaves a screen that has unsaved input. */
 export function DiscardGuard({
   hasUnsavedInput,
+  ...dialogTexts
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -22,6 +27,7 @@ export function DiscardGuard({
   }
   return (
     <DiscardDialog
+      {...dialogTexts}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClosed={() => setBlockedAction(undefined)}
     />

@@ -2,13 +2,15 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FormSheetController } from '../../hooks/useFormSheet';
 import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
+import type { ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { DiscardDialog } from './DiscardDialog';
 
 type FormSheetProps = {
   controller: FormSheetController;
   title: string;
   submitLabel?: string;
+  hasCancelButton?: boolean;
   children: ReactNode;
 };
 
@@ -17,19 +19,34 @@ export function FormSheet({
   controller: { modal, isDirty, submitForm },
   title,
   submitLabel,
+  hasCancelButton,
   children,
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = isDirty
+    ? () => setIsConfirmingDiscard(true)
+    : modal.closeModal;
+  const cancelButton: ButtonProps = {
+    variant: 'muted',
+    label: t('common.cancel'),
+    onPress: requestClose,
+  };
+  const submitButton: ButtonProps = {
+    label: submitLabel ?? t('common.save'),
+    onPress: submitForm,
+  };
   return (
     <BottomSheet
       modal={modal}
       title={title}
-      onRequestClose={
-        isDirty ? () => setIsConfirmingDiscard(true) : modal.closeModal
-      }
+      onRequestClose={requestClose}
       footer={
-        <Button label={submitLabel ?? t('common.save')} onPress={submitForm} />
+        <ButtonRow
+          buttons={
+            hasCancelButton ? [cancelButton, submitButton] : [submitButton]
+          }
+        />
       }
     >
       {children}
