@@ -1,6 +1,9 @@
 import type { TextRecognizer } from '../services/textRecognizer';
+import NativeTextRecognition from './specs/NativeTextRecognition';
 
-// SCAFFOLD
+/** The iOS adapter, over Vision. Android resolves `textRecognizer.android.ts` instead. */
 export function createNativeTextRecognizer(): TextRecognizer {
-  return {};
+  return {
+    recognizeText: imageUri => NativeTextRecognition!.recognizeText(imageUri),
+  };
 }

@@ -1,0 +1,55 @@
+import { escapeRegExp } from 'es-toolkit';
+import { normalizeEmail } from '../contact/normalization';
+
+const EMAIL_PATTERN = /\w[\w.%+'-]*@[\w-]+(?:\.[\w-]+)*/g;
+
+/** 10 to 15 digits that start with 0 or follow +, which no date, price or postal code does. */
+const PHONE_PATTERN =
+  /(?<!\d-?)(?:\+\d(?:[ ()-]{0,2}\d){9,14}|0(?:[()-]?\d){9,14})(?!\d)/g;
+
+const PHONE_SEPARATORS = '[ ().・ー−\\u2010-\\u2015-]*';
+
+export function findPhones(text: string): string[] {
+  return text.normalize('NFKC').match(PHONE_PATTERN) ?? [];
+}
+
+export function findEmails(text: string): string[] {
+  // Text recognition often puts a space beside the @ of an address.
+  return (
+    text
+      .normalize('NFKC')
+      .replace(/ ?@ ?(?=[\w-]+\.[a-z])/gi, '@')
+      .match(EMAIL_PATTERN) ?? []
+  );
+}
+
+/** Ignores separators and character width. A match cannot start or end inside a run of digits. */
+export function containsPhone(text: string, phone: string): boolean {
+  const dialCharacters = phone.normalize('NFKC').match(/[\d+]/g);
+  if (!dialCharacters) {
+    return false;
+  }
+  const pattern = dialCharacters.map(escapeRegExp).join(PHONE_SEPARATORS);
+  return new RegExp(`(?<!\\d)${pattern}(?!\\d)`).test(text.normalize('NFKC'));
+}
+
+/** Compares whole addresses, and ignores case and character width. */
+export function containsEmail(text: string, email: string): boolean {
+  return findEmails(text.toLowerCase()).includes(
+    normalizeEmail(email).toLowerCase(),
+  );
+}
+
+/** Removes from `text` each phone number and e-mail address that `sourceText` lacks. */
+export function removeUngroundedValues(
+  text: string,
+  sourceText: string,
+): string {
+  return text
+    .replace(EMAIL_PATTERN, email =>
+      containsEmail(sourceText, email) ? email : '',
+    )
+    .replace(PHONE_PATTERN, phone =>
+      containsPhone(sourceText, phone) ? phone : '',
+    );
+}
