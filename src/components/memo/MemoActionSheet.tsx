@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMemoText, summarizeMemo } from '../../domain/memo/text';
+import { useExtractionDisabledReason } from '../../hooks/extraction/useExtractionDisabledReason';
 import { useTextActions } from '../../hooks/useTextActions';
 import type { MemoText } from '../../types/memo';
 import { ActionSheet, type MenuAction } from '../common';
 
 type MemoActionSheetProps = {
   memo: MemoText;
+  onExtract: (sourceText: string) => void;
   onDelete: () => void;
   onClosed: () => void;
 };
 
 export function MemoActionSheet({
   memo,
+  onExtract,
   onDelete,
   onClosed,
 }: MemoActionSheetProps): ReactElement {
@@ -20,7 +23,14 @@ export function MemoActionSheet({
   const { copyText, shareText } = useTextActions();
   const text = formatMemoText(memo);
   const disabledReason = text === '' ? t('memo.textRequired') : undefined;
+  const extractionDisabledReason = useExtractionDisabledReason(text);
   const actions: MenuAction[] = [
+    {
+      icon: 'sparkles-outline',
+      label: t('extraction.title'),
+      disabledReason: disabledReason ?? extractionDisabledReason,
+      onPress: () => onExtract(text),
+    },
     {
       icon: 'share-outline',
       label: t('common.share'),

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useMemoEditor } from '../../hooks/memo/useMemoEditor';
 import type { Memo } from '../../types/memo';
 import { DiscardGuard, Screen, type IconButtonProps } from '../common';
+import { ExtractionFlow } from '../extraction/ExtractionFlow';
 import { MemoActionSheet } from './MemoActionSheet';
 import { MemoEditorBanner } from './MemoEditorBanner';
 import { MemoInputs } from './MemoInputs';
@@ -17,6 +18,7 @@ export function MemoEditor({ initialMemo }: MemoEditorProps): ReactElement {
   const { t } = useTranslation();
   const editor = useMemoEditor(initialMemo);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [extractionText, setExtractionText] = useState<string>();
 
   const doneAction: IconButtonProps = {
     icon: 'checkmark',
@@ -44,8 +46,15 @@ export function MemoEditor({ initialMemo }: MemoEditorProps): ReactElement {
       {isMenuOpen && (
         <MemoActionSheet
           memo={editor.text}
+          onExtract={setExtractionText}
           onDelete={editor.deleteMemo}
           onClosed={() => setIsMenuOpen(false)}
+        />
+      )}
+      {extractionText !== undefined && (
+        <ExtractionFlow
+          sourceText={extractionText}
+          onClosed={() => setExtractionText(undefined)}
         />
       )}
     </Screen>

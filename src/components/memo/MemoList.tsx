@@ -7,6 +7,7 @@ import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { Memo } from '../../types/memo';
 import { formatDate } from '../../utils/formatting';
 import { SearchBar, SectionTitle, TopBar } from '../common';
+import { ExtractionFlow } from '../extraction/ExtractionFlow';
 import { ResultSectionList } from '../search/ResultSectionList';
 import { MemoActionSheet } from './MemoActionSheet';
 import { MemoCard } from './MemoCard';
@@ -17,6 +18,7 @@ export function MemoList({ memos }: MemoListProps): ReactElement {
   const { t } = useTranslation();
   const [typedQuery, setTypedQuery] = useState('');
   const [selectedMemo, setSelectedMemo] = useState<Memo>();
+  const [extractionText, setExtractionText] = useState<string>();
   const query = useDeferredValue(typedQuery.trim());
   const sections = useMemoSections(memos, query);
   const deleteWithUndo = useDeleteWithUndo(useStores().collections.memos);
@@ -51,8 +53,15 @@ export function MemoList({ memos }: MemoListProps): ReactElement {
       {selectedMemo && (
         <MemoActionSheet
           memo={selectedMemo}
+          onExtract={setExtractionText}
           onDelete={() => deleteWithUndo(selectedMemo)}
           onClosed={() => setSelectedMemo(undefined)}
+        />
+      )}
+      {extractionText !== undefined && (
+        <ExtractionFlow
+          sourceText={extractionText}
+          onClosed={() => setExtractionText(undefined)}
         />
       )}
     </>

@@ -1,7 +1,42 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { LoadingView, Screen } from '../../components/common';
+import { ScanEditor } from '../../components/ocr/ScanEditor';
+import { ScanFailure } from '../../components/ocr/ScanFailure';
+import { ScanPanes } from '../../components/ocr/ScanPanes';
+import { ScanStart } from '../../components/ocr/ScanStart';
+import { useScan } from '../../hooks/ocr/useScan';
 
-// SCAFFOLD
 export function OcrScreen(): ReactElement {
-  return <Screen title="Ocr">{null}</Screen>;
+  const { t } = useTranslation();
+  const { scan, startScan, recognizeImage } = useScan();
+
+  if (scan?.status === 'recognized') {
+    return (
+      <ScanEditor
+        key={scan.imagePath}
+        imagePath={scan.imagePath}
+        recognizedText={scan.text}
+        onStartScan={startScan}
+      />
+    );
+  }
+  return (
+    <Screen title={t('tools.ocr')}>
+      {!scan && <ScanStart onStartScan={startScan} />}
+      {scan?.status === 'recognizing' && (
+        <ScanPanes imagePath={scan.imagePath}>
+          <LoadingView message={t('ocr.progress')} />
+        </ScanPanes>
+      )}
+      {(scan?.status === 'noText' || scan?.status === 'failed') && (
+        <ScanFailure
+          imagePath={scan.imagePath}
+          status={scan.status}
+          onRetry={() => recognizeImage(scan.imagePath)}
+          onStartScan={startScan}
+        />
+      )}
+    </Screen>
+  );
 }

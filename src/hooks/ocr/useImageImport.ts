@@ -1,0 +1,63 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { TEMPORARY_DIRECTORY } from '../../services/files';
+import type { ImagePickResult } from '../../services/imagePicker';
+import type { ImageSource } from '../../types/ocr';
+import { getWriteFailure } from '../../utils/errors';
+import { showErrorToast } from '../../utils/toast';
+import { usePermission } from '../usePermission';
+
+type ImageImportCallbacks = {
+  /** The caller removes the file at `imagePath`. */
+  onImported: (imagePath: string) => void;
+  onCameraDenied: () => void;
+};
+
+/** Returns a function that opens the camera or the photo picker, and reports a failure in a toast. */
+export function useImageImport({
+  onImported,
+  onCameraDenied,
+}: ImageImportCallbacks): (source: ImageSource) => Promise<void> {
+  const { t } = useTranslation();
+  const { imagePicker } = useServices();
+  const { requestPermission } = usePermission('camera');
+  const isPickerOpenRef = useRef(false);
+
+  async function pickImage(source: ImageSource): Promise<ImagePickResult> {
+    const directory = TEMPORARY_DIRECTORY;
+    if (source === 'library') {
+      return imagePicker.pickImages({ directory, maxCount: 1 });
+    }
+    const permission = await requestPermission();
+    if (permission === 'granted') {
+      return imagePicker.capturePhoto({ directory });
+    }
+    return { status: permission === 'unavailable' ? 'noCamera' : 'denied' };
+  }
+
+  return async source => {
+    if (isPickerOpenRef.current) {
+      return;
+    }
+    isPickerOpenRef.current = true;
+    try {
+      const result = await pickImage(source);
+      if (result.status === 'picked') {
+        onImported(result.paths[0]);
+      } else if (result.status === 'denied') {
+        onCameraDenied();
+      } else if (result.status === 'noCamera') {
+        showErrorToast(t('ocr.noCamera'));
+      }
+    } catch (error) {
+      showErrorToast(
+        getWriteFailure(error) === 'storageFull'
+          ? t('common.storage.storageFull')
+          : t('ocr.importFailed'),
+      );
+    } finally {
+      isPickerOpenRef.current = false;
+    }
+  };
+}
