@@ -26,3 +26,10 @@ test.each([
 test('decodeText returns undefined for a PNG image', () => {
   expect(decodeHex('89504e470d0a1a0a0000000d49484452')).toBeUndefined();
 });
+
+test('decodeText reads CP932 that follows 300,000 ASCII bytes', () => {
+  const text = decodeHex(
+    `${'61620a'.repeat(100_000)}956996bc2c836d815b83678740`,
+  );
+  expect(text.slice(-10)).toBe('ab\n品名,ノート①');
+});
