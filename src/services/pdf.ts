@@ -1,2 +1,26 @@
-// SCAFFOLD
-export interface Pdf {}
+import type { ComponentType, Ref } from 'react';
+
+/** `locked` means that `password` is missing or wrong. */
+export type PdfFailure = 'locked' | 'damaged';
+
+export type PdfViewHandle = { showPage(pageNumber: number): void };
+
+/** Page numbers start at 1. Mount a new view for another `uri` or `password`. */
+export type PdfViewProps = {
+  ref: Ref<PdfViewHandle>;
+  uri: string;
+  password: string;
+  initialPageNumber: number;
+  /** 1 fits the page's width. A pinch or a double tap overrides it until it changes. */
+  scale: number;
+  onLoad: (pageCount: number) => void;
+  onPageChange: (pageNumber: number) => void;
+  /** The view opens no URL itself. */
+  onPressLink: (url: string) => void;
+  onFailure: (failure: PdfFailure) => void;
+};
+
+export interface Pdf {
+  /** Fills its parent with vertically scrolling pages. */
+  PdfView: ComponentType<PdfViewProps>;
+}

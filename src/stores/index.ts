@@ -12,6 +12,7 @@ import {
 } from './checklist/checklistStore';
 import { createDisplayStore, type DisplayStore } from './displayStore';
 import { createDrawingStore, type DrawingStore } from './drawing/drawingStore';
+import { createFileStore, type FileStore } from './file/fileStore';
 import { createLinkStore, type LinkStore } from './linkStore';
 import { createLocaleStore, type LocaleStore } from './localeStore';
 import {
@@ -38,6 +39,7 @@ export interface Stores extends Pick<
   checklist: ChecklistStore;
   display: DisplayStore;
   drawing: DrawingStore;
+  file: FileStore;
   link: LinkStore;
   locale: LocaleStore;
   notification: NotificationStore;
@@ -91,6 +93,7 @@ export function createStores(services: Services): Stores {
     backup: createBackupStore(context),
     display: createDisplayStore(context),
     drawing: createDrawingStore(context),
+    file: createFileStore(context),
     notification: createNotificationStore(context, {
       checklist,
       link,

@@ -1,6 +1,0 @@
-import type { Pdf } from '../services/pdf';
-
-// SCAFFOLD
-export function createNativePdf(): Pdf {
-  return {};
-}

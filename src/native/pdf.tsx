@@ -1,0 +1,58 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import NativePdfView, { type PdfRef } from 'react-native-pdf';
+import { LoadingView } from '../components/common';
+import type { Pdf, PdfFailure, PdfViewProps } from '../services/pdf';
+
+const FIT_WIDTH = 0;
+const MAX_SCALE = 5;
+
+/** Both platforms report a locked document only in the error message. */
+function getFailure({ message }: Error): PdfFailure {
+  return message.startsWith('Password required') ? 'locked' : 'damaged';
+}
+
+function PdfView({
+  ref,
+  uri,
+  password,
+  initialPageNumber,
+  scale,
+  onLoad,
+  onPageChange,
+  onPressLink,
+  onFailure,
+}: PdfViewProps): ReactElement {
+  const nativeRef = useRef<PdfRef>(null);
+  // A command instead of the `page` prop: Android reloads the document when a prop changes.
+  useImperativeHandle(ref, () => ({
+    showPage: pageNumber => nativeRef.current?.setPage(pageNumber),
+  }));
+  return (
+    <NativePdfView
+      ref={nativeRef}
+      source={{ uri }}
+      password={password}
+      page={initialPageNumber}
+      scale={scale}
+      maxScale={MAX_SCALE}
+      fitPolicy={FIT_WIDTH}
+      enableDoubleTapZoom
+      trustAllCerts={false}
+      renderActivityIndicator={() => <LoadingView />}
+      onLoadComplete={pageCount => onLoad(pageCount)}
+      onPageChanged={pageNumber => onPageChange(pageNumber)}
+      onPressLink={onPressLink}
+      onError={error => onFailure(getFailure(error))}
+      style={styles.view}
+    />
+  );
+}
+
+export function createNativePdf(): Pdf {
+  return { PdfView };
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1, backgroundColor: 'transparent' },
+});
