@@ -1,8 +1,0 @@
-import type { Maps } from '../../src/services/maps';
-
-// SCAFFOLD
-export interface FakeMaps extends Maps {}
-
-export function createFakeMaps(): FakeMaps {
-  return {};
-}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formatCoordinates } from '../../domain/map/coordinates';
+import { mapNoteFormSchema } from '../../domain/map/form';
+import type { MapNoteDraft } from '../../hooks/map/useMapNotes';
+import { useFormSheet } from '../../hooks/useFormSheet';
+import type { MapNote } from '../../types/map';
+import type { RecordContent } from '../../types/record';
+import { FormSheet, FormTextField } from '../common';
+
+type MapNoteFormSheetProps = {
+  draft: MapNoteDraft;
+  onSubmit: (content: RecordContent<MapNote>) => void;
+  onClosed: () => void;
+};
+
+export function MapNoteFormSheet({
+  draft: { loadedVersion, coordinates },
+  ...callbacks
+}: MapNoteFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(mapNoteFormSchema),
+    defaultValues: {
+      title: loadedVersion?.title ?? '',
+      note: loadedVersion?.note ?? '',
+      coordinates: coordinates ? formatCoordinates(coordinates) : '',
+    },
+  });
+  const controller = useFormSheet(form, callbacks);
+  return (
+    <FormSheet
+      controller={controller}
+      title={t(loadedVersion ? 'map.editNote' : 'map.newNote')}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('map.title')}
+        placeholder={t('map.titlePlaceholder')}
+        autoFocus={!loadedVersion}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('note')}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('map.note')}
+        placeholder={t('map.notePlaceholder')}
+        multiline
+      />
+      <FormTextField
+        control={form.control}
+        name="coordinates"
+        label={t('map.coordinates')}
+        placeholder="35.6812, 139.7671"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        onSubmitEditing={controller.submitForm}
+      />
+    </FormSheet>
+  );
+}

@@ -1,6 +1,0 @@
-import type { Maps } from '../services/maps';
-
-// SCAFFOLD
-export function createNativeMaps(): Maps {
-  return {};
-}
