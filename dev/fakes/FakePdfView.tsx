@@ -38,7 +38,7 @@ export function FakePdfView({
   uri,
   password,
   initialPageNumber,
-  scale,
+  initialScale,
   onLoad,
   onPageChange,
   onFailure,
@@ -59,7 +59,7 @@ export function FakePdfView({
   return (
     <View
       testID={`pdf-page-${pageNumber}`}
-      style={[styles.page, { transform: [{ scale }] }]}
+      style={[styles.page, { transform: [{ scale: initialScale }] }]}
     >
       <Svg width="100%" height="100%" viewBox="0 0 210 297">
         <Rect width={210} height={297} fill="#FFFFFF" />

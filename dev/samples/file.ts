@@ -19,16 +19,19 @@ export async function addFileSamples({
   scale,
 }: SampleContext): Promise<void> {
   // The images are drawn as SVG, and the extension of their copy tells the browser so.
+  // `sizeBytes` is the size that a real file of that kind would have.
   const samples = [
     {
       en: 'Spring catalogue.pdf',
       ja: '春のカタログ.pdf',
+      sizeBytes: 4_180_000,
       extension: 'pdf',
       bytes: await buildPdf(24),
     },
     {
       en: 'Mount Fuji at dawn.jpg',
       ja: '夜明けの富士山.jpg',
+      sizeBytes: 2_730_000,
       extension: 'svg',
       bytes: utf8fromString(MOUNTAIN_SVG),
     },
@@ -41,12 +44,14 @@ export async function addFileSamples({
     {
       en: 'Payslip December.pdf',
       ja: '給与明細 12月.pdf',
+      sizeBytes: 86_000,
       extension: 'pdf',
       bytes: await buildPdf(2, { isLocked: true }),
     },
     {
       en: 'Third floor seating plan after the April move (final).png',
       ja: '4月の移転後の3階オフィス座席レイアウト（最終版）.png',
+      sizeBytes: 412_000,
       extension: 'svg',
       bytes: utf8fromString(FLOOR_PLAN_SVG),
     },
@@ -59,7 +64,8 @@ export async function addFileSamples({
   ];
   const fileCount = Math.min(samples.length * scale, MAX_RECENT_FILE_COUNT);
   for (const index of range(fileCount)) {
-    const { extension, bytes, ...names } = samples[index % samples.length];
+    const { extension, bytes, sizeBytes, ...names } =
+      samples[index % samples.length];
     const path = `recentFiles/sample${index}.${extension}`;
     await services.files.writeBytes(path, bytes);
     stores.collections.recentFiles.putRecords([
@@ -71,7 +77,7 @@ export async function addFileSamples({
             : `${index} ${names[language]}`,
         path,
         mime: '',
-        sizeBytes: bytes.length,
+        sizeBytes: sizeBytes ?? bytes.length,
         openedAt: nowMs - (1 + index * index * 3) * HOUR_MS,
       },
     ]);

@@ -16,7 +16,6 @@ export const file = defineStrings({
     zoomOut: 'Zoom out',
     imageSize: '{{width}} × {{height}} pixels',
     linkRefused: 'This link is not a web address, so it was not opened.',
-    linkFailed: 'No app on this phone could open the link.',
     copyFailed:
       'Could not get the file. If it is stored online, check your connection and try again.',
     kinds: { pdf: 'PDF', image: 'Image', text: 'Text', unsupported: 'File' },
@@ -98,7 +97,6 @@ export const file = defineStrings({
     zoomOut: '縮小',
     imageSize: '{{width}} × {{height}} ピクセル',
     linkRefused: 'ウェブページ以外のリンクは開けません。',
-    linkFailed: 'このリンクを開けるアプリがありません。',
     copyFailed:
       'ファイルを取得できませんでした。クラウド上にある場合は、通信状況を確認してください。',
     kinds: {

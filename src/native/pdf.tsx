@@ -17,14 +17,13 @@ function PdfView({
   uri,
   password,
   initialPageNumber,
-  scale,
+  initialScale,
   onLoad,
   onPageChange,
   onPressLink,
   onFailure,
 }: PdfViewProps): ReactElement {
   const nativeRef = useRef<PdfRef>(null);
-  // A command instead of the `page` prop: Android reloads the document when a prop changes.
   useImperativeHandle(ref, () => ({
     showPage: pageNumber => nativeRef.current?.setPage(pageNumber),
   }));
@@ -34,7 +33,7 @@ function PdfView({
       source={{ uri }}
       password={password}
       page={initialPageNumber}
-      scale={scale}
+      scale={initialScale}
       maxScale={MAX_SCALE}
       fitPolicy={FIT_WIDTH}
       enableDoubleTapZoom

@@ -5,14 +5,17 @@ export type PdfFailure = 'locked' | 'damaged';
 
 export type PdfViewHandle = { showPage(pageNumber: number): void };
 
-/** Page numbers start at 1. Mount a new view for another `uri` or `password`. */
+/**
+ * Page numbers start at 1. Mount a new view to change a value: both native views
+ * reload the document when a prop changes, and iOS returns to `initialPageNumber`.
+ */
 export type PdfViewProps = {
   ref: Ref<PdfViewHandle>;
   uri: string;
   password: string;
   initialPageNumber: number;
-  /** 1 fits the page's width. A pinch or a double tap overrides it until it changes. */
-  scale: number;
+  /** 1 fits the page's width. The view handles a pinch and a double tap itself. */
+  initialScale: number;
   onLoad: (pageCount: number) => void;
   onPageChange: (pageNumber: number) => void;
   /** The view opens no URL itself. */

@@ -12,7 +12,7 @@ function renderView() {
     uri: 'file:///documents/a.pdf',
     password: 'secret',
     initialPageNumber: 3,
-    scale: 1,
+    initialScale: 1,
     onLoad: jest.fn(),
     onPageChange: jest.fn(),
     onPressLink: jest.fn(),

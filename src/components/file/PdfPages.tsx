@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { hasWebScheme } from '../../domain/web/url';
 import { usePageNumber } from '../../hooks/file/usePageNumber';
+import { useOpenInOtherApp } from '../../hooks/web/useOpenInOtherApp';
 import type { PdfViewHandle, PdfViewProps } from '../../services/pdf';
 import type { RecentFile } from '../../types/file';
 import { showErrorToast } from '../../utils/toast';
@@ -18,29 +19,44 @@ const ZOOMED_SCALE = 2;
 
 export function PdfPages({ file, ...viewProps }: PdfPagesProps): ReactElement {
   const { t } = useTranslation();
-  const { pdf, linking } = useServices();
+  const { pdf } = useServices();
+  const openInOtherApp = useOpenInOtherApp();
   const viewRef = useRef<PdfViewHandle>(null);
   const [pageNumber, changePageNumber] = usePageNumber(file);
   const [pageCount, setPageCount] = useState<number>();
+  const [initialPageNumber, setInitialPageNumber] = useState(pageNumber);
   const [isZoomed, setIsZoomed] = useState(false);
 
-  async function openLink(url: string): Promise<void> {
-    if (!hasWebScheme(url)) {
+  function toggleZoom(): void {
+    setInitialPageNumber(pageNumber);
+    setIsZoomed(!isZoomed);
+  }
+
+  // When its size changes, the iOS view can return to the page that was last requested.
+  function restorePage(): void {
+    if (pageCount !== undefined) {
+      viewRef.current?.showPage(pageNumber);
+    }
+  }
+
+  function openLink(url: string): void {
+    if (hasWebScheme(url)) {
+      void openInOtherApp(url);
+    } else {
       showErrorToast(t('file.linkRefused'));
-    } else if (!(await linking.openUrl(url))) {
-      showErrorToast(t('file.linkFailed'));
     }
   }
 
   return (
     <>
-      <View style={styles.pages}>
+      <View onLayout={restorePage} style={styles.pages}>
         <Suspense fallback={<LoadingView />}>
           <pdf.PdfView
+            key={isZoomed ? 'zoomed' : 'fitted'}
             {...viewProps}
             ref={viewRef}
-            initialPageNumber={file.pageNumber ?? 1}
-            scale={isZoomed ? ZOOMED_SCALE : 1}
+            initialPageNumber={initialPageNumber}
+            initialScale={isZoomed ? ZOOMED_SCALE : 1}
             onLoad={setPageCount}
             onPageChange={changePageNumber}
             onPressLink={openLink}
@@ -64,7 +80,7 @@ export function PdfPages({ file, ...viewProps }: PdfPagesProps): ReactElement {
           variant="muted"
           label={t('file.zoomIn')}
           isChecked={isZoomed}
-          onPress={() => setIsZoomed(!isZoomed)}
+          onPress={toggleZoom}
         />
       </BottomBar>
     </>

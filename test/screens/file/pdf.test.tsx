@@ -5,6 +5,7 @@ import {
   enterText,
   finishAnimations,
   pressButton,
+  pressControl,
   pressInModal,
 } from '../../support/app';
 import { openFile } from '../../support/file';
@@ -49,6 +50,13 @@ test('a PDF reopens at the last page shown', async () => {
   await finishAnimations();
   await pressButton(/PDF · /);
   await finishAnimations();
+  expect(screen.getByTestId('pdf-page-2')).toBeOnTheScreen();
+});
+
+test('zooming keeps the page', async () => {
+  await openPdf();
+  await pressButton('Next page');
+  await pressControl('switch', 'Zoom in');
   expect(screen.getByTestId('pdf-page-2')).toBeOnTheScreen();
 });
 
