@@ -2,6 +2,7 @@ import { BILLING_CONTROLS } from './billing';
 import { CLOUD_CONTROLS } from './cloud';
 import { LOCATION_CONTROLS } from './location';
 import { NOTIFICATION_CONTROLS } from './notification';
+import { QR_CONTROLS } from './qr';
 import { RECOGNITION_CONTROLS } from './recognition';
 import { SYSTEM_CONTROLS } from './system';
 
@@ -11,5 +12,6 @@ export const CONTROL_GROUPS = [
   ...CLOUD_CONTROLS,
   ...LOCATION_CONTROLS,
   ...NOTIFICATION_CONTROLS,
+  ...QR_CONTROLS,
   ...RECOGNITION_CONTROLS,
 ];
