@@ -1,5 +1,7 @@
 import type { QrEntry } from '../../types/qr';
 
+export const MAX_ENTRY_COUNT = 1000;
+
 export function findCreatedEntry(
   entries: readonly QrEntry[],
   content: string,

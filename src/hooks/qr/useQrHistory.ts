@@ -1,11 +1,10 @@
-import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { findCreatedEntry } from '../../domain/qr/history';
+import { findCreatedEntry, MAX_ENTRY_COUNT } from '../../domain/qr/history';
+import { addHistoryEntry, sortNewestFirst } from '../../storage/history';
 import type { QrEntry } from '../../types/qr';
-import { createId } from '../../utils/id';
 import { truncateText } from '../../utils/text';
 import { showUndoToast } from '../../utils/toast';
 import { useRecords } from '../useRecords';
@@ -24,17 +23,21 @@ export function useQrHistory(): QrHistory {
   const { clock } = useServices();
   const { qrEntries } = useStores().collections;
   const records = useRecords(qrEntries);
-  const entries = useMemo(() => orderBy(records, ['at'], ['desc']), [records]);
+  const entries = useMemo(() => sortNewestFirst(records), [records]);
 
   function addEntry(kind: QrEntry['kind'], content: string): QrEntry {
     const existingEntry =
       kind === 'created'
         ? findCreatedEntry(qrEntries.getRecords(), content)
         : undefined;
-    const id = existingEntry?.id ?? createId();
-    const entry = { id, kind, content, at: clock.getWallTimeMs() };
-    qrEntries.putRecords([entry]);
-    return entry;
+    if (existingEntry) {
+      qrEntries.removeRecords([existingEntry.id]);
+    }
+    return addHistoryEntry(
+      qrEntries,
+      { kind, content },
+      { nowMs: clock.getWallTimeMs(), maxCount: MAX_ENTRY_COUNT },
+    );
   }
 
   function removeWithUndo(
