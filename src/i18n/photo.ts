@@ -1,3 +1,86 @@
 import { defineStrings } from './defineStrings';
 
-export const photo = defineStrings({ en: {}, ja: {} });
+export const photo = defineStrings({
+  en: {
+    emptyTitle: 'No photos yet',
+    emptyMessage:
+      'Pick a few favourites and they play full screen on your desk. They stay on this phone.',
+    addPhotos: 'Add photos',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
+    photoName: 'Photo {{number}}',
+    editPhotos: 'Reorder or remove photos',
+    playFromHere: 'Play from here',
+    moveToStart: 'Move to the start',
+    removePhoto: 'Remove photo {{number}}',
+    removeAll: 'Remove all',
+    removeHint:
+      'Drag to reorder. A photo you remove here stays in your photo library.',
+    removed_one: 'Photo removed',
+    removed_other: '{{count}} photos removed',
+    limitReached:
+      'The photo stand holds {{maxCount}} photos. Remove some to add more.',
+    denied: 'Allow access to your photos in Settings to add them.',
+    addFailed: 'The photos could not be added. Try again, or pick fewer.',
+    unreadable: 'This photo cannot be shown. Remove it and add it again.',
+    play: 'Play',
+    pause: 'Pause',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    position: 'Photo {{number}} of {{total}}',
+    toggleControlsHint: 'Shows or hides the controls',
+    clock: 'Clock',
+    shuffle: 'Shuffle',
+    fillScreen: 'Fill the screen',
+    interval: {
+      title: 'Slideshow interval',
+      label: 'Slideshow interval, {{count}} seconds',
+      hint: 'How long each photo stays, from {{min}} to {{max}} seconds.',
+      seconds: '{{count}} seconds',
+      shortSeconds: '{{count}} s',
+      decrease: 'One second shorter',
+      increase: 'One second longer',
+    },
+  },
+  ja: {
+    emptyTitle: '写真はまだありません',
+    emptyMessage:
+      'お気に入りの写真を選ぶと、全画面で順番に表示します。写真はこの端末の中だけに保存されます。',
+    addPhotos: '写真を追加',
+    photoCount_other: '{{count}}枚の写真',
+    photoName: '写真{{number}}',
+    editPhotos: '写真の並べ替えと整理',
+    playFromHere: 'この写真から再生',
+    moveToStart: '先頭へ移動',
+    removePhoto: '写真{{number}}を取り除く',
+    removeAll: 'すべて取り除く',
+    removeHint:
+      'ドラッグで並べ替えられます。ここで取り除いても、元の写真は消えません。',
+    removed_other: '写真を{{count}}枚取り除きました',
+    limitReached:
+      '写真は{{maxCount}}枚までです。追加するには、ほかの写真を取り除いてください。',
+    denied: '写真を追加するには、設定で写真へのアクセスを許可してください。',
+    addFailed:
+      '写真を追加できませんでした。もう一度試すか、枚数を減らしてください。',
+    unreadable:
+      'この写真は表示できません。取り除いてから、もう一度追加してください。',
+    play: '再生',
+    pause: '一時停止',
+    previous: '前の写真',
+    next: '次の写真',
+    position: '{{total}}枚中{{number}}枚目の写真',
+    toggleControlsHint: '操作ボタンの表示を切り替えます',
+    clock: '時計',
+    shuffle: 'シャッフル',
+    fillScreen: '画面いっぱいに表示',
+    interval: {
+      title: 'スライドショーの間隔',
+      label: 'スライドショーの間隔、{{count}}秒',
+      hint: '1枚を表示する時間です（{{min}}〜{{max}}秒）。',
+      seconds: '{{count}}秒',
+      shortSeconds: '{{count}}秒',
+      decrease: '1秒短くする',
+      increase: '1秒長くする',
+    },
+  },
+});

@@ -20,6 +20,7 @@ import {
   type NotificationStore,
 } from './notification/notificationStore';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
+import { createPhotoStore, type PhotoStore } from './photo/photoStore';
 import { createPremiumStore, type PremiumStore } from './premium/premiumStore';
 import {
   createScheduleStore,
@@ -44,6 +45,7 @@ export interface Stores extends Pick<
   locale: LocaleStore;
   notification: NotificationStore;
   permission: PermissionStore;
+  photo: PhotoStore;
   premium: PremiumStore;
   schedule: ScheduleStore;
   startup: StartupStore;
@@ -100,6 +102,7 @@ export function createStores(services: Services): Stores {
       permission,
       timer,
     }),
+    photo: createPhotoStore(context),
     premium: createPremiumStore(context),
     schedule: createScheduleStore(context, permission),
     sync: createSyncStore(context),

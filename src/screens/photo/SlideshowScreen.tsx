@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { BlackThemeScope } from '../../components/common';
+import { SlideshowPlayer } from '../../components/photo/slideshow/SlideshowPlayer';
+import { usePhotos } from '../../hooks/photo/usePhotos';
+import type { ScreenProps } from '../../types/navigation';
 
-// SCAFFOLD
-export function SlideshowScreen(): ReactElement {
-  return <Screen title="Slideshow">{null}</Screen>;
+/** Opens only from the gallery, so the options and at least one photo have loaded. */
+export function SlideshowScreen({
+  navigation,
+  route,
+}: ScreenProps<'Slideshow'>): ReactElement {
+  const photos = usePhotos();
+  return (
+    <BlackThemeScope>
+      <SlideshowPlayer
+        photos={photos}
+        firstPhotoId={route.params?.photoId}
+        onClose={navigation.goBack}
+      />
+    </BlackThemeScope>
+  );
 }

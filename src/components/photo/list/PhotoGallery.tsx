@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { MAX_CONTENT_WIDTH, spacing } from '../../../constants/theme';
+import { usePhotoPicker } from '../../../hooks/photo/usePhotoPicker';
+import { useContentStyle } from '../../../hooks/useContentStyle';
+import type { Photo } from '../../../types/photo';
+import { BottomBar, Button, SectionTitle, Touchable } from '../../common';
+import { PhotoActionSheet } from './PhotoActionSheet';
+import { PhotoThumbnail } from './PhotoThumbnail';
+import { SlideshowOptionChips } from './SlideshowOptionChips';
+
+type PhotoGalleryProps = { photos: readonly Photo[] };
+
+/** This many tiles span the window's shorter side, so a tile keeps its size on rotation. */
+const PORTRAIT_COLUMN_COUNT = 3;
+
+function useColumnCount(): number {
+  const { width, height } = useWindowDimensions();
+  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  return Math.round(PORTRAIT_COLUMN_COUNT * Math.max(1, contentWidth / height));
+}
+
+export function PhotoGallery({ photos }: PhotoGalleryProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle();
+  const columnCount = useColumnCount();
+  const { isPicking, pickPhotos } = usePhotoPicker();
+  const [selection, setSelection] = useState<{
+    photoId: string;
+    photoIndex: number;
+  }>();
+
+  function startSlideshow(photoId?: string): void {
+    navigation.navigate('Slideshow', { photoId });
+  }
+
+  return (
+    <>
+      <FlatList
+        key={columnCount}
+        data={photos}
+        numColumns={columnCount}
+        initialNumToRender={6}
+        windowSize={5}
+        contentContainerStyle={contentStyle}
+        columnWrapperStyle={styles.row}
+        ListHeaderComponent={
+          <>
+            <SlideshowOptionChips />
+            <SectionTitle
+              title={t('photo.photoCount', { count: photos.length })}
+            />
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <Touchable
+            aria-label={t('photo.photoName', { number: index + 1 })}
+            accessibilityHint={t('photo.playFromHere')}
+            onPress={() => startSlideshow(item.id)}
+            onLongPress={() =>
+              setSelection({ photoId: item.id, photoIndex: index })
+            }
+            style={[styles.tile, { width: `${100 / columnCount}%` }]}
+          >
+            <PhotoThumbnail key={item.id} path={item.path} />
+          </Touchable>
+        )}
+      />
+      <BottomBar>
+        <Button
+          icon="add"
+          variant="tinted"
+          label={t('photo.addPhotos')}
+          isBusy={isPicking}
+          onPress={pickPhotos}
+          style={styles.button}
+        />
+        <Button
+          icon="play"
+          label={t('photo.play')}
+          onPress={startSlideshow}
+          style={styles.button}
+        />
+      </BottomBar>
+      {selection && (
+        <PhotoActionSheet
+          {...selection}
+          onPlay={startSlideshow}
+          onClosed={() => setSelection(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.xs, marginBottom: spacing.sm },
+  tile: { paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+
+const LEFT = { x: 80, y: 400 };
+const RIGHT = { x: 300, y: 400 };
+
+test.beforeEach(({ page }) => openApp(page, { link: '/photo', sample: '1' }));
+
+test('a swipe to the left shows the next photo', async ({ page }) => {
+  await getButton(page, 'Photo 5').tap();
+  await getButton(page, 'Pause').tap();
+  await dragFinger(page, RIGHT, LEFT);
+  await expect(page.getByText('6 / 12')).toBeVisible();
+});
+
+test('a swipe to the right shows the previous photo', async ({ page }) => {
+  await getButton(page, 'Photo 5').tap();
+  await getButton(page, 'Pause').tap();
+  await dragFinger(page, LEFT, RIGHT);
+  await expect(page.getByText('4 / 12')).toBeVisible();
+});
+
+test('a tap on the photo hides the controls', async ({ page }) => {
+  await getButton(page, 'Play').tap();
+  await getButton(page, 'Pause').tap();
+  await page.touchscreen.tap(RIGHT.x, RIGHT.y);
+  await expect(getButton(page, 'Close')).toBeHidden();
+});
+
+test('dragging a handle moves the photo', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Reorder or remove photos' }).tap();
+  const from = await getCenter(getButton(page, 'Reorder Photo 1'));
+  const to = await getCenter(getButton(page, 'Reorder Photo 3'));
+  const images = page.locator('img');
+  const firstUri = await images.first().getAttribute('src');
+  await dragFinger(page, from, to, { holdMs: 300 });
+  await expect(images.nth(2)).toHaveAttribute('src', firstUri);
+});
