@@ -5,6 +5,7 @@ import { NOTIFICATION_CONTROLS } from './notification';
 import { QR_CONTROLS } from './qr';
 import { RECOGNITION_CONTROLS } from './recognition';
 import { SYSTEM_CONTROLS } from './system';
+import { WEB_CONTROLS } from './web';
 
 export const CONTROL_GROUPS = [
   ...SYSTEM_CONTROLS,
@@ -14,4 +15,5 @@ export const CONTROL_GROUPS = [
   ...NOTIFICATION_CONTROLS,
   ...QR_CONTROLS,
   ...RECOGNITION_CONTROLS,
+  ...WEB_CONTROLS,
 ];

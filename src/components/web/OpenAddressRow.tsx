@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
 import { getHostName } from '../../domain/web/url';
-import { Card, IconBadge, ListRow } from '../common';
+import { IconBadge, ListRow, RowGroup } from '../common';
 
 type OpenAddressRowProps = { url: string };
 
@@ -13,14 +13,18 @@ export function OpenAddressRow({ url }: OpenAddressRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Card variant="flush" style={styles.card}>
-      <ListRow
-        title={t('web.openAddress', { hostName: getHostName(url) })}
-        leading={<IconBadge icon={TOOLS.web.icon} accent={TOOLS.web.accent} />}
-        onPress={() => navigation.navigate('Browser', { url })}
-      />
-    </Card>
+    <View style={styles.container}>
+      <RowGroup>
+        <ListRow
+          title={t('web.openAddress', { hostName: getHostName(url) })}
+          leading={
+            <IconBadge icon={TOOLS.web.icon} accent={TOOLS.web.accent} />
+          }
+          onPress={() => navigation.navigate('Browser', { url })}
+        />
+      </RowGroup>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: spacing.lg } });
+const styles = StyleSheet.create({ container: { marginBottom: spacing.lg } });

@@ -9,7 +9,7 @@ export type UrlError =
 type UrlResult =
   { isValid: true; url: string } | { isValid: false; error: UrlError };
 
-const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):/i;
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:/i;
 const WEB_SCHEME_PATTERN = /^https?:/i;
 
 /** The scheme, if any, and the authority. */
@@ -54,8 +54,9 @@ export function parseWebUrl(input: string): UrlResult {
     return { isValid: false, error: 'empty' };
   }
   const absoluteText = SCHEMELESS_PATTERN.test(text) ? `https://${text}` : text;
-  if (SCHEME_PATTERN.test(absoluteText) && !hasWebScheme(absoluteText)) {
-    return { isValid: false, error: 'unsupportedScheme' };
+  if (!hasWebScheme(absoluteText)) {
+    const error = SCHEME_PATTERN.test(text) ? 'unsupportedScheme' : 'malformed';
+    return { isValid: false, error };
   }
   const url = createUrl(absoluteText);
   if (url === null || FORBIDDEN_PATTERN.test(text)) {
