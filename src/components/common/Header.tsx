@@ -10,9 +10,18 @@ import {
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
 
-export type HeaderProps = { title: string; actions?: IconButtonProps[] };
+export type HeaderProps = {
+  title: string;
+  /** `head` keeps the end of a long title, which is the part that identifies a host. */
+  titleEllipsizeMode?: 'head' | 'tail';
+  actions?: IconButtonProps[];
+};
 
-export function Header({ title, actions = [] }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  titleEllipsizeMode,
+  actions = [],
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,6 +38,7 @@ export function Header({ title, actions = [] }: HeaderProps): ReactElement {
         variant="heading"
         weight="bold"
         numberOfLines={1}
+        ellipsizeMode={titleEllipsizeMode}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.title}
       >

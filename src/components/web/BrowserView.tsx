@@ -61,6 +61,7 @@ export function BrowserView({ initialUrl }: BrowserViewProps): ReactElement {
   return (
     <Screen
       title={getHostName(page.url) || t('tools.web')}
+      titleEllipsizeMode="head"
       actions={isLandscape ? [...toolbarButtons, moreButton] : [moreButton]}
     >
       <PageFrame page={page} onRetry={() => surfaceRef.current?.reloadPage()}>
