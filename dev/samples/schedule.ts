@@ -124,11 +124,15 @@ function buildEvents(
   );
 }
 
-export function addScheduleSamples(context: SampleContext): void {
+export async function addScheduleSamples(
+  context: SampleContext,
+): Promise<void> {
+  const { weather } = context.stores;
   const { calendar, permissions } = context.services;
   calendar.setEvents(
     range(context.scale).flatMap(copyIndex => buildEvents(context, copyIndex)),
   );
   permissions.setStatus('calendar', 'granted');
-  permissions.setStatus('location', 'granted');
+  await weather.state.ensureLoaded();
+  await weather.enableWeather();
 }

@@ -16,8 +16,10 @@ const CREDIT_URL = 'https://open-meteo.com/';
 export function WeatherChip(): ReactElement | null {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const { permissionStatus, currentWeather } = useWeather();
-  if (permissionStatus === 'undetermined') {
+  const { permissionStatus, isOn, currentWeather } = useWeather();
+  const canTurnOn =
+    permissionStatus === 'undetermined' || permissionStatus === 'granted';
+  if (!isOn && canTurnOn) {
     return <WeatherHint />;
   }
   if (!currentWeather) {

@@ -31,7 +31,8 @@ export function createWeatherStore(
   permission: PermissionStore,
 ): WeatherStore {
   const state = createStoredValue(database, 'weather', weatherStateSchema, {
-    isEnabled: true,
+    // Map notes requests the same permission, so a grant alone must not send the position.
+    isEnabled: false,
     isHintDismissed: false,
   });
   const refreshStatus = createStore<RefreshStatus>(() => 'pending');

@@ -17,9 +17,10 @@ const HINT = 'Show weather';
 function renderWithPosition(position, link = '/desk') {
   return renderApp({
     link,
-    seedData({ stores, services }) {
+    async seedData({ stores, services }) {
       stores.settings.updateState({ showSeconds: false });
-      services.permissions.setStatus('location', 'granted');
+      await stores.weather.state.ensureLoaded();
+      await stores.weather.enableWeather();
       services.location.setPosition(position);
     },
   });
@@ -173,6 +174,15 @@ describe('hint', () => {
     await pressInModal('Not now');
     await restartApp(app, DESK_IN_JAPAN);
     expect(screen.queryByLabelText(HINT)).toBeNull();
+  });
+
+  test('is shown in place of the weather when another tool has location access', async () => {
+    await renderApp({
+      ...DESK_IN_JAPAN,
+      seedData: ({ services }) =>
+        services.permissions.setStatus('location', 'granted'),
+    });
+    expect(screen.getByLabelText(HINT)).toBeVisible();
   });
 
   test('is absent in another region', async () => {
