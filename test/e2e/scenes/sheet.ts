@@ -85,7 +85,7 @@ export const scenes = {
   ),
   menu: createToolbarScene('D2', 'common.more'),
   actions: createToolbarScene('D2', 'sheet.actions.more'),
-  fill: createToolbarScene('E2', 'sheet.actions.fill'),
+  fill: createToolbarScene('B8', 'sheet.actions.fill'),
   format: createToolbarScene('D2', 'sheet.format.title'),
   sort: createToolbarScene('D2', 'sheet.actions.sort'),
   'chart-bar': createChartScene('bar'),

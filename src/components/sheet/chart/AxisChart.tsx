@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
+import { isFullWidth } from '../../../domain/sheet/editing/cellText';
 import {
   describeChart,
   formatChartValue,
@@ -15,6 +16,12 @@ type AxisChartProps = { kind: 'bar' | 'line'; data: ChartData; size: Size };
 const MAX_LABEL_LENGTH = 12;
 const BAR_THICKNESS = 12;
 const MAX_FULL_SIZE_BAR_COUNT = 2;
+
+/** The chart sizes a label by its length, so each full-width character adds a space, which is not drawn. */
+function formatLabel(label: string): string {
+  const text = truncateText(label, MAX_LABEL_LENGTH);
+  return ' '.repeat(Array.from(text).filter(isFullWidth).length) + text;
+}
 
 export function AxisChart({ kind, data, size }: AxisChartProps): ReactElement {
   const { labels, series } = data;
@@ -45,8 +52,7 @@ export function AxisChart({ kind, data, size }: AxisChartProps): ReactElement {
     interaction: 'tap' as const,
     showHorizontalGridLines: true,
     accessibilityLabel: describeChart(data),
-    formatXLabel: (pointKey: unknown) =>
-      truncateText(labels[Number(pointKey)], MAX_LABEL_LENGTH),
+    formatXLabel: (pointKey: unknown) => formatLabel(labels[Number(pointKey)]),
     formatYLabel: (value: number) => formatChartValue(data, value),
   };
   // Horizontal bars leave room for every label on a narrow screen.
@@ -67,7 +73,8 @@ export function AxisChart({ kind, data, size }: AxisChartProps): ReactElement {
           height={barChartHeight}
         />
       ) : (
-        <LineChart {...chartProps} axisLabelAnimation={false} />
+        // The chart keeps the positions of its axis labels when its size changes.
+        <LineChart key={`${size.width}x${size.height}`} {...chartProps} />
       )}
       <ChartLegend entries={series} />
     </>

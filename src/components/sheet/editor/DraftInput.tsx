@@ -65,6 +65,7 @@ export function DraftInput({
       spellCheck={false}
       showSoftInputOnFocus={usesKeyboard}
       enterKeyHint="next"
+      // Return submits. Where submitBehavior is supported, it overrides the blur.
       submitBehavior="submit"
       blurOnSubmit
       textBreakStrategy="simple"

@@ -25,12 +25,16 @@ const MIN_ROUNDED_DIGIT_COUNT = 2;
 /** Text longer than this is wider than any screen. */
 const MAX_MEASURED_LENGTH = 200;
 
+export function isFullWidth(character: string): boolean {
+  return character > '\u2e7f';
+}
+
 /** In ems, for San Francisco, which is wider than Roboto. */
 function getCharacterWidth(character: string): number {
   if (" .,:;/'!|()ijlIftr".includes(character)) {
     return 0.33;
   }
-  return character > '\u2e7f' || '%@MWmw'.includes(character) ? 1 : 0.62;
+  return isFullWidth(character) || '%@MWmw'.includes(character) ? 1 : 0.62;
 }
 
 /** An upper estimate: React Native cannot measure text before it is laid out. */
