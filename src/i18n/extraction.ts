@@ -43,10 +43,10 @@ export const extraction = defineStrings({
     privacy: '文章が端末の外に送られることはありません。',
     failedTitle: '抽出できませんでした',
     failures: {
-      unusable: '下書きを作成できませんでした。元の文章はそのままです。',
-      timeout: '時間内に終わりませんでした。元の文章はそのままです。',
+      unusable: '下書きを作れませんでした。文章はそのままです。',
+      timeout: '時間切れになりました。文章はそのままです。',
     },
-    reviewHint: 'AIの下書きです。保存前にご確認ください。',
+    reviewHint: 'AIの下書きです。内容をご確認ください。',
     droppedValues: '元の文章にない電話番号やメールアドレスは除きました。',
     contact: {
       label: '連絡先',

@@ -38,7 +38,7 @@ export const ocr = defineStrings({
     image: '読み取る画像',
     progress: '文字を読み取っています…',
     noTextTitle: '文字が見つかりません',
-    noTextMessage: '明るい場所で、近づいて撮影してください。',
+    noTextMessage: '明るい所で近づいて撮ってください。',
     failedTitle: '画像を読み取れませんでした',
     failedMessage: 'もう一度試すか、別の画像をお使いください。',
     text: '読み取ったテキスト',

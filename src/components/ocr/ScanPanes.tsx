@@ -1,12 +1,10 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing } from '../../constants/theme';
-import { useServices } from '../../context/ServicesContext';
-import { createStylesHook } from '../../context/ThemeContext';
+import { spacing } from '../../constants/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Card } from '../common';
+import { ScanImage } from './ScanImage';
 
 type ScanPanesProps = {
   imagePath: string;
@@ -20,12 +18,8 @@ export function ScanPanes({
   bottomBar,
   children,
 }: ScanPanesProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { files } = useServices();
   const { bottom } = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const uri = useMemo(() => files.getFileUri(imagePath), [files, imagePath]);
   return (
     <>
       <View
@@ -36,12 +30,7 @@ export function ScanPanes({
         ]}
       >
         <View style={styles.imagePane}>
-          <Image
-            alt={t('ocr.image')}
-            source={{ uri }}
-            resizeMode="contain"
-            style={styles.image}
-          />
+          <ScanImage imagePath={imagePath} />
         </View>
         <Card variant="flush" style={styles.contentPane}>
           {children}
@@ -52,7 +41,7 @@ export function ScanPanes({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   panes: {
     flex: 1,
     gap: spacing.md,
@@ -61,12 +50,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   sideBySide: { flexDirection: 'row' },
-  imagePane: {
-    flex: 2,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.border,
-  },
-  image: { flex: 1 },
+  imagePane: { flex: 2 },
   contentPane: { flex: 3 },
-}));
+});
