@@ -36,7 +36,7 @@ export const calculator = defineStrings({
     clearHistory: '履歴を消去',
     historyCleared: '履歴を消去しました',
     emptyTitle: '履歴はまだありません',
-    emptyMessage: '計算結果はここに残り、再利用できます。',
+    emptyMessage: '結果はここから再利用できます。',
     newCalculation: '計算する',
     keys: {
       clear: 'オールクリア',

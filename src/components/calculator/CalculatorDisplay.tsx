@@ -63,7 +63,7 @@ export function CalculatorDisplay({
 }
 
 const styles = StyleSheet.create({
-  display: { flexShrink: 1, marginHorizontal: spacing.sm },
+  display: { flexShrink: 1, margin: spacing.sm, marginBottom: 0 },
   expression: { flexGrow: 0, maxHeight: 96 },
   result: { minHeight: 76, justifyContent: 'center' },
 });
