@@ -12,7 +12,7 @@ type RecordCardProps = {
   title: string;
   subtitle: string;
   leading: ReactNode;
-  /** Shown at the end of the title's line. */
+  /** Shown after the title. */
   badge?: ReactNode;
   /** Further controls, such as a drag handle. */
   trailing?: ReactNode;
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });
