@@ -6,7 +6,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createStores } from '../src/stores';
 import { chooseBrowserFiles, downloadDocument } from './browser/fileDialogs';
-import { eraseMemory, loadPersistentMemory } from './browser/persistentMemory';
+import { eraseMemory, flushMemory, loadPersistentMemory } from './browser/persistentMemory';
 import { createFakeServices, type FakeServices } from './fakes';
 import './phone.css';
 
@@ -58,6 +58,7 @@ async function launchApp(): Promise<void> {
       parameters.get('sample') === 'large' ? 10 : 1,
     );
     memory.system.set('hasSampleData', true);
+    await flushMemory();
   }
 
   performance.mark('app-launch');

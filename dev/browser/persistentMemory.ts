@@ -1,9 +1,12 @@
-import { createStore, del, entries, set, type UseStore } from 'idb-keyval';
+import { createStore, delMany, entries, setMany, type UseStore } from 'idb-keyval';
 import type { FakeMemory } from '../fakes/memory';
 
-/** A map that mirrors each change to IndexedDB. */
+let pendingWrites: Promise<unknown> = Promise.resolve();
+
+/** A map that mirrors its changes to IndexedDB, in batches. */
 class PersistentMap<Value> extends Map<string, Value> {
   private readonly store: UseStore;
+  private readonly changedKeys = new Set<string>();
 
   constructor(store: UseStore, storedEntries: [string, Value][]) {
     super();
@@ -12,29 +15,44 @@ class PersistentMap<Value> extends Map<string, Value> {
   }
 
   set(key: string, value: Value): this {
-    void set(key, value, this.store);
+    this.markChanged(key);
     return super.set(key, value);
   }
 
   delete(key: string): boolean {
-    void del(key, this.store);
+    this.markChanged(key);
     return super.delete(key);
+  }
+
+  private markChanged(key: string): void {
+    if (this.changedKeys.size === 0) {
+      pendingWrites = Promise.all([pendingWrites, Promise.resolve().then(() => this.writeChanges())]);
+    }
+    this.changedKeys.add(key);
+  }
+
+  private writeChanges(): Promise<unknown> {
+    const keys = [...this.changedKeys];
+    this.changedKeys.clear();
+    return Promise.all([
+      setMany(keys.filter(key => this.has(key)).map(key => [key, this.get(key)]), this.store),
+      delMany(keys.filter(key => !this.has(key)), this.store),
+    ]);
   }
 }
 
-async function loadMap<Value>(
-  name: keyof FakeMemory,
-): Promise<Map<string, Value>> {
+async function loadMap<Value>(name: keyof FakeMemory): Promise<Map<string, Value>> {
   const store = createStore(`fudebako-${name}`, name);
   return new PersistentMap(store, await entries<string, Value>(store));
 }
 
 export async function loadPersistentMemory(): Promise<FakeMemory> {
-  return {
-    values: await loadMap('values'),
-    files: await loadMap('files'),
-    system: await loadMap('system'),
-  };
+  return { values: await loadMap('values'), files: await loadMap('files'), system: await loadMap('system') };
+}
+
+/** Resolves when IndexedDB holds every change so far. A reload before that can drop one. */
+export async function flushMemory(): Promise<void> {
+  await pendingWrites;
 }
 
 export function eraseMemory(memory: FakeMemory): void {
