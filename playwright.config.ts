@@ -15,6 +15,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      testMatch: 'run.ts',
+      timeout: 300_000,
+    },
   ],
   use: {
     baseURL: previewUrl ?? `http://localhost:${PORT}`,
