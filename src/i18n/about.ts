@@ -35,6 +35,11 @@ export const about = defineStrings({
         message:
           'With sync on, your records are copied to your iCloud or your Google Drive, and nowhere else.',
       },
+      model: {
+        title: 'AI model',
+        message:
+          'On Android, the first Japanese text offered to AI extract makes the system download its on-device model. The text is not sent.',
+      },
       recognition: {
         title: 'Scan text, QR codes and AI extract',
         message: 'Pictures and text are read on the phone itself.',
@@ -83,6 +88,11 @@ export const about = defineStrings({
         title: 'あなたのクラウド',
         message:
           '同期がオンのとき、データはあなたのiCloudまたはGoogleドライブにだけコピーされます。',
+      },
+      model: {
+        title: 'AIモデル',
+        message:
+          'Androidでは、AI抽出を初めて日本語の文章に使うときに、システムが端末用のモデルをダウンロードします。文章は送信されません。',
       },
       recognition: {
         title: '文字認識・QRコード・AI抽出',

@@ -27,6 +27,7 @@ const NETWORK_TOPICS: Topic[] = [
   { name: 'pages', icon: 'globe', accent: accents.cyan },
   { name: 'store', icon: 'sparkles', accent: accents.violet },
   { name: 'cloud', icon: 'cloud', accent: accents.blue },
+  { name: 'model', icon: 'download', accent: accents.slate },
 ];
 
 const DEVICE_TOPICS: Topic[] = [
