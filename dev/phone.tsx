@@ -6,7 +6,11 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createStores } from '../src/stores';
 import { chooseBrowserFiles, downloadDocument } from './browser/fileDialogs';
-import { eraseMemory, flushMemory, loadPersistentMemory } from './browser/persistentMemory';
+import {
+  eraseMemory,
+  flushMemory,
+  loadPersistentMemory,
+} from './browser/persistentMemory';
 import { createFakeServices, type FakeServices } from './fakes';
 import './phone.css';
 

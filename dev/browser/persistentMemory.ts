@@ -1,4 +1,10 @@
-import { createStore, delMany, entries, setMany, type UseStore } from 'idb-keyval';
+import {
+  createStore,
+  delMany,
+  entries,
+  setMany,
+  type UseStore,
+} from 'idb-keyval';
 import type { FakeMemory } from '../fakes/memory';
 
 let pendingWrites: Promise<unknown> = Promise.resolve();
@@ -26,7 +32,10 @@ class PersistentMap<Value> extends Map<string, Value> {
 
   private markChanged(key: string): void {
     if (this.changedKeys.size === 0) {
-      pendingWrites = Promise.all([pendingWrites, Promise.resolve().then(() => this.writeChanges())]);
+      pendingWrites = Promise.all([
+        pendingWrites,
+        Promise.resolve().then(() => this.writeChanges()),
+      ]);
     }
     this.changedKeys.add(key);
   }
@@ -35,19 +44,31 @@ class PersistentMap<Value> extends Map<string, Value> {
     const keys = [...this.changedKeys];
     this.changedKeys.clear();
     return Promise.all([
-      setMany(keys.filter(key => this.has(key)).map(key => [key, this.get(key)]), this.store),
-      delMany(keys.filter(key => !this.has(key)), this.store),
+      setMany(
+        keys.filter(key => this.has(key)).map(key => [key, this.get(key)]),
+        this.store,
+      ),
+      delMany(
+        keys.filter(key => !this.has(key)),
+        this.store,
+      ),
     ]);
   }
 }
 
-async function loadMap<Value>(name: keyof FakeMemory): Promise<Map<string, Value>> {
+async function loadMap<Value>(
+  name: keyof FakeMemory,
+): Promise<Map<string, Value>> {
   const store = createStore(`fudebako-${name}`, name);
   return new PersistentMap(store, await entries<string, Value>(store));
 }
 
 export async function loadPersistentMemory(): Promise<FakeMemory> {
-  return { values: await loadMap('values'), files: await loadMap('files'), system: await loadMap('system') };
+  return {
+    values: await loadMap('values'),
+    files: await loadMap('files'),
+    system: await loadMap('system'),
+  };
 }
 
 /** Resolves when IndexedDB holds every change so far. A reload before that can drop one. */

@@ -61,10 +61,6 @@ export const checklist = defineStrings({
       deleteItem: 'Delete {{text}}',
       showHidden_one: 'Show {{count}} finished item',
       showHidden_other: 'Show {{count}} finished items',
-      missingTitle: 'This checklist is gone',
-      missingMessage:
-        'If it was deleted in the last 30 days, you can restore it from Recently deleted.',
-      openList: 'See all checklists',
     },
     errors: {
       blank: 'Type a few words for the item.',
@@ -205,10 +201,6 @@ export const checklist = defineStrings({
       renameItem: '{{text}}の名前を変更',
       deleteItem: '{{text}}を削除',
       showHidden_other: '完了した{{count}}件を表示',
-      missingTitle: 'リストが見つかりません',
-      missingMessage:
-        '削除から30日以内であれば、「最近削除した項目」から復元できます。',
-      openList: 'チェックリスト一覧へ',
     },
     errors: {
       blank: '項目の内容を入力してください。',

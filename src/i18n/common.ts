@@ -46,6 +46,11 @@ export const common = defineStrings({
       confirm: 'Discard',
       cancel: 'Keep editing',
     },
+    deletedRecord: {
+      title: 'This item was deleted',
+      message: 'Look for it under Recently deleted in Settings.',
+      openTool: 'Open {{tool}}',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'This screen could not be shown. Everything you saved is safe.',
@@ -123,6 +128,11 @@ export const common = defineStrings({
       message: '入力した内容はまだ保存されていません。',
       confirm: '破棄',
       cancel: '編集を続ける',
+    },
+    deletedRecord: {
+      title: 'この項目は削除されました',
+      message: '設定の「最近削除した項目」をご確認ください。',
+      openTool: '{{tool}}を開く',
     },
     crash: {
       title: '問題が発生しました',

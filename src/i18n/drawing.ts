@@ -37,10 +37,6 @@ export const drawing = defineStrings({
     },
     deletedRemotely: 'This note was deleted on another device.',
     restore: 'Restore',
-    deleted: {
-      title: 'This note was deleted',
-      message: 'Look for it under Recently deleted in Settings.',
-    },
     unreadable: {
       title: 'Could not open this note',
       message:
@@ -82,10 +78,6 @@ export const drawing = defineStrings({
     },
     deletedRemotely: 'このノートは別の端末で削除されました。',
     restore: '復元',
-    deleted: {
-      title: 'このノートは削除されました',
-      message: '設定の「最近削除した項目」をご確認ください。',
-    },
     unreadable: {
       title: 'ノートを開けません',
       message:

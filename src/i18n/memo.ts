@@ -23,8 +23,6 @@ export const memo = defineStrings({
     bodyTooLong: 'The text is too long to save.',
     deletedRemotely: 'This memo was deleted on another device.',
     restore: 'Restore',
-    missingTitle: 'This memo was deleted',
-    missingMessage: 'Look for it under Recently deleted in Settings.',
   },
   ja: {
     newMemo: '新規メモ',
@@ -47,7 +45,5 @@ export const memo = defineStrings({
     bodyTooLong: '本文が長すぎて保存できません。',
     deletedRemotely: 'このメモは別の端末で削除されました。',
     restore: '復元',
-    missingTitle: 'このメモは削除されました',
-    missingMessage: '設定の「最近削除した項目」をご確認ください。',
   },
 });

@@ -11,8 +11,6 @@ export const sheet = defineStrings({
       duplicated: '“{{name}}” created',
       rowCount_one: '{{count}} row',
       rowCount_other: '{{count}} rows',
-      missingTitle: 'This sheet was deleted',
-      missingMessage: 'You can restore it from Recently deleted in Settings.',
     },
     grid: {
       cell: '{{cellRef}}, {{text}}',
@@ -143,8 +141,6 @@ export const sheet = defineStrings({
       copyName: '{{name}}のコピー',
       duplicated: '「{{name}}」を作成しました',
       rowCount_other: '{{count}}行',
-      missingTitle: 'このシートは削除されました',
-      missingMessage: '設定の「最近削除した項目」から復元できます。',
     },
     grid: {
       cell: '{{cellRef}}、{{text}}',

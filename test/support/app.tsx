@@ -121,3 +121,9 @@ export function rotateDevice(orientation) {
 export function setLifecycleState(app, state) {
   return applyChange(() => app.services.lifecycle.setState(state));
 }
+
+export function runAccessibilityAction(element, actionName) {
+  return applyChange(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { applyChange, enterText, finishAnimations, renderApp } from './app';
+import {
+  applyChange,
+  enterText,
+  finishAnimations,
+  renderApp,
+  runAccessibilityAction,
+} from './app';
 import { buildContent } from './sheetContent';
 
 export const SHEET_ID = 'supplies';
@@ -44,19 +50,13 @@ export function getCell(cellRef) {
   return screen.getByLabelText(new RegExp(`^${cellRef},`));
 }
 
-export function performGridAction(element, actionName) {
-  return applyChange(() =>
-    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
-}
-
 export function activateCell(cellRef) {
-  return performGridAction(getCell(cellRef), 'activate');
+  return runAccessibilityAction(getCell(cellRef), 'activate');
 }
 
 /** Selects from the selected cell to `cellRef`. */
 export function extendSelection(cellRef) {
-  return performGridAction(getCell(cellRef), 'extendSelection');
+  return runAccessibilityAction(getCell(cellRef), 'extendSelection');
 }
 
 /** Opens the editor on the selected cell and types `text` without committing it. */

@@ -1,11 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { useRecord } from '../../hooks/useRecords';
 import type { Checklist } from '../../types/checklist';
-import { LoadGate, Screen, StateView } from '../common';
-import { ACCENT } from './accent';
+import { DeletedRecordView, LoadGate, Screen } from '../common';
 
 type ChecklistGateProps = {
   checklistId: string;
@@ -18,7 +16,6 @@ export function ChecklistGate({
   children,
 }: ChecklistGateProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const stores = useStores();
   const checklist = useRecord(stores.collections.checklists, checklistId);
   return (
@@ -30,17 +27,7 @@ export function ChecklistGate({
         children(checklist)
       ) : (
         <Screen title={t('tools.checklist')}>
-          <StateView
-            icon="trash"
-            accent={ACCENT}
-            title={t('checklist.detail.missingTitle')}
-            message={t('checklist.detail.missingMessage')}
-            action={{
-              label: t('checklist.detail.openList'),
-              onPress: () =>
-                navigation.dispatch(StackActions.popTo('ChecklistList')),
-            }}
-          />
+          <DeletedRecordView toolId="checklist" />
         </Screen>
       )}
     </LoadGate>

@@ -1,7 +1,11 @@
 import moment from 'moment';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import {
+  DAY_MS,
   DAYS_PER_WEEK,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../constants/time';
+import {
   formatEpochDay,
   getLocalDay,
   getNextPeriodStart,

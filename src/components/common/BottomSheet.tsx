@@ -112,7 +112,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: spacing.lg,
     paddingVertical: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: {
     gap: 14,
     paddingHorizontal: 20,

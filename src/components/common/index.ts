@@ -9,6 +9,7 @@ export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmDialog';
+export * from './DeletedRecordView';
 export * from './DiscardDialog';
 export * from './DiscardGuard';
 export * from './FormSheet';

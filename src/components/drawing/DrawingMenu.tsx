@@ -32,7 +32,7 @@ export function DrawingMenu({
     if (storedVersion) {
       action(storedVersion);
     } else {
-      showErrorToast(t('drawing.deleted.title'));
+      showErrorToast(t('common.deletedRecord.title'));
     }
   }
 

@@ -9,11 +9,11 @@ import {
   spacing,
 } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { countCharacters } from '../../domain/memo/text';
 import type { MemoEditorController } from '../../hooks/memo/useMemoEditor';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { formatDate } from '../../utils/formatting';
+import { countCharacters } from '../../utils/text';
 import { Card, Text, TextInput, type TextInputHandle } from '../common';
 
 type MemoInputsProps = { editor: MemoEditorController };

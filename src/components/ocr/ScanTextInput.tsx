@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { countCharacters } from '../../domain/memo/text';
 import type { ScanDraft } from '../../hooks/ocr/useScanDraft';
 import { useTextActions } from '../../hooks/useTextActions';
+import { countCharacters } from '../../utils/text';
 import { IconButton, Text, TextInput } from '../common';
 
 type ScanTextInputProps = { draft: ScanDraft; hasToolbar: boolean };

@@ -1,13 +1,11 @@
 import { memoize } from 'es-toolkit';
-import { DAY_MS } from '../../constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '../../constants/time';
 
 /** A calendar date as the number of days since 1970-01-01. It has no time zone. */
 export type EpochDay = number;
 
 /** `endDay` is exclusive. */
 export type DayRange = { startDay: EpochDay; endDay: EpochDay };
-
-export const DAYS_PER_WEEK = 7;
 
 const EPOCH_ISO_WEEKDAY = 4;
 

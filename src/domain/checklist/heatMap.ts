@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, getWeekStartDay, type DayRange } from './epochDay';
+import { DAYS_PER_WEEK } from '../../constants/time';
+import { getWeekStartDay, type DayRange } from './epochDay';
 import type { ChecklistHistory } from './history';
 import { getPeriodAt } from './periods';
 

@@ -1,3 +1,4 @@
+import { countCharacters } from '../../utils/text';
 import { isDoneInPeriod } from './completions';
 import type { ChecklistState } from './overview';
 
@@ -30,13 +31,11 @@ export function parseItemTexts(input: string): string[] {
     .filter(text => text !== '');
 }
 
-/** Counts code points, so that an emoji is not two characters. */
 export function validateItemText(text: string): ItemError | undefined {
   if (text === '') {
     return 'blank';
   }
-  const codePoints = Array.from(text.slice(0, MAX_ITEM_LENGTH * 2 + 1));
-  return codePoints.length > MAX_ITEM_LENGTH ? 'tooLong' : undefined;
+  return countCharacters(text) > MAX_ITEM_LENGTH ? 'tooLong' : undefined;
 }
 
 export function validateNewItems(

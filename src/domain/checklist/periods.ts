@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { DAY_MS } from '../../constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '../../constants/time';
 import {
   resetScheduleSchema,
   type Checklist,
@@ -7,7 +7,6 @@ import {
 } from '../../types/checklist';
 import {
   containsDay,
-  DAYS_PER_WEEK,
   formatEpochDay,
   getLocalDay,
   getLocalTimeMs,

@@ -1,4 +1,4 @@
-import { countCharacters } from '../memo/text';
+import { countCharacters } from '../../utils/text';
 
 const MIN_JAPANESE_RATIO = 0.5;
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { i18n } from '../../i18n';
+import { countCharacters } from '../../utils/text';
 import { createTextSchema } from '../../utils/validation';
-import { countCharacters, isBlankMemo } from './text';
+import { isBlankMemo } from './text';
 
 const MAX_BODY_LENGTH = 200_000;
 

@@ -3,12 +3,6 @@ import type { RecordSummary } from '../../types/record';
 import { truncateText } from '../../utils/text';
 
 const MAX_DERIVED_TITLE_LENGTH = 60;
-const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
-
-/** Counts code points, so that 𠮷 or 😀 is one character. */
-export function countCharacters(text: string): number {
-  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
-}
 
 export function isBlankMemo({ title, body }: MemoText): boolean {
   return title.trim() === '' && body.trim() === '';

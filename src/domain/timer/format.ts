@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { i18n } from '../../i18n';
 import type { Preset } from '../../types/timer';
 import { formatDate } from '../../utils/formatting';
+import { padNumber } from '../../utils/text';
 import { getLocalDate } from '../time/calendar';
 import { HUNDREDTH_MS, listLaps } from './stopwatch';
 
@@ -15,10 +16,6 @@ export function splitDuration(durationMs: number): DurationParts {
     minutes: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
     seconds: Math.floor((durationMs % MINUTE_MS) / SECOND_MS),
   };
-}
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 /** `mm:ss`, or `h:mm:ss` from one hour, rounded down. */

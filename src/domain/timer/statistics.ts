@@ -1,8 +1,7 @@
 import { orderBy, range, sumBy } from 'es-toolkit';
 import moment from 'moment';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { FocusLogEntry } from '../../types/timer';
-
-const DAYS_PER_WEEK = 7;
 
 export type FocusPeriod = {
   startMs: number;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../constants/time';
 import { useServices } from '../../context/ServicesContext';
 import { isMainlyJapanese, MAX_SOURCE_LENGTH } from '../../domain/extraction';
-import { countCharacters } from '../../domain/memo/text';
 import type { AiAvailability } from '../../services/localAi';
+import { countCharacters } from '../../utils/text';
 import { usePolling } from '../usePolling';
 
 const POLLING_INTERVAL_MS = 10 * SECOND_MS;

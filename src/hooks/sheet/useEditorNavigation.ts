@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { SheetEditor } from '../../stores/sheet/sheetEditor';
+import { isSystemBack } from '../../utils/systemBack';
 
 /** Narrower than the row headers, so that a drag in column A is not a swipe back. */
 const BACK_SWIPE_EDGE_WIDTH = 16;
@@ -21,10 +22,7 @@ export function useEditorNavigation(editor: SheetEditor): void {
   );
 
   usePreventRemove(isEditing, ({ data: { action } }) => {
-    // The navigation container dispatches the system's back, so it has no source route.
-    const isSystemBack =
-      action.type === 'GO_BACK' && action.source === undefined;
-    if (editor.closeEditor() && !isSystemBack) {
+    if (editor.closeEditor() && !isSystemBack(action)) {
       navigation.dispatch(action);
     }
   });

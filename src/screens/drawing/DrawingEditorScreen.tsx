@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  DeletedRecordView,
   LoadGate,
   LoadingView,
   ReadErrorView,
@@ -52,12 +53,13 @@ function DraftGate({ drawingId }: DraftGateProps): ReactElement {
     <Screen title={t('tools.drawing')}>
       {result === 'loading' && <LoadingView />}
       {result === 'readFailed' && <ReadErrorView onRetry={reloadDraft} />}
-      {(result === 'deleted' || result === 'unreadable') && (
+      {result === 'deleted' && <DeletedRecordView toolId="drawing" />}
+      {result === 'unreadable' && (
         <StateView
-          icon={result === 'deleted' ? 'trash' : 'alert-circle'}
+          icon="alert-circle"
           accent={TOOLS.drawing.accent}
-          title={t(`drawing.${result}.title`)}
-          message={t(`drawing.${result}.message`)}
+          title={t('drawing.unreadable.title')}
+          message={t('drawing.unreadable.message')}
         />
       )}
     </Screen>

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadGate, Screen, StateView } from '../../components/common';
+import { DeletedRecordView, LoadGate, Screen } from '../../components/common';
 import { MemoEditor } from '../../components/memo/MemoEditor';
-import { TOOLS } from '../../constants/tools';
 import { useStores } from '../../context/StoresContext';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -31,12 +30,7 @@ function LoadedEditor({ memoId }: LoadedEditorProps): ReactElement {
   if (memoId && !initialMemo) {
     return (
       <Screen title={t('memo.editorTitle')}>
-        <StateView
-          icon="trash"
-          accent={TOOLS.memo.accent}
-          title={t('memo.missingTitle')}
-          message={t('memo.missingMessage')}
-        />
+        <DeletedRecordView toolId="memo" />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadGate, Screen, StateView } from '../../components/common';
+import { DeletedRecordView, LoadGate, Screen } from '../../components/common';
 import { OpenSheet } from '../../components/sheet/OpenSheet';
 import { useStores } from '../../context/StoresContext';
 import type { RouteParams, ScreenProps } from '../../types/navigation';
@@ -26,11 +26,7 @@ function LoadedSheet({ sheetId }: RouteParams['SheetEditor']): ReactElement {
     <OpenSheet initialSheet={sheet} />
   ) : (
     <Screen title={t('tools.sheet')}>
-      <StateView
-        icon="trash"
-        title={t('sheet.list.missingTitle')}
-        message={t('sheet.list.missingMessage')}
-      />
+      <DeletedRecordView toolId="sheet" />
     </Screen>
   );
 }

@@ -1,16 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import type { CellRange } from '../../domain/formula/grid';
+import { isSingleCell } from '../../domain/formula/grid';
 import { addTotals, suggestSumRange } from '../../domain/sheet/editing/autoSum';
 import type { SheetContent } from '../../domain/sheet/editing/content';
 import { createDraft } from '../../domain/sheet/editing/draft';
 import { insertFunction } from '../../domain/sheet/editing/draftFunctions';
 import { insertReference } from '../../domain/sheet/editing/draftReferences';
 import type { HistoryDirection } from '../../domain/sheet/editing/history';
-import {
-  formatRange,
-  getTopLeft,
-  isSingleCell,
-} from '../../domain/sheet/editing/ranges';
+import { formatRange, getTopLeft } from '../../domain/sheet/editing/ranges';
 import type { FunctionName } from '../../domain/sheet/functions';
 import type { Services } from '../../services';
 import { createClipboardStore, type ClipboardStore } from './clipboardStore';

@@ -1,8 +1,5 @@
-import {
-  countCharacters,
-  formatMemoText,
-  summarizeMemo,
-} from '../../../src/domain/memo/text';
+import { formatMemoText, summarizeMemo } from '../../../src/domain/memo/text';
+import { countCharacters } from '../../../src/utils/text';
 
 test.each([
   [

@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  runAccessibilityAction,
   setLifecycleState,
 } from '../../support/app';
 import {
@@ -15,7 +16,6 @@ import {
   getItemTexts,
   getStoredChecklist,
   renderDetail,
-  runAccessibilityAction,
 } from './support';
 
 function pressReturn(label) {
@@ -221,5 +221,5 @@ test('the screen says so when sync deletes the checklist', async () => {
   await applyChange(() =>
     app.stores.collections.checklists.deleteRecord(getStoredChecklist(app).id),
   );
-  expect(screen.getByText('This checklist is gone')).toBeVisible();
+  expect(screen.getByText('This item was deleted')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { seedChecklist } from '../../fixtures/checklist';
-import { pressButton, pressControl, renderApp } from '../../support/app';
 import {
-  chooseAction,
-  getItemTexts,
-  renderChecklists,
+  pressButton,
+  pressControl,
+  renderApp,
   runAccessibilityAction,
-} from './support';
+} from '../../support/app';
+import { chooseAction, getItemTexts, renderChecklists } from './support';
 
 const MENU = 'More actions for Morning';
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { seedChecklist } from '../../fixtures/checklist';
 import {
   applyChange,
@@ -53,12 +53,6 @@ export function getItemTexts() {
   return screen
     .queryAllByRole('checkbox')
     .map(checkbox => checkbox.props.accessibilityLabel);
-}
-
-export function runAccessibilityAction(element, actionName) {
-  return applyChange(() =>
-    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
 }
 
 export function setWallTime(app, time) {

@@ -73,5 +73,5 @@ test('Delete returns to the list without the contact', async () => {
 test('a deletion from another device is reported', async () => {
   const { contacts } = await renderContactDetail();
   await applyChange(() => contacts.deleteRecord('aya'));
-  expect(screen.getByText('This contact was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This item was deleted')).toBeOnTheScreen();
 });

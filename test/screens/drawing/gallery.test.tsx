@@ -36,7 +36,7 @@ test('renaming a note that was purged meanwhile says so', async () => {
     app.stores.collections.drawings.purgeRecord('sketch'),
   );
   await pressInModal('Save');
-  expect(screen.getByText('This note was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This item was deleted')).toBeOnTheScreen();
 });
 
 test('Duplicate creates a note with the same strokes', async () => {

@@ -109,7 +109,7 @@ test('a memo that sync deletes during the tap says that it was deleted', async (
     fireEvent.press(screen.getByText('Printer'));
     memos.deleteRecord(memos.getRecords()[0].id);
   });
-  expect(screen.getByText('This memo was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This item was deleted')).toBeOnTheScreen();
 });
 
 test('a list of 5,000 memos mounts fewer than 50 rows', async () => {

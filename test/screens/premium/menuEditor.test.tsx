@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { without } from 'es-toolkit';
 import { TOOL_IDS } from '../../../src/constants/tools';
 import {
@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  runAccessibilityAction,
 } from '../../support/app';
 
 function renderWithLayout(layout, link) {
@@ -47,12 +48,9 @@ test('acceptance 10: after buying from the upsell, hiding Web removes its tile',
 
 test('the Move up action reorders the main menu', async () => {
   await renderMenuEditor();
-  await applyChange(() =>
-    fireEvent(
-      screen.getByLabelText('Reorder Spreadsheet'),
-      'accessibilityAction',
-      { nativeEvent: { actionName: 'moveUp' } },
-    ),
+  await runAccessibilityAction(
+    screen.getByLabelText('Reorder Spreadsheet'),
+    'moveUp',
   );
   await returnToMenu();
   expect(getFirstTitle()).toHaveTextContent('Spreadsheet');

@@ -1,10 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
-import { enterText, finishAnimations } from '../../support/app';
+import {
+  enterText,
+  finishAnimations,
+  runAccessibilityAction,
+} from '../../support/app';
 import {
   activateCell,
   extendSelection,
   getCell,
-  performGridAction,
   pressLabels,
   pressText,
   renderSheetEditor,
@@ -29,7 +32,7 @@ test.each(['Sum 400', 'Avg 200', 'Count 3'])(
   'selecting a column shows %s',
   async text => {
     await renderSheetEditor(TABLE);
-    await performGridAction(screen.getByLabelText('Column B'), 'activate');
+    await runAccessibilityAction(screen.getByLabelText('Column B'), 'activate');
     expect(screen.getByText(text)).toBeVisible();
   },
 );
@@ -172,7 +175,7 @@ test('going to a cell outside the grid names the valid cells', async () => {
 
 test('a screen reader can scroll to rows that are not mounted', async () => {
   await renderSheetEditor({ A40: 'far' });
-  await performGridAction(getCell('A1'), 'scrollDown');
+  await runAccessibilityAction(getCell('A1'), 'scrollDown');
   await finishAnimations();
   expect(getCell('A40')).toHaveTextContent('far');
 });

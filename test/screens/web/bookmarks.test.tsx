@@ -7,8 +7,8 @@ import {
   pressControl,
   pressInModal,
   restartApp,
+  runAccessibilityAction,
 } from '../../support/app';
-import { runAccessibilityAction } from '../checklist/support';
 import { finishPageLoad, renderBookmarks } from './support';
 
 function getHostNames() {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAYS_PER_WEEK } from '../../../domain/checklist';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import { usePermission } from '../../../hooks/usePermission';
 import { formatMinuteOfDay, formatWeekday } from '../formatting';
 import { OptionRow } from './OptionRow';

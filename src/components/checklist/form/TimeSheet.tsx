@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useModal } from '../../../hooks/useModal';
+import { padNumber } from '../../../utils/text';
 import { BottomSheet, Button } from '../../common';
 import { formatMinuteOfDay } from '../formatting';
 import { ChoiceGrid } from './ChoiceGrid';
@@ -72,10 +73,6 @@ export function TimeSheet({
       />
     </BottomSheet>
   );
-}
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import {
-  DAYS_PER_WEEK,
   formatEpochDay,
   getIsoWeekday,
   getPeriodResult,

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
-import { createRange, parseCellRef } from '../../../domain/formula/grid';
 import {
-  formatRange,
+  createRange,
   isSingleCell,
-} from '../../../domain/sheet/editing/ranges';
+  parseCellRef,
+} from '../../../domain/formula/grid';
+import { formatRange } from '../../../domain/sheet/editing/ranges';
 import { isCellError } from '../../../domain/sheet/values/cellValue';
 import { explainError } from '../../../domain/sheet/values/errorExplanation';
 import {

@@ -8,10 +8,8 @@ import {
   spacing,
 } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
-import {
-  formatRange,
-  isSingleCell,
-} from '../../../domain/sheet/editing/ranges';
+import { isSingleCell } from '../../../domain/formula/grid';
+import { formatRange } from '../../../domain/sheet/editing/ranges';
 import {
   useSelection,
   useSheetContent,

@@ -3,19 +3,14 @@ import { Decimal } from '../../formula/decimal';
 import {
   formatCellRef,
   getColumnName,
+  isSingleCell,
   type CellPosition,
   type CellRange,
 } from '../../formula/grid';
 import { isNumberValue, type NumberFormat } from '../values/cellValue';
 import { getDisplayText, resolveFormat } from '../values/formatting';
 import type { SheetContent, ValueGetter } from './content';
-import {
-  getLength,
-  getTopLeft,
-  isSingleCell,
-  listColumns,
-  listRows,
-} from './ranges';
+import { getLength, getTopLeft, listColumns, listRows } from './ranges';
 import { findTable, trimRange } from './regions';
 
 /** `number` is null for a cell that cannot be plotted. */

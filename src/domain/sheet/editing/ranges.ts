@@ -3,6 +3,7 @@ import {
   COLUMN_COUNT,
   createRange,
   isInGrid,
+  isSingleCell,
   ROW_COUNT,
   type CellPosition,
   type CellRange,
@@ -42,10 +43,6 @@ export function movePosition(
   distance: number,
 ): CellPosition {
   return { ...position, [axis]: position[axis] + distance };
-}
-
-export function isSingleCell({ top, left, bottom, right }: CellRange): boolean {
-  return top === bottom && left === right;
 }
 
 export function getRangeShape(range: CellRange): Reference['shape'] {

@@ -22,7 +22,7 @@ export function countUsedRows(cells: Cells): number {
   );
 }
 
-/** The smallest range with all the input of `range`, if it has any. */
+/** The smallest range with all the input of `range`, or undefined when it is empty. */
 export function trimRange(
   cells: Cells,
   range: CellRange,

@@ -1,4 +1,5 @@
 import { range, uniq } from 'es-toolkit';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import { Decimal, removeResidue } from '../../formula/decimal';
 import { CellError } from '../values/cellError';
 import {
@@ -25,7 +26,6 @@ import {
   RANGE_OR_VALUE,
 } from './parameters';
 
-const DAYS_PER_WEEK = 7;
 const WORKDAYS_PER_WEEK = 5;
 
 /** By the second argument of WEEKDAY, the day that starts the week. 0 is Sunday. */

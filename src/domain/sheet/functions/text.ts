@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { countCharacters } from '../../../utils/text';
 import { CellError } from '../values/cellError';
 import { createNumberValue } from '../values/cellValue';
 import {
@@ -25,11 +26,6 @@ function assertAtLeast(argument: number, minimum: number): void {
   if (argument < minimum) {
     throw new CellError('invalidArgument');
   }
-}
-
-/** Positions and lengths count code points, so that no function splits a surrogate pair. */
-function countCharacters(text: string): number {
-  return Array.from(text).length;
 }
 
 /** `position` starts at 1. */
