@@ -71,7 +71,7 @@ export const photo = defineStrings({
     position: '{{total}}枚中{{number}}枚目の写真',
     toggleControlsHint: '操作ボタンの表示を切り替えます',
     clock: '時計',
-    shuffle: 'シャッフル',
+    shuffle: 'ランダム',
     fillScreen: '画面いっぱいに表示',
     interval: {
       title: 'スライドショーの間隔',

@@ -36,3 +36,14 @@ test('dragging a handle moves the photo', async ({ page }) => {
   await dragFinger(page, from, to, { holdMs: 300 });
   await expect(images.nth(2)).toHaveAttribute('src', firstUri);
 });
+
+test('the preloaded slide becomes opaque after the interval', async ({
+  page,
+}) => {
+  await getButton(page, 'Play').tap();
+  const images = page.getByTestId('slide-image');
+  const nextUri = await images.nth(1).locator('img').getAttribute('src');
+  await page.clock.fastForward(10_000);
+  await expect(images.first().locator('img')).toHaveAttribute('src', nextUri);
+  await expect(images.first().locator('..')).toHaveCSS('opacity', '1');
+});

@@ -13,9 +13,9 @@ import { SlideshowOptionChips } from './SlideshowOptionChips';
 
 type PhotoGalleryProps = { photos: readonly Photo[] };
 
-/** This many tiles span the window's shorter side, so a tile keeps its size on rotation. */
 const PORTRAIT_COLUMN_COUNT = 3;
 
+/** Landscape adds columns, so that a tile has about the same size in both orientations. */
 function useColumnCount(): number {
   const { width, height } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);

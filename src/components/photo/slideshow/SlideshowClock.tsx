@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  fontSizes,
+  spacing,
+} from '../../../constants/theme';
+import { getBurnInOffset } from '../../../domain/desk';
 import { getNextMinuteMs } from '../../../domain/time/boundaries';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../utils/formatting';
@@ -9,25 +14,29 @@ import { OverlayPanel } from './OverlayPanel';
 
 /** The font size of the time, as a fraction of the window's shorter side. */
 const TIME_SIZE_RATIO = 0.13;
+const DATE_TO_TIME_RATIO = 0.25;
 
 export function SlideshowClock(): ReactElement {
   const nowMs = useNow(getNextMinuteMs);
+  const { x, y } = getBurnInOffset(nowMs);
+  const shiftStyle = { transform: [{ translateX: x }, { translateY: y }] };
   const { width, height } = useWindowDimensions();
-  const fontSize = Math.round(Math.min(width, height) * TIME_SIZE_RATIO);
+  const timeSize = Math.round(Math.min(width, height) * TIME_SIZE_RATIO);
+  const dateSize = Math.max(fontSizes.label, timeSize * DATE_TO_TIME_RATIO);
   return (
-    <OverlayPanel accessible role="timer" style={styles.clock}>
+    <OverlayPanel accessible role="timer" style={[styles.clock, shiftStyle]}>
       <Text
         weight="semibold"
         isTabular
         allowFontScaling={false}
-        style={{ fontSize }}
+        style={{ fontSize: timeSize }}
       >
         {formatDate(nowMs, 'time')}
       </Text>
       <Text
-        variant="label"
         weight="medium"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ fontSize: dateSize }}
       >
         {formatDate(nowMs, 'weekdayMonthDay')}
       </Text>
