@@ -13,6 +13,7 @@ const LIBRARY_WARNINGS = [
   /InteractionManager has been deprecated/,
   // react-native-draggable-flatlist
   /outdated JSX transform/,
+  /Dependencies should only be used on the web/i,
 ];
 
 const printWarning = console.warn;
