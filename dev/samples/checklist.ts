@@ -163,7 +163,7 @@ function listStartDays(
   const startDays: EpochDay[] = [];
   let day = today;
   while (day > today - dayCount) {
-    const { startDay } = getPeriodAt(settings, day);
+    const { startDay } = getPeriodAt(settings, day, today);
     startDays.push(startDay);
     day = startDay - 1;
   }

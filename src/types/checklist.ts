@@ -19,13 +19,26 @@ export const resetScheduleSchema = z.object({
   resetWeekday: weekdaySchema,
   /** Clamped to the length of each month, so 31 is the last day. */
   resetDayOfMonth: z.int().min(1).max(31),
+  /** Applies to a daily checklist. */
+  activeWeekdays: z.array(weekdaySchema),
 });
 
 export type ResetSchedule = z.infer<typeof resetScheduleSchema>;
 
+/**
+ * The period during which the schedule changed. It keeps its `startDate`, and ends at the
+ * next boundary of the new schedule. `endDate` is exclusive.
+ */
+const scheduleChangeSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema,
+  /** Applies before `startDate`, so that the change does not alter past results. */
+  previousSchedule: resetScheduleSchema,
+});
+
+export type ScheduleChange = z.infer<typeof scheduleChangeSchema>;
+
 export const scheduleSettingsSchema = resetScheduleSchema.extend({
-  /** Applies to a daily checklist. */
-  activeWeekdays: z.array(weekdaySchema),
   /** Absent when the reminder is off. */
   reminderMinuteOfDay: minuteOfDaySchema.optional(),
   /** Applies to a weekly or monthly checklist. */
@@ -57,13 +70,8 @@ export const checklistSchema = syncedRecordSchema.extend({
   order: z.number(),
   /** A period that contains one of these dates is skipped. */
   skippedDates: z.array(dateSchema),
-  /**
-   * The period during which the schedule last changed. It keeps its start date, and
-   * ends at the next boundary of the new schedule. `endDate` is exclusive.
-   */
-  transitionPeriod: z
-    .object({ startDate: dateSchema, endDate: dateSchema })
-    .optional(),
+  /** Oldest first. */
+  scheduleChanges: z.array(scheduleChangeSchema).optional(),
   hidesDoneItems: z.boolean().optional(),
 });
 

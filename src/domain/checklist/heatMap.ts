@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from '../../constants/time';
 import { getWeekStartDay, type DayRange } from './epochDay';
 import type { ChecklistHistory } from './history';
-import { getPeriodAt } from './periods';
+import { getCurrentPeriod, getPeriodAt } from './periods';
 
 /** How many weeks or months one page shows for a weekly or monthly checklist. */
 export const PERIODS_PER_PAGE = 12;
@@ -27,9 +27,9 @@ export function getHeatMapRange(
       pageIndex * dayCount;
     return { startDay: endDay - dayCount, endDay };
   }
-  const periods = [getPeriodAt(checklist, today)];
+  const periods = [getCurrentPeriod(checklist, today)];
   while (periods.length < (pageIndex + 1) * PERIODS_PER_PAGE) {
-    periods.unshift(getPeriodAt(checklist, periods[0].startDay - 1));
+    periods.unshift(getPeriodAt(checklist, periods[0].startDay - 1, today));
   }
   return {
     startDay: periods[0].startDay,

@@ -1,13 +1,19 @@
 import { range } from 'es-toolkit';
-import type { Checklist, ChecklistItem } from '../../types/checklist';
+import type {
+  Checklist,
+  ChecklistItem,
+  Period,
+  ResetSchedule,
+} from '../../types/checklist';
 import { isDoneInPeriod, isDoneOnDay, type ItemLogs } from './completions';
 import {
   getIsoWeekday,
+  getLocalDay,
   parseEpochDay,
   type DayRange,
   type EpochDay,
 } from './epochDay';
-import { getPeriodAt, getScheduleDay } from './periods';
+import { getPeriodAt, getScheduleAt, getScheduleDay } from './periods';
 
 export type LoggedItem = { item: ChecklistItem; logs: ItemLogs };
 
@@ -34,14 +40,25 @@ type PeriodStatus =
 
 export type Progress = { doneCount: number; itemCount: number };
 
-export type PeriodResult = DayRange & Progress & { status: PeriodStatus };
+export type PeriodResult = DayRange &
+  Progress & {
+    status: PeriodStatus;
+    /** Differs from the checklist's `period` before a schedule change. */
+    period: Period;
+  };
 
 function getFirstDay(
   checklist: Checklist,
   { item, logs }: LoggedItem,
   today: EpochDay,
 ): EpochDay {
-  const createdDay = getScheduleDay(checklist, item.createdAt);
+  // The schedule of the day before decides whether that day had ended at createdAt.
+  const schedule = getScheduleAt(
+    checklist,
+    getLocalDay(item.createdAt) - 1,
+    today,
+  );
+  const createdDay = getScheduleDay(schedule, item.createdAt);
   if (createdDay > today) {
     // createdAt came from a wrong clock, so the earliest log entry replaces it.
     return logs
@@ -85,10 +102,10 @@ export function isPeriodSkipped(
 
 function getPeriodStatus(
   history: ChecklistHistory,
+  schedule: ResetSchedule,
   period: DayRange,
   { doneCount, itemCount }: Progress,
 ): PeriodStatus {
-  const { checklist, today } = history;
   if (itemCount === 0) {
     return 'empty';
   }
@@ -99,12 +116,12 @@ function getPeriodStatus(
     return 'skipped';
   }
   if (
-    checklist.period === 'daily' &&
-    !checklist.activeWeekdays.includes(getIsoWeekday(period.endDay - 1))
+    schedule.period === 'daily' &&
+    !schedule.activeWeekdays.includes(getIsoWeekday(period.endDay - 1))
   ) {
     return 'inactive';
   }
-  return period.endDay > today ? 'open' : 'missed';
+  return period.endDay > history.today ? 'open' : 'missed';
 }
 
 /** The result of the period that contains `day`. */
@@ -112,16 +129,19 @@ export function getPeriodResult(
   history: ChecklistHistory,
   day: EpochDay = history.today,
 ): PeriodResult {
-  const period = getPeriodAt(history.checklist, day);
+  const { checklist, today } = history;
+  const schedule = getScheduleAt(checklist, day, today);
+  const period = getPeriodAt(checklist, day, today);
   const items = getPeriodItems(history, period);
   const doneItems = items.filter(({ logs }) =>
-    isDoneInPeriod(logs, period, history.today),
+    isDoneInPeriod(logs, period, today),
   );
   const progress = { doneCount: doneItems.length, itemCount: items.length };
   return {
     ...period,
     ...progress,
-    status: getPeriodStatus(history, period, progress),
+    period: schedule.period,
+    status: getPeriodStatus(history, schedule, period, progress),
   };
 }
 

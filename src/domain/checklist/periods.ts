@@ -1,12 +1,13 @@
+import { isEqual, pick } from 'es-toolkit';
 import moment from 'moment';
 import { DAY_MS, DAYS_PER_WEEK } from '../../constants/time';
 import {
   resetScheduleSchema,
   type Checklist,
   type ResetSchedule,
+  type ScheduleChange,
 } from '../../types/checklist';
 import {
-  containsDay,
   formatEpochDay,
   getLocalDay,
   getLocalTimeMs,
@@ -19,7 +20,7 @@ import {
 /** The largest difference in date between two time zones. A date further ahead is a clock error. */
 export const MAX_DAYS_AHEAD = 2;
 
-type Schedule = ResetSchedule & Pick<Checklist, 'transitionPeriod'>;
+type Schedule = ResetSchedule & Pick<Checklist, 'scheduleChanges'>;
 
 /** The date of `timeMs` when each day begins at `resetMinuteOfDay`. */
 export function getScheduleDay(
@@ -41,23 +42,34 @@ export function getNextDayStart(
   );
 }
 
-function getTransitionRange({
-  transitionPeriod,
-}: Schedule): DayRange | undefined {
-  return (
-    transitionPeriod && {
-      startDay: parseEpochDay(transitionPeriod.startDate),
-      endDay: parseEpochDay(transitionPeriod.endDate),
-    }
+/** Omits the changes that were made under a clock set too far ahead. */
+function getValidChanges(
+  { scheduleChanges = [] }: Schedule,
+  today: EpochDay,
+): ScheduleChange[] {
+  return scheduleChanges.filter(
+    ({ startDate }) => startDate <= formatEpochDay(today + MAX_DAYS_AHEAD),
   );
 }
 
 /** The date of a completion made at `nowMs`. */
 export function getToday(schedule: Schedule, nowMs: number): EpochDay {
   const day = getScheduleDay(schedule, nowMs);
+  const lastChange = getValidChanges(schedule, day).at(-1);
   // A change to a later resetMinuteOfDay must not reopen the previous period.
-  const startDay = getTransitionRange(schedule)?.startDay ?? day;
-  return startDay > day + MAX_DAYS_AHEAD ? day : Math.max(day, startDay);
+  return lastChange ? Math.max(day, parseEpochDay(lastChange.startDate)) : day;
+}
+
+/** The schedule that was in force on `day`. */
+export function getScheduleAt(
+  schedule: Schedule,
+  day: EpochDay,
+  today: EpochDay,
+): ResetSchedule {
+  const nextChange = getValidChanges(schedule, today).find(
+    ({ startDate }) => startDate > formatEpochDay(day),
+  );
+  return nextChange?.previousSchedule ?? schedule;
 }
 
 function getMonthlyResetDay(
@@ -100,50 +112,78 @@ function getRegularPeriod(
 }
 
 /** The period that contains `day`. Periods never overlap and leave no gaps. */
-export function getPeriodAt(schedule: Schedule, day: EpochDay): DayRange {
-  const transition = getTransitionRange(schedule);
-  if (transition && containsDay(transition, day)) {
-    return transition;
+export function getPeriodAt(
+  schedule: Schedule,
+  day: EpochDay,
+  today: EpochDay,
+): DayRange {
+  const change = getValidChanges(schedule, today).find(
+    ({ endDate }) => endDate > formatEpochDay(day),
+  );
+  if (!change) {
+    return getRegularPeriod(schedule, day);
   }
-  const period = getRegularPeriod(schedule, day);
-  return transition && day < transition.startDay
-    ? { ...period, endDay: Math.min(period.endDay, transition.startDay) }
-    : period;
+  const changeStartDay = parseEpochDay(change.startDate);
+  if (day >= changeStartDay) {
+    return { startDay: changeStartDay, endDay: parseEpochDay(change.endDate) };
+  }
+  const { startDay, endDay } = getRegularPeriod(change.previousSchedule, day);
+  return { startDay, endDay: Math.min(endDay, changeStartDay) };
 }
 
-function getCurrentPeriod(schedule: Schedule, nowMs: number): DayRange {
-  return getPeriodAt(schedule, getToday(schedule, nowMs));
+export function getCurrentPeriod(
+  schedule: Schedule,
+  today: EpochDay,
+): DayRange {
+  return getPeriodAt(schedule, today, today);
 }
 
 /** The instant of the last reset. */
 export function getPeriodStart(schedule: Schedule, nowMs: number): number {
-  const { startDay } = getCurrentPeriod(schedule, nowMs);
+  const { startDay } = getCurrentPeriod(schedule, getToday(schedule, nowMs));
   return getLocalTimeMs(startDay, schedule.resetMinuteOfDay);
 }
 
 /** The instant of the next reset. */
 export function getNextPeriodStart(schedule: Schedule, nowMs: number): number {
-  const { endDay } = getCurrentPeriod(schedule, nowMs);
+  const { endDay } = getCurrentPeriod(schedule, getToday(schedule, nowMs));
   return getLocalTimeMs(endDay, schedule.resetMinuteOfDay);
 }
 
-/** The `transitionPeriod` that keeps the current completions when `previous` becomes `next`. */
-export function getTransitionPeriod(
+function pickSchedule(settings: ResetSchedule): ResetSchedule {
+  return pick(settings, resetScheduleSchema.keyof().options);
+}
+
+type ChangeOptions = {
+  nowMs: number;
+  /** True when no period has ended yet. `next` then applies to the past too. */
+  isFirstPeriod?: boolean;
+};
+
+/** The `scheduleChanges` that keep the current completions and the history when `previous` becomes `next`. */
+export function getScheduleChanges(
   previous: Schedule,
   next: ResetSchedule,
-  nowMs: number,
-): Checklist['transitionPeriod'] {
-  const scheduleKeys = resetScheduleSchema.keyof().options;
-  if (scheduleKeys.every(key => previous[key] === next[key])) {
-    return previous.transitionPeriod;
+  { nowMs, isFirstPeriod }: ChangeOptions,
+): ScheduleChange[] | undefined {
+  if (isEqual(pickSchedule(previous), pickSchedule(next))) {
+    return previous.scheduleChanges;
   }
-  const { startDay } = getCurrentPeriod(previous, nowMs);
+  const today = getToday(previous, nowMs);
+  const { startDay } = getCurrentPeriod(previous, today);
   const { endDay } = getRegularPeriod(
     next,
     Math.max(startDay, getScheduleDay(next, nowMs)),
   );
-  return {
+  const change = {
     startDate: formatEpochDay(startDay),
     endDate: formatEpochDay(endDay),
+    previousSchedule: pickSchedule(
+      isFirstPeriod ? next : getScheduleAt(previous, startDay - 1, today),
+    ),
   };
+  const earlierChanges = getValidChanges(previous, today).filter(
+    ({ startDate }) => startDate < change.startDate,
+  );
+  return isFirstPeriod ? [change] : [...earlierChanges, change];
 }

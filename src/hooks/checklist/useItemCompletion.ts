@@ -25,7 +25,7 @@ export function useItemCompletion({
   const { clock, haptics } = useServices();
   const store = useStores().checklist;
   const period = useMemo(
-    () => getPeriodAt(checklist, day ?? today),
+    () => getPeriodAt(checklist, day ?? today, today),
     [checklist, day, today],
   );
   const isDone = useSyncExternalStore(store.subscribe, () =>

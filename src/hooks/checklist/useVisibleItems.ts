@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useStores } from '../../context/StoresContext';
 import {
-  getPeriodAt,
+  getCurrentPeriod,
   isDoneInPeriod,
   type EpochDay,
 } from '../../domain/checklist';
@@ -28,7 +28,7 @@ export function useVisibleItems(
     if (!checklist.hidesDoneItems) {
       return [];
     }
-    const period = getPeriodAt(checklist, today);
+    const period = getCurrentPeriod(checklist, today);
     return items
       .map(item => item.id)
       .filter(id => isDoneInPeriod(getLogs(id), period, today));

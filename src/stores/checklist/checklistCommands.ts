@@ -3,7 +3,9 @@ import {
   containsDay,
   formatEpochDay,
   getPeriodAt,
-  getTransitionPeriod,
+  getPeriodResult,
+  getScheduleChanges,
+  getToday,
   parseEpochDay,
   type EpochDay,
 } from '../../domain/checklist';
@@ -23,7 +25,7 @@ type ChecklistChanges = Partial<
 /** A command that takes `checklistId` does nothing once that checklist has been deleted. */
 export interface ChecklistCommands {
   createChecklist(settings: ChecklistSettings): Checklist;
-  /** A schedule change keeps the current completions. */
+  /** A schedule change keeps the current completions and the history. */
   updateChecklist(checklistId: string, changes: ChecklistChanges): void;
   /** Copies the settings and the items, without their history. */
   duplicateChecklist(checklist: Checklist, title: string): Checklist;
@@ -39,7 +41,7 @@ export function createChecklistCommands(
     collections: { checklists, checklistItems },
     services: { clock },
   }: StoreContext,
-  { getItems }: ChecklistQueries,
+  { getItems, getState }: ChecklistQueries,
 ): ChecklistCommands {
   function createChecklist(settings: ChecklistSettings): Checklist {
     return checklists.createRecord({
@@ -55,14 +57,18 @@ export function createChecklistCommands(
     updateChecklist(checklistId, changes) {
       const checklist = checklists.getRecord(checklistId);
       if (checklist) {
-        const transitionPeriod = getTransitionPeriod(
+        const nowMs = clock.getWallTimeMs();
+        const { history, result } = getState(checklist, nowMs);
+        const isFirstPeriod =
+          getPeriodResult(history, result.startDay - 1).status === 'empty';
+        const scheduleChanges = getScheduleChanges(
           checklist,
           { ...checklist, ...changes },
-          clock.getWallTimeMs(),
+          { nowMs, isFirstPeriod },
         );
         checklists.updateRecord(checklistId, {
           ...changes,
-          ...(transitionPeriod && { transitionPeriod }),
+          ...(scheduleChanges && { scheduleChanges }),
         });
       }
     },
@@ -85,7 +91,8 @@ export function createChecklistCommands(
     setPeriodSkipped(checklistId, day, isSkipped) {
       const checklist = checklists.getRecord(checklistId);
       if (checklist) {
-        const period = getPeriodAt(checklist, day);
+        const today = getToday(checklist, clock.getWallTimeMs());
+        const period = getPeriodAt(checklist, day, today);
         const otherDates = checklist.skippedDates.filter(
           date => !containsDay(period, parseEpochDay(date)),
         );

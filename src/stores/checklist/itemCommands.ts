@@ -68,7 +68,7 @@ export function createItemCommands(
       }
       const nowMs = clock.getWallTimeMs();
       const today = getToday(checklist, nowMs);
-      const period = getPeriodAt(checklist, day ?? today);
+      const period = getPeriodAt(checklist, day ?? today, today);
       const logs = getLogs(itemId);
       if (isDoneInPeriod(logs, period, today) === done) {
         return false;

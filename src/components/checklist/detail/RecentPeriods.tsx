@@ -25,7 +25,6 @@ const CAPTION_FORMATTERS: Record<Period, (period: DayRange) => string> = {
 };
 
 export function RecentPeriods({ history }: RecentPeriodsProps): ReactElement {
-  const formatCaption = CAPTION_FORMATTERS[history.checklist.period];
   return (
     <View style={styles.periods}>
       {getPeriodResults(history, PERIOD_COUNT).map(result => {
@@ -45,7 +44,7 @@ export function RecentPeriods({ history }: RecentPeriodsProps): ReactElement {
               allowFontScaling={false}
               style={styles.caption}
             >
-              {formatCaption(result)}
+              {CAPTION_FORMATTERS[result.period](result)}
             </Text>
           </View>
         );

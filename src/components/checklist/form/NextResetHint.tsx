@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import moment from 'moment';
 import {
   getNextPeriodStart,
-  getTransitionPeriod,
+  getScheduleChanges,
 } from '../../../domain/checklist';
 import { getNextMinuteMs } from '../../../domain/time/boundaries';
 import { useNow } from '../../../hooks/useNow';
@@ -24,9 +24,9 @@ export function NextResetHint({
 }: NextResetHintProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(getNextMinuteMs);
-  const transitionPeriod =
-    checklist && getTransitionPeriod(checklist, schedule, nowMs);
-  const resetMs = getNextPeriodStart({ ...schedule, transitionPeriod }, nowMs);
+  const scheduleChanges =
+    checklist && getScheduleChanges(checklist, schedule, { nowMs });
+  const resetMs = getNextPeriodStart({ ...schedule, scheduleChanges }, nowMs);
   return (
     <View style={styles.hint}>
       <Icon name="refresh" size={15} color="textMuted" />

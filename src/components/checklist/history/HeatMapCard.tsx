@@ -36,7 +36,10 @@ export function HeatMapCard({
   const Grid = period === 'daily' ? DayGrid : PeriodGrid;
 
   function formatTitle(): string {
-    if (pageIndex > 0) {
+    const startsInOtherSchedule =
+      period !== 'daily' &&
+      getPeriodResult(history, days.startDay).period !== period;
+    if (pageIndex > 0 || startsInOtherSchedule) {
       return t('checklist.history.until', {
         date: formatDate(formatEpochDay(days.endDay - 1), 'fullDate'),
       });

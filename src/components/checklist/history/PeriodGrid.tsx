@@ -23,10 +23,10 @@ export function PeriodGrid({
   onSelectDay,
 }: HeatMapGridProps): ReactElement {
   const results = getPeriodResults(history, PERIODS_PER_PAGE, days.endDay - 1);
-  const dateStyle =
-    history.checklist.period === 'weekly' ? 'shortMonthDay' : 'shortMonth';
 
   function renderPeriod(result: PeriodResult): ReactElement {
+    const dateStyle =
+      result.period === 'monthly' ? 'shortMonth' : 'shortMonthDay';
     return (
       <PeriodButton
         key={result.startDay}

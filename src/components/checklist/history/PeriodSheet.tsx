@@ -57,7 +57,7 @@ export function PeriodSheet({
         ListHeaderComponent={
           <RowGroup variant="inset">
             <SwitchRow
-              title={t(`checklist.history.skip.${checklist.period}`)}
+              title={t(`checklist.history.skip.${result.period}`)}
               subtitle={t('checklist.history.skipHint')}
               isOn={isPeriodSkipped(history, result)}
               onChange={isSkipped =>
