@@ -1,3 +1,5 @@
+import { Modal } from 'react-native';
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -5,6 +7,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's Modal omits the onDismiss event of iOS.
+Modal.prototype.componentDidUpdate = function (previousProps) {
+  if (previousProps.visible && !this.props.visible) {
+    this.props.onDismiss?.();
+  }
+};
 
 afterEach(() => globalThis.setTimeZone());
 

@@ -1,5 +1,5 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -9,6 +9,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
+import { AutoFocusContext } from '../../context/AutoFocusContext';
 import { ModalOverlayContext } from '../../context/ModalOverlayContext';
 import type { ModalController } from '../../hooks/useModal';
 import { ModalToastHost } from './ToastHost';
@@ -24,6 +25,9 @@ type ModalFrameProps = {
 
 const ANIMATION_MS = 220;
 
+/** On iOS `onModalHide` precedes the native dismissal, during which nothing else can be presented. */
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
 export function ModalFrame({
   modal,
   label,
@@ -32,6 +36,7 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactElement {
   const overlay = useContext(ModalOverlayContext);
+  const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== 'android');
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   // react-native-animatable replaces a duration of 0 with its default.
@@ -40,7 +45,8 @@ export function ModalFrame({
     <Modal
       isVisible={modal.isVisible}
       accessibilityLabel={label}
-      onModalHide={modal.handleHidden}
+      onModalShow={() => setCanAutoFocus(true)}
+      {...{ [HIDDEN_EVENT_NAME]: modal.handleHidden }}
       onBackButtonPress={onRequestClose}
       onAccessibilityEscape={onRequestClose}
       animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
@@ -73,7 +79,7 @@ export function ModalFrame({
           pointerEvents="box-none"
           style={[styles[position], { paddingTop: top + spacing.sm }]}
         >
-          {children}
+          <AutoFocusContext value={canAutoFocus}>{children}</AutoFocusContext>
         </KeyboardAvoidingView>
         {modal.isVisible && overlay}
         {modal.isVisible && <ModalToastHost />}

@@ -71,7 +71,8 @@ export function SortableList<T extends { id: string }>({
   return (
     <DraggableFlatList
       keyboardShouldPersistTaps="handled"
-      activationDistance={8}
+      // Above the 10 points at which iOS starts scrolling, so that a scroll wins over the drag gesture.
+      activationDistance={12}
       containerStyle={styles.container}
       {...listProps}
       keyExtractor={getId}

@@ -1,9 +1,19 @@
-import type { ComponentRef, ReactElement, Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { fontSizes } from '../../constants/theme';
+import { AutoFocusContext } from '../../context/AutoFocusContext';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
@@ -17,13 +27,28 @@ export type TextInputProps = NativeTextInputProps & {
  * and `maxLength` interrupt Japanese IME composition.
  */
 export function TextInput({
+  ref,
+  autoFocus,
   style,
   ...inputProps
 }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  const canAutoFocus = useContext(AutoFocusContext);
+  const [isFocusDeferred] = useState(autoFocus && !canAutoFocus);
+  useEffect(() => {
+    if (isFocusDeferred && canAutoFocus) {
+      inputRef.current?.focus();
+    }
+  }, [canAutoFocus, isFocusDeferred]);
+
   return (
     <NativeTextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !isFocusDeferred}
       disableFullscreenUI
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textMuted}
