@@ -5,11 +5,9 @@ import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { MAX_RECENT_FILE_COUNT } from '../../domain/file/limits';
 import { sortByOpenedAt } from '../../domain/file/recentFiles';
-import { getNextMidnightMs } from '../../domain/time/boundaries';
-import { getLocalDate } from '../../domain/time/calendar';
 import { useRemoveFile } from '../../hooks/file/useRemoveFile';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import type { RecentFile } from '../../types/file';
 import { ActionSheet, SectionTitle, Text } from '../common';
 import { FileCard } from './FileCard';
@@ -20,7 +18,7 @@ export function RecentFileList({ files }: RecentFileListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentStyle = useContentStyle({ hasAddButton: true });
-  const today = getLocalDate(useNow(getNextMidnightMs));
+  const today = useToday();
   const removeFile = useRemoveFile();
   const [selectedFile, setSelectedFile] = useState<RecentFile>();
   return (

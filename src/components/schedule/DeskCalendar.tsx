@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK } from '../../constants/time';
 import { getMonth } from '../../domain/schedule/dates';
 import { useAgenda } from '../../hooks/schedule/useAgenda';
-import { useToday } from '../../hooks/schedule/useToday';
+import { useToday } from '../../hooks/useToday';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { formatDate } from '../../utils/formatting';
 import { Touchable } from '../common';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TOOLS } from '../../constants/tools';
 import { useNextEvent } from '../../hooks/schedule/useNextEvent';
-import { useToday } from '../../hooks/schedule/useToday';
+import { useToday } from '../../hooks/useToday';
 import { Icon } from '../common';
 import { DeskStatusItem } from '../desk/DeskStatusItem';
 import { formatStartParts, getEventTitle } from './eventText';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TOOLS } from '../../constants/tools';
 import { useNextEvent } from '../../hooks/schedule/useNextEvent';
-import { useToday } from '../../hooks/schedule/useToday';
+import { useToday } from '../../hooks/useToday';
 import { StatCell } from '../common';
 import { formatStartParts, getEventTitle } from './eventText';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { addMonths, getMonth } from '../../domain/schedule/dates';
-import { useToday } from './useToday';
+import { useToday } from '../useToday';
 
 export type DateSelection = {
   today: string;
