@@ -1,6 +1,5 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
-import { attempt } from 'es-toolkit';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 
 /** The WHATWG label of each encoding that the detector may choose. */
 const ENCODING_LABELS: Record<string, string> = {
@@ -14,34 +13,16 @@ const ENCODING_LABELS: Record<string, string> = {
   'Windows-1252': 'windows-1252',
 };
 
-const MAX_ASCII_BYTE = 0x7f;
-
-function detectEncoding(bytes: Uint8Array): string | null {
+/** Detects the encoding and drops a BOM. Returns undefined when `bytes` are not text. */
+export function decodeText(bytes: Uint8Array): string | undefined {
   // jschardet needs this global when it loads, and Hermes has none. Metro's
   // inline requires load it at the call below, provided the import stays a named one.
   (globalThis as { TextDecoder?: unknown }).TextDecoder ??= TextDecoder;
-  const { encoding } = detect(bytes, {
-    detectEncodings: Object.keys(ENCODING_LABELS),
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(ENCODING_LABELS),
+    // The default is 200,000, and the first non-ASCII byte can come later.
+    maxBytes: Number.MAX_SAFE_INTEGER,
   });
-  // The detector reads the first 200,000 bytes, and other characters can start after them.
-  const nonAsciiIndex =
-    encoding === 'ascii' ? bytes.findIndex(byte => byte > MAX_ASCII_BYTE) : -1;
-  return nonAsciiIndex > 0
-    ? detectEncoding(bytes.subarray(nonAsciiIndex))
-    : encoding;
-}
-
-/** Detects the encoding and drops a BOM. Returns undefined when `bytes` are not text. */
-export function decodeText(bytes: Uint8Array): string | undefined {
-  // Valid UTF-8 skips the detector, whose first call takes seconds on Hermes.
-  const [, utf8Text] = attempt(() =>
-    new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-  );
-  // A NUL indicates UTF-16 or binary data.
-  if (utf8Text !== null && !utf8Text.includes('\0')) {
-    return utf8Text;
-  }
-  const encoding = detectEncoding(bytes);
   return encoding === null
     ? undefined
     : legacyHookDecode(bytes, ENCODING_LABELS[encoding]);

@@ -18,6 +18,8 @@ test.each([
   ['CP932', '956996bc2c836d815b83678740', '品名,ノート①'],
   ['EUC-JP', 'c9caccbe2ca5cea1bca5c8', '品名,ノート'],
   ['Windows-1252', '436166e9206372e86d652c352080', 'Café crème,5 €'],
+  ['text that starts like a bitmap', '424d492c3232', 'BMI,22'],
+  ['a log with a colour code', '1b5b33326d6f6b', '\u001b[32mok'],
   ['an empty file', '', ''],
 ])('decodeText reads %s', (_, hex, expected) => {
   expect(decodeHex(hex)).toBe(expected);
