@@ -53,6 +53,9 @@ export function usePageViewport(
   }, [updateRaster, viewport]);
   useEffect(() => updateRaster.cancel, [updateRaster]);
 
+  // Rotation unmounts the gesture without `onFinalize`, even during a stroke.
+  useEffect(() => input?.finishInput, [input]);
+
   const gesture = useMemo(() => {
     function moveViewport(getNext: (current: Viewport) => Viewport): void {
       setViewport(previous => getNext(resolveViewport(previous, size)));

@@ -17,6 +17,7 @@ import {
   setLifecycleState,
 } from '../../support/app';
 import {
+  beginStroke,
   dragOnPage,
   getPage,
   openEditor,
@@ -110,6 +111,14 @@ describe('saving', () => {
     await openEditor('New note');
     await closeEditor();
     expect(app.stores.collections.drawings.versions.getRecords()).toEqual([]);
+  });
+
+  test('a stroke that rotation interrupts is saved', async () => {
+    const app = await renderEditor();
+    await beginStroke();
+    await resizePageView({ width: 750, height: 250 });
+    await advanceClock(AUTOSAVE_MS);
+    expect((await readSavedData(app)).strokes).toHaveLength(2);
   });
 
   test('backgrounding saves at once', async () => {

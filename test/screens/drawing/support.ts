@@ -58,3 +58,10 @@ export function dragOnPage() {
     ]),
   );
 }
+
+/** The finger stays on the page. */
+export function beginStroke() {
+  return applyChange(() =>
+    getByGestureTestId('canvas-input').handlers.onBegin({ x: 208, y: 58 }),
+  );
+}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { lightTheme, radii, spacing } from '../../../constants/theme';
@@ -9,7 +9,7 @@ import { getViewBox } from '../../../domain/drawing/viewport';
 import { usePageViewport } from '../../../hooks/drawing/usePageViewport';
 import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
 import type { CanvasStore } from '../../../stores/drawing/canvasStore';
-import { Text } from '../../common';
+import { LoadingView, Text } from '../../common';
 import { FitButton } from './FitButton';
 
 type PageViewProps = {
@@ -26,9 +26,15 @@ type PageViewProps = {
 export function PageView(props: PageViewProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
+  // A deferred render yields between strokes, so Back responds while a large drawing is outlined.
+  const isReady = useDeferredValue(size !== undefined);
   return (
     <View testID="page-view" onLayout={handleLayout} style={styles.view}>
-      {size && <MeasuredPage key={size.width} size={size} {...props} />}
+      {size && isReady ? (
+        <MeasuredPage key={size.width} size={size} {...props} />
+      ) : (
+        <LoadingView />
+      )}
     </View>
   );
 }
