@@ -29,6 +29,14 @@ export function formatCoordinates(
   return lat.toFixed(DECIMAL_COUNT) + separator + lon.toFixed(DECIMAL_COUNT);
 }
 
+/** Compares at the stored precision. */
+export function hasSameCoordinates(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return formatCoordinates(first) === formatCoordinates(second);
+}
+
 function parseDegrees(digits: string, hemisphere: string | undefined): number {
   const degrees = Number(digits);
   return hemisphere === 'S' || hemisphere === 'W'

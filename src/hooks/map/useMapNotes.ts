@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useStores } from '../../context/StoresContext';
-import { formatCoordinates } from '../../domain/map/coordinates';
+import { hasSameCoordinates } from '../../domain/map/coordinates';
 import { fitRegion, fitRegionAboveSheet } from '../../domain/map/region';
 import type { MapHandle } from '../../services/maps';
 import type { Coordinates, MapNote, Region } from '../../types/map';
@@ -57,10 +57,8 @@ export function useMapNotes(
     } else {
       collection.createRecord(content);
     }
-    const hasTypedCoordinates =
-      draft?.coordinates &&
-      formatCoordinates(draft.coordinates) !== formatCoordinates(content);
-    if (hasTypedCoordinates) {
+    // The map follows coordinates that were typed into the form.
+    if (draft?.coordinates && !hasSameCoordinates(draft.coordinates, content)) {
       showPoints([content]);
     }
   }

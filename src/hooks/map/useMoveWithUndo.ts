@@ -2,7 +2,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { normalizeCoordinates } from '../../domain/map/coordinates';
+import {
+  hasSameCoordinates,
+  normalizeCoordinates,
+} from '../../domain/map/coordinates';
 import type { Coordinates } from '../../types/map';
 import { truncateText } from '../../utils/text';
 import { showUndoToast } from '../../utils/toast';
@@ -17,11 +20,13 @@ export function useMoveWithUndo(): MoveNote {
   return useCallback(
     (id, coordinates) => {
       const previous = collection.getRecord(id);
-      if (!previous) {
+      const target = normalizeCoordinates(coordinates);
+      // The second tap of a double tap would replace the toast with one that undoes nothing.
+      if (!previous || hasSameCoordinates(previous, target)) {
         return;
       }
       const { lat, lon, title } = previous;
-      collection.updateRecord(id, normalizeCoordinates(coordinates));
+      collection.updateRecord(id, target);
       haptics.playHaptic('light');
       showUndoToast(t('map.moved', { title: truncateText(title) }), () => {
         if (collection.getRecord(id)) {

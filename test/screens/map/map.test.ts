@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PARIS } from '../../../dev/fakes/location';
 import { applyChange, pressButton, pressInModal } from '../../support/app';
 import {
@@ -103,4 +103,18 @@ test('an unknown position is reported', async () => {
   services.location.setPosition(undefined);
   await pressButton('Go to my area');
   expect(screen.getByText(/^Could not find where you are/)).toBeOnTheScreen();
+});
+
+test('Undo reverts a move that was confirmed with a double tap', async () => {
+  const app = await renderMap([CAFE]);
+  await pressButton('Café');
+  await pressInModal('Move');
+  await showParis(app);
+  const moveButton = screen.getByRole('button', { name: 'Move here' });
+  await applyChange(() => {
+    fireEvent.press(moveButton);
+    fireEvent.press(moveButton);
+  });
+  await pressButton('Undo');
+  expect(app.collection.getRecord('Café').lon).toBe(139.76);
 });
