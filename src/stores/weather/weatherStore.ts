@@ -22,6 +22,7 @@ export interface WeatherStore {
   refreshWeather(): Promise<void>;
   /** Also requests the `location` permission. */
   enableWeather(): Promise<void>;
+  /** Also deletes the cache, which holds a position. */
   disableWeather(): void;
   dismissHint(): void;
 }
@@ -41,13 +42,15 @@ export function createWeatherStore(
 
   async function updateCache(position: Position, nowMs: number): Promise<void> {
     const { cache, isEnabled } = state.getState();
-    // The user can turn the weather off while the position is being read.
+    // The user can turn the weather off while the position is read, or during the request.
     if (!isEnabled || (cache && isCacheFresh(cache, position, nowMs))) {
       return;
     }
     const weather = await services.weatherSource.fetchWeather(position);
     const { latitude: lat, longitude: lon } = position;
-    state.updateState({ cache: { ...weather, lat, lon, fetchedAt: nowMs } });
+    if (state.getState().isEnabled) {
+      state.updateState({ cache: { ...weather, lat, lon, fetchedAt: nowMs } });
+    }
   }
 
   async function runRefresh(): Promise<RefreshStatus> {
@@ -80,7 +83,8 @@ export function createWeatherStore(
       state.updateState({ isEnabled: true, isHintDismissed: true });
       await permission.requestPermission('location');
     },
-    disableWeather: () => state.updateState({ isEnabled: false }),
+    disableWeather: () =>
+      state.updateState({ isEnabled: false, cache: undefined }),
     dismissHint: () => state.updateState({ isHintDismissed: true }),
   };
 }

@@ -208,6 +208,12 @@ describe('Settings row', () => {
     expect(queryChip()).toBeNull();
   });
 
+  test('turning it off deletes the stored position', async () => {
+    const app = await renderWithPosition(TOKYO, '/settings');
+    await pressControl('switch', 'Weather');
+    expect(app.stores.weather.state.getState().cache).toBeUndefined();
+  });
+
   test('opens the system settings after a denial', async () => {
     const app = await renderApp({ link: '/settings' });
     const openSettings = jest.spyOn(app.services.permissions, 'openSettings');
