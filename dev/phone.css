@@ -59,3 +59,9 @@ body > [style*='safe-area-inset'] {
 svg text {
   font-family: Roboto, sans-serif;
 }
+
+/* On a phone the caret does not take the colour of the text, which can be transparent. */
+input,
+textarea {
+  caret-color: #6366f1;
+}
