@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as textModule from '../../../src/components/common/Text';
 import {
   advanceClock,
   applyChange,
@@ -8,6 +9,8 @@ import {
   rotateDevice,
   setLifecycleState,
 } from '../../support/app';
+
+const Text = jest.spyOn(textModule, 'Text');
 
 const KEEP_AWAKE = 'Keep the screen on';
 const DIM = 'Dim the screen';
@@ -50,6 +53,16 @@ describe('clock', () => {
     const getWallTimeMs = jest.spyOn(app.services.clock, 'getWallTimeMs');
     await advanceClock(54_000);
     expect(getWallTimeMs).not.toHaveBeenCalled();
+  });
+
+  test('a new minute renders no text but the clock', async () => {
+    await renderApp({ orientation: 'landscape', seedData: hideSeconds });
+    await advanceClock(59_000);
+    Text.mockClear();
+    await advanceClock(1000);
+    expect(Text.mock.calls.map(([{ children }]) => children)).toEqual([
+      '09:42',
+    ]);
   });
 
   test('does not wake in the background', async () => {
