@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMemoEditor } from '../../hooks/memo/useMemoEditor';
 import type { Memo } from '../../types/memo';
-import { DiscardGuard, Screen, type IconButtonProps } from '../common';
+import { Screen, type IconButtonProps } from '../common';
 import { ExtractionFlow } from '../extraction/ExtractionFlow';
 import { MemoActionSheet } from './MemoActionSheet';
 import { MemoEditorBanner } from './MemoEditorBanner';
@@ -42,7 +42,6 @@ export function MemoEditor({ initialMemo }: MemoEditorProps): ReactElement {
     >
       <MemoEditorBanner editor={editor} />
       <MemoInputs editor={editor} />
-      <DiscardGuard hasUnsavedInput={editor.hasInvalidInput} />
       {isMenuOpen && (
         <MemoActionSheet
           memo={editor.text}

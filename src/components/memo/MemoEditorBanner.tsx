@@ -5,19 +5,17 @@ import { Banner, TopBar } from '../common';
 
 type MemoEditorBannerProps = { editor: MemoEditorController };
 
-/** Says why the text on screen is not stored. */
 export function MemoEditorBanner({
-  editor: { errors, isDeletedRemotely, restoreMemo },
+  editor: { refusal, isDeletedRemotely, restoreMemo },
 }: MemoEditorBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const error = errors.body ?? errors.title;
-  if (error) {
+  if (refusal) {
     return (
       <TopBar>
         <Banner
           icon="alert-circle"
-          title={t(errors.body ? 'memo.bodyTooLong' : 'memo.titleTooLong')}
-          message={error}
+          title={t(`memo.${refusal.fieldName}TooLong`)}
+          message={refusal.message}
         />
       </TopBar>
     );

@@ -24,17 +24,15 @@ export function MemoInputs({ editor }: MemoInputsProps): ReactElement {
   const contentStyle = useContentStyle();
   const isLandscape = useIsLandscape();
   const bodyRef = useRef<TextInputHandle>(null);
-  const { text, errors, loadedVersion, savedVersion } = editor;
-  // The inputs are uncontrolled, so they remount to show a version from another device.
-  const versionKey = `${loadedVersion?.deviceId}/${loadedVersion?.updatedAt}`;
+  const { text, inputDefaults, refusal, loadedVersion, savedVersion } = editor;
   return (
     <View style={[contentStyle, styles.fill]}>
-      <Card key={versionKey} variant="flush" style={styles.fill}>
+      <Card key={inputDefaults.revision} variant="flush" style={styles.fill}>
         <View style={[styles.header, isLandscape && styles.inlineHeader]}>
           <TextInput
             aria-label={t('memo.title')}
             placeholder={t('memo.title')}
-            defaultValue={loadedVersion?.title}
+            defaultValue={inputDefaults.text.title}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => bodyRef.current?.focus()}
@@ -46,7 +44,7 @@ export function MemoInputs({ editor }: MemoInputsProps): ReactElement {
           <Text
             isTabular
             variant="caption"
-            color={errors.body ? 'danger' : 'textMuted'}
+            color="textMuted"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {savedVersion &&
@@ -59,8 +57,8 @@ export function MemoInputs({ editor }: MemoInputsProps): ReactElement {
           multiline
           aria-label={t('memo.body')}
           placeholder={t('memo.bodyPlaceholder')}
-          defaultValue={loadedVersion?.body}
-          autoFocus={!loadedVersion}
+          defaultValue={inputDefaults.text.body}
+          autoFocus={!loadedVersion && !refusal}
           onChangeText={body => editor.changeField('body', body)}
           onFocus={editor.handleInputFocus}
           onBlur={editor.handleInputBlur}

@@ -15,7 +15,6 @@ import { useRecord } from '../useRecords';
 
 export type MemoEditorController = MemoDraftState & {
   hasInputFocus: boolean;
-  hasInvalidInput: boolean;
   isDeletedRemotely: boolean;
   changeField: (name: keyof MemoText, value: string) => void;
   handleInputFocus: () => void;
@@ -34,9 +33,11 @@ export function useMemoEditor(
   const { clock } = useServices();
   const { memos } = useStores().collections;
   const [draft] = useState(() => createMemoDraft(memos, clock, initialMemo));
-  const [hasInputFocus, setHasInputFocus] = useState(false);
-  const [isClosing, setIsClosing] = useState(false);
+  // An input that remounts loses its focus with no blur event.
+  const [focusedRevision, setFocusedRevision] = useState<number>();
   const state = useStore(draft.state);
+  const { revision } = state.inputDefaults;
+  const hasInputFocus = focusedRevision === revision;
   const storedVersion = useRecord(memos, state.savedVersion?.id);
   const { scheduleSave, flushSave } = useAutosave(draft.saveDraft);
   const deleteWithUndo = useDeleteWithUndo(memos);
@@ -47,9 +48,6 @@ export function useMemoEditor(
       draft.reloadDraft();
     }
   }, [draft, hasInputFocus, storedVersion]);
-
-  const hasInvalidInput =
-    !isClosing && Boolean(state.errors.title ?? state.errors.body);
 
   useEffect(
     () =>
@@ -62,36 +60,27 @@ export function useMemoEditor(
     [navigation, draft, flushSave, deleteWithUndo],
   );
 
-  // Navigates after the render that has cleared hasInvalidInput, so that no dialog asks.
-  useEffect(() => {
-    if (isClosing) {
-      navigation.goBack();
-    }
-  }, [navigation, isClosing]);
-
   return {
     ...state,
     hasInputFocus,
-    hasInvalidInput,
     isDeletedRemotely:
       isScreenFocused &&
-      !isClosing &&
       state.savedVersion !== undefined &&
       storedVersion === undefined,
     changeField(name, value) {
       draft.changeField(name, value);
       scheduleSave();
     },
-    handleInputFocus: () => setHasInputFocus(true),
+    handleInputFocus: () => setFocusedRevision(revision),
     handleInputBlur() {
       flushSave();
-      setHasInputFocus(false);
+      setFocusedRevision(undefined);
     },
     restoreMemo: draft.saveDraft,
     deleteMemo() {
       flushSave();
       draft.deleteMemo(deleteWithUndo);
-      setIsClosing(true);
+      navigation.goBack();
     },
   };
 }

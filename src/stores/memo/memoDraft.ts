@@ -9,9 +9,11 @@ import type { Memo, MemoText } from '../../types/memo';
 export type MemoDraftState = {
   /** The content of the inputs. */
   text: MemoText;
-  /** A field with an error is not saved. The other field still is. */
-  errors: Partial<MemoText>;
-  /** The version that the inputs were filled from. Undefined for a new memo. */
+  /** The inputs are uncontrolled, so they remount with `text` when `revision` changes. */
+  inputDefaults: { text: MemoText; revision: number };
+  /** Set while the latest change is one that exceeded its field's limit. */
+  refusal: { fieldName: keyof MemoText; message: string } | undefined;
+  /** The version that editing started from. Undefined for a new memo. */
   loadedVersion: Memo | undefined;
   /** The version that was last loaded or saved. */
   savedVersion: Memo | undefined;
@@ -20,8 +22,9 @@ export type MemoDraftState = {
 /** The state of one open editor. */
 type MemoDraft = {
   state: StoreApi<MemoDraftState>;
+  /** A change past the field's limit is reverted, so that `text` can always be saved. */
   changeField(name: keyof MemoText, value: string): void;
-  /** Writes the valid changes. It also restores a memo that was deleted meanwhile. */
+  /** Writes the changes. It also restores a memo that was deleted meanwhile. */
   saveDraft(): void;
   /** Loads a version that sync has stored, unless that would discard input. */
   reloadDraft(): void;
@@ -32,17 +35,24 @@ type MemoDraft = {
   deleteMemo(moveToTrash: (memo: Memo) => void): void;
 };
 
-function createInitialState(memo: Memo | undefined): MemoDraftState {
+function createInitialState(
+  memo: Memo | undefined,
+  revision = 0,
+): MemoDraftState {
+  const text = { title: memo?.title ?? '', body: memo?.body ?? '' };
   return {
-    text: { title: memo?.title ?? '', body: memo?.body ?? '' },
-    errors: {},
+    text,
+    inputDefaults: { text, revision },
+    refusal: undefined,
     loadedVersion: memo,
     savedVersion: memo,
   };
 }
 
 function isSameText(first: MemoText, second: MemoText): boolean {
-  return first.title === second.title && first.body === second.body;
+  return (
+    first.title.trim() === second.title.trim() && first.body === second.body
+  );
 }
 
 export function createMemoDraft(
@@ -51,8 +61,6 @@ export function createMemoDraft(
   initialMemo: Memo | undefined,
 ): MemoDraft {
   const state = createStore(() => createInitialState(initialMemo));
-  // Per field, the latest input that passed validation.
-  let validText = state.getState().text;
 
   function getStoredVersion(): Memo | undefined {
     const { savedVersion } = state.getState();
@@ -60,32 +68,34 @@ export function createMemoDraft(
   }
 
   function changeField(name: keyof MemoText, value: string): void {
-    const result = memoFormSchema.shape[name].safeParse(value);
-    if (result.success) {
-      validText = { ...validText, [name]: result.data };
+    const { text, inputDefaults } = state.getState();
+    const { error } = memoFormSchema.shape[name].safeParse(value);
+    // A memo from sync or a backup can already exceed the limit, and may be shortened.
+    if (error && value.length > text[name].length) {
+      state.setState({
+        inputDefaults: { text, revision: inputDefaults.revision + 1 },
+        refusal: { fieldName: name, message: error.issues[0].message },
+      });
+    } else {
+      state.setState({ text: { ...text, [name]: value }, refusal: undefined });
     }
-    state.setState(({ text, errors }) => ({
-      text: { ...text, [name]: value },
-      errors: { ...errors, [name]: result.error?.issues[0].message },
-    }));
   }
 
   function hasUnsavedChanges(): boolean {
-    const { savedVersion } = state.getState();
-    return savedVersion
-      ? !isSameText(validText, savedVersion)
-      : !isBlankMemo(validText);
+    const { text, savedVersion } = state.getState();
+    return savedVersion ? !isSameText(text, savedVersion) : !isBlankMemo(text);
   }
 
   function saveDraft(): void {
-    const { savedVersion } = state.getState();
+    const { text, savedVersion } = state.getState();
     const isDeleted = savedVersion && !getStoredVersion();
     if (hasUnsavedChanges() || isDeleted) {
+      const content = { title: text.title.trim(), body: text.body };
       state.setState({
         savedVersion: savedVersion
-          ? memos.saveEdit(savedVersion, validText)
+          ? memos.saveEdit(savedVersion, content)
           : memos.createRecord({
-              ...validText,
+              ...content,
               createdAt: clock.getWallTimeMs(),
             }),
       });
@@ -93,13 +103,12 @@ export function createMemoDraft(
   }
 
   function reloadDraft(): void {
-    const { savedVersion, errors } = state.getState();
+    const { savedVersion, inputDefaults } = state.getState();
     const stored = getStoredVersion();
     const isOutdated =
       stored && savedVersion && !isSameVersion(stored, savedVersion);
-    if (isOutdated && !hasUnsavedChanges() && !errors.title && !errors.body) {
-      state.setState(createInitialState(stored));
-      validText = state.getState().text;
+    if (isOutdated && !hasUnsavedChanges()) {
+      state.setState(createInitialState(stored, inputDefaults.revision + 1));
     }
   }
 
