@@ -10,12 +10,14 @@ import { TextInput, type TextInputHandle } from './TextInput';
 type SearchBarProps = {
   label: string;
   onChangeQuery: (query: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 };
 
 export function SearchBar({
   label,
   onChangeQuery,
+  onFocus,
   autoFocus,
 }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ export function SearchBar({
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
+        onFocus={onFocus}
         onChangeText={handleChangeText}
         style={styles.input}
       />

@@ -17,10 +17,11 @@ type MemoListProps = { memos: readonly Memo[] };
 export function MemoList({ memos }: MemoListProps): ReactElement {
   const { t } = useTranslation();
   const [typedQuery, setTypedQuery] = useState('');
+  const [shouldBuildIndex, setShouldBuildIndex] = useState(false);
   const [selectedMemo, setSelectedMemo] = useState<Memo>();
   const [extractionText, setExtractionText] = useState<string>();
   const query = useDeferredValue(typedQuery.trim());
-  const sections = useMemoSections(memos, query);
+  const sections = useMemoSections(memos, query, { shouldBuildIndex });
   const deleteWithUndo = useDeleteWithUndo(useStores().collections.memos);
 
   function getSectionTitle({ period, startMs }: MemoSection): string {
@@ -32,7 +33,11 @@ export function MemoList({ memos }: MemoListProps): ReactElement {
   return (
     <>
       <TopBar>
-        <SearchBar label={t('memo.search')} onChangeQuery={setTypedQuery} />
+        <SearchBar
+          label={t('memo.search')}
+          onFocus={() => setShouldBuildIndex(true)}
+          onChangeQuery={setTypedQuery}
+        />
       </TopBar>
       <ResultSectionList<Memo, MemoSection>
         hasAddButton

@@ -1,6 +1,7 @@
 import { difference, groupBy } from 'es-toolkit';
 import type { Language } from '../../i18n/resources';
 import type { Contact } from '../../types/contact';
+import { memoizeWeakly } from '../../utils/memoizeWeakly';
 import { createSortKey, getSectionTitle, SECTION_TITLES } from './collation';
 
 export type ContactSection = { title: string; data: readonly Contact[] };
@@ -10,19 +11,11 @@ type ContactGrouper = (
   language: Language,
 ) => ContactSection[];
 
-/** Records are immutable, so each one's key is computed once. */
-const sortKeys = new WeakMap<Contact, string>();
-
-function getSortKey(contact: Contact): string {
-  let sortKey = sortKeys.get(contact);
-  if (sortKey === undefined) {
-    const text = contact.reading || contact.name;
-    // The exact text and then the id break a tie.
-    sortKey = [createSortKey(text), text, contact.id].join('\n');
-    sortKeys.set(contact, sortKey);
-  }
-  return sortKey;
-}
+const getSortKey = memoizeWeakly((contact: Contact): string => {
+  const text = contact.reading || contact.name;
+  // The exact text and then the id break a tie.
+  return [createSortKey(text), text, contact.id].join('\n');
+});
 
 function compareContacts(first: Contact, second: Contact): number {
   return getSortKey(first) < getSortKey(second) ? -1 : 1;

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '../../utils/memoizeWeakly';
 import { extractPhoneDigits, parsePhoneFragment } from './phoneNumbers';
 
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
@@ -40,7 +41,11 @@ function containsTerm(entry: IndexEntry, term: SearchTerm): boolean {
   return entry.phoneDigits.includes(term.phoneDigits);
 }
 
-type RecordFilter<T> = (records: readonly T[], query: string) => readonly T[];
+export type RecordFilter<T> = {
+  (records: readonly T[], query: string): readonly T[];
+  /** Normalizes a record's text ahead of the first query, which would otherwise do so. */
+  indexRecord(record: T): void;
+};
 
 /**
  * Creates a filter that keeps the records containing every word of the query. A phone
@@ -50,21 +55,17 @@ type RecordFilter<T> = (records: readonly T[], query: string) => readonly T[];
 export function createRecordFilter<T extends object>(
   getText: (record: T) => string,
 ): RecordFilter<T> {
-  const index = new WeakMap<T, IndexEntry>();
+  const getIndexEntry = memoizeWeakly((record: T): IndexEntry => ({
+    text: normalizeSearchText(getText(record)),
+  }));
 
-  function getIndexEntry(record: T): IndexEntry {
-    let entry = index.get(record);
-    if (entry === undefined) {
-      entry = { text: normalizeSearchText(getText(record)) };
-      index.set(record, entry);
-    }
-    return entry;
-  }
-
-  return (records, query) =>
-    parseQuery(query).reduce(
+  function filterRecords(records: readonly T[], query: string): readonly T[] {
+    return parseQuery(query).reduce(
       (matches, term) =>
         matches.filter(record => containsTerm(getIndexEntry(record), term)),
       records,
     );
+  }
+
+  return Object.assign(filterRecords, { indexRecord: getIndexEntry });
 }

@@ -1,14 +1,12 @@
 import { difference } from 'es-toolkit';
 import type { RecordSummary } from '../../types/record';
-import { createRecordFilter } from './matcher';
+import { createRecordFilter, type RecordFilter } from './matcher';
 import { createRecencySorter, type DatedRecord } from './recency';
-
-type RankedSearch<T> = (records: readonly T[], query: string) => T[];
 
 /** Creates a search that returns title matches before other matches, each newest first. */
 export function createRankedSearch<T extends DatedRecord>(
   summarizeRecord: (record: T) => RecordSummary,
-): RankedSearch<T> {
+): RecordFilter<T> {
   const sortByRecency = createRecencySorter<T>();
   const filterByTitle = createRecordFilter<T>(
     record => summarizeRecord(record).title,
@@ -18,9 +16,16 @@ export function createRankedSearch<T extends DatedRecord>(
     return `${title}\n${body}`;
   });
 
-  return (records, query) => {
+  function searchRecords(records: readonly T[], query: string): T[] {
     const matches = filterByText(sortByRecency(records), query);
     const titleMatches = filterByTitle(matches, query);
     return titleMatches.concat(difference(matches, titleMatches));
-  };
+  }
+
+  function indexRecord(record: T): void {
+    filterByTitle.indexRecord(record);
+    filterByText.indexRecord(record);
+  }
+
+  return Object.assign(searchRecords, { indexRecord });
 }

@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { groupMemosByDate, type MemoSection } from '../../domain/memo/sections';
 import { formatMemoText } from '../../domain/memo/text';
 import { createRecordFilter } from '../../domain/search/matcher';
 import { createRecencySorter } from '../../domain/search/recency';
 import { getNextMidnightMs } from '../../domain/time/boundaries';
+import { startIndexing } from '../../stores/search/indexing';
 import type { Memo } from '../../types/memo';
 import { useLocale } from '../useLocale';
 import { useNow } from '../useNow';
@@ -15,10 +16,18 @@ const filterMemos = createRecordFilter<Memo>(formatMemoText);
 export function useMemoSections(
   memos: readonly Memo[],
   query: string,
+  { shouldBuildIndex }: { shouldBuildIndex: boolean },
 ): MemoSection[] {
   const { firstWeekday } = useLocale();
   const nowMs = useNow(getNextMidnightMs);
   const sortedMemos = sortByRecency(memos);
+  useEffect(
+    () =>
+      shouldBuildIndex
+        ? startIndexing(memos, filterMemos.indexRecord)
+        : undefined,
+    [memos, shouldBuildIndex],
+  );
   return useMemo(
     () =>
       groupMemosByDate(filterMemos(sortedMemos, query), nowMs, firstWeekday),

@@ -1,13 +1,8 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  LoadGate,
-  Screen,
-  SearchBar,
-  StateView,
-  TopBar,
-} from '../../components/common';
+import { LoadGate, Screen, SearchBar, TopBar } from '../../components/common';
 import { SearchResults } from '../../components/search/SearchResults';
+import { SearchStart } from '../../components/search/SearchStart';
 import { useStores } from '../../context/StoresContext';
 import { getSearchSources } from '../../stores/search/searchSources';
 
@@ -26,15 +21,7 @@ export function SearchScreen(): ReactElement {
         />
       </TopBar>
       <LoadGate sources={sources.map(source => source.collection)}>
-        {query === '' ? (
-          <StateView
-            icon="search"
-            title={t('search.emptyTitle')}
-            message={t('search.emptyMessage')}
-          />
-        ) : (
-          <SearchResults query={query} />
-        )}
+        {query === '' ? <SearchStart /> : <SearchResults query={query} />}
       </LoadGate>
     </Screen>
   );

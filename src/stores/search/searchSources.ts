@@ -24,6 +24,7 @@ type RecordOf<Name extends keyof Collections> = ReturnType<
 /** A collection whose definition has `summarizeRecord`. */
 type SearchSource = {
   collection: ReadableCollection<BaseRecord>;
+  indexRecord(record: BaseRecord): void;
   findRecords(query: string): BaseRecord[];
   summarizeRecord(record: BaseRecord): RecordSummary;
   getRoute(record: BaseRecord): Route;
@@ -104,6 +105,7 @@ function createSearchSource(
   return {
     collection,
     getRoute,
+    indexRecord: searchRecords.indexRecord,
     summarizeRecord(record) {
       const { title, body } = summarizeRecord(record);
       return { title, body: getSubtitle?.(record, collections) ?? body };
