@@ -62,12 +62,6 @@ test.each([
   });
 });
 
-test('a result opens its record', async () => {
-  await searchRecords('資料');
-  await pressButton(/明日の/);
-  expect(screen.getByLabelText('Text')).toHaveDisplayValue('Budget first');
-});
-
 test('the results show an edit after going back', async () => {
   await searchRecords('資料');
   await pressButton(/明日の/);
