@@ -19,6 +19,7 @@ import {
   createNotificationStore,
   type NotificationStore,
 } from './notification/notificationStore';
+import { createOcrStore, type OcrStore } from './ocr/ocrStore';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
 import { createPhotoStore, type PhotoStore } from './photo/photoStore';
 import { createPremiumStore, type PremiumStore } from './premium/premiumStore';
@@ -44,6 +45,7 @@ export interface Stores extends Pick<
   link: LinkStore;
   locale: LocaleStore;
   notification: NotificationStore;
+  ocr: OcrStore;
   permission: PermissionStore;
   photo: PhotoStore;
   premium: PremiumStore;
@@ -102,6 +104,7 @@ export function createStores(services: Services): Stores {
       permission,
       timer,
     }),
+    ocr: createOcrStore(context),
     photo: createPhotoStore(context),
     premium: createPremiumStore(context),
     schedule: createScheduleStore(context, permission),

@@ -10,11 +10,13 @@ type DiscardGuardProps = {
   hasUnsavedInput: boolean;
   title?: string;
   message?: string;
+  onDiscard?: () => void;
 };
 
 /** Asks before the user leaves a screen that has unsaved input. */
 export function DiscardGuard({
   hasUnsavedInput,
+  onDiscard,
   ...dialogTexts
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
@@ -28,7 +30,10 @@ export function DiscardGuard({
   return (
     <DiscardDialog
       {...dialogTexts}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClosed={() => setBlockedAction(undefined)}
     />
   );

@@ -31,7 +31,7 @@ export function ScanEditor({
   onStartScan,
 }: ScanEditorProps): ReactElement {
   const { t } = useTranslation();
-  const draft = useScanDraft(recognizedText);
+  const draft = useScanDraft(imagePath, recognizedText);
   const disabledReason = useExtractionDisabledReason(draft.text);
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   const [isExtracting, setIsExtracting] = useState(false);
@@ -77,7 +77,11 @@ export function ScanEditor({
       <ScanPanes imagePath={imagePath} bottomBar={!isKeyboardOpen && bottomBar}>
         <ScanTextInput draft={draft} hasToolbar={!isKeyboardOpen} />
       </ScanPanes>
-      <DiscardGuard {...discardTexts} hasUnsavedInput={draft.hasUnsavedText} />
+      <DiscardGuard
+        {...discardTexts}
+        hasUnsavedInput={draft.hasUnsavedText}
+        onDiscard={draft.discardDraft}
+      />
       {pendingSource && (
         <DiscardDialog
           {...discardTexts}

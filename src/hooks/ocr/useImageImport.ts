@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { TEMPORARY_DIRECTORY } from '../../services/files';
 import type { ImagePickResult } from '../../services/imagePicker';
+import { SCAN_DIRECTORY } from '../../stores/ocr/ocrStore';
 import type { ImageSource } from '../../types/ocr';
 import { getWriteFailure } from '../../utils/errors';
 import { showErrorToast } from '../../utils/toast';
@@ -25,7 +25,7 @@ export function useImageImport({
   const isPickerOpenRef = useRef(false);
 
   async function pickImage(source: ImageSource): Promise<ImagePickResult> {
-    const directory = TEMPORARY_DIRECTORY;
+    const directory = SCAN_DIRECTORY;
     if (source === 'library') {
       return imagePicker.pickImages({ directory, maxCount: 1 });
     }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../constants/time';
 import { useServices } from '../../context/ServicesContext';
+import { useStores } from '../../context/StoresContext';
 import type { ImageSource, Scan } from '../../types/ocr';
 import { showErrorToast } from '../../utils/toast';
 import { useImageImport } from './useImageImport';
@@ -17,20 +18,24 @@ type ScanController = {
 
 const RECOGNITION_TIMEOUT_MS = 60 * SECOND_MS;
 
+/** Starts with the unsaved scan of an earlier launch, so `ocr.state` must have loaded. */
 export function useScan(): ScanController {
   const { t } = useTranslation();
   const { files, permissions, textRecognizer } = useServices();
-  const [scan, setScan] = useState<Scan>();
+  const { ocr } = useStores();
+  const [scan, setScan] = useState<Scan | undefined>(() => {
+    const { unsavedScan } = ocr.state.getState();
+    return unsavedScan && { ...unsavedScan, status: 'recognized' };
+  });
   const currentImagePath = scan?.imagePath;
 
   useEffect(
     () => () => {
       if (currentImagePath) {
-        // A file that cannot be removed now is removed at the next launch.
-        files.removeFile(currentImagePath).catch(() => {});
+        ocr.releaseImage(currentImagePath);
       }
     },
-    [files, currentImagePath],
+    [ocr, currentImagePath],
   );
 
   async function readImage(imagePath: string): Promise<Scan> {
@@ -48,6 +53,7 @@ export function useScan(): ScanController {
   }
 
   function recognizeImage(imagePath: string): void {
+    ocr.clearUnsavedScan();
     setScan({ imagePath, status: 'recognizing' });
     void readImage(imagePath).then(setScan);
   }

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useStores } from '../../context/StoresContext';
 import { memoFormSchema } from '../../domain/memo/form';
-import type { Memo } from '../../types/memo';
+import { startLoading } from '../../storage/loader';
 import { showErrorToast } from '../../utils/toast';
 import { useRecordSaving } from '../extraction/useRecordSaving';
 
@@ -14,23 +15,44 @@ export type ScanDraft = {
   /** A second save updates the memo of the first. */
   saveAsMemo: () => void;
   markExtracted: () => void;
+  discardDraft: () => void;
 };
 
-/** The editable text of one scan. */
-export function useScanDraft(recognizedText: string): ScanDraft {
+/** The editable text of one scan. It is stored while it is unsaved, so that it survives a kill. */
+export function useScanDraft(
+  imagePath: string,
+  recognizedText: string,
+): ScanDraft {
+  const { collections, ocr } = useStores();
   const { saveMemo } = useRecordSaving();
   const [text, setText] = useState(recognizedText);
   const [savedText, setSavedText] = useState<string>();
   const [extractedText, setExtractedText] = useState<string>();
-  const savedMemoRef = useRef<Memo>(undefined);
+  const savedMemoRef = useRef(ocr.state.getState().unsavedScan?.savedMemo);
   const isBlank = text.trim() === '';
   const isSavedAsMemo = text === savedText;
+  const hasUnsavedText = !isBlank && !isSavedAsMemo && text !== extractedText;
+
+  useEffect(() => {
+    // The memo of an earlier launch can be updated only once it has loaded.
+    if (savedMemoRef.current) {
+      startLoading([collections.memos]);
+    }
+  }, [collections]);
+
+  useEffect(() => {
+    ocr.state.updateState({
+      unsavedScan: hasUnsavedText
+        ? { imagePath, text, savedMemo: savedMemoRef.current }
+        : undefined,
+    });
+  }, [ocr, hasUnsavedText, imagePath, text]);
 
   return {
     text,
     isBlank,
     isSavedAsMemo,
-    hasUnsavedText: !isBlank && !isSavedAsMemo && text !== extractedText,
+    hasUnsavedText,
     setText,
     saveAsMemo() {
       const result = memoFormSchema.safeParse({ title: '', body: text });
@@ -42,5 +64,6 @@ export function useScanDraft(recognizedText: string): ScanDraft {
       }
     },
     markExtracted: () => setExtractedText(text),
+    discardDraft: ocr.clearUnsavedScan,
   };
 }

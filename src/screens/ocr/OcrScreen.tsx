@@ -1,13 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingView, Screen } from '../../components/common';
+import { LoadGate, LoadingView, Screen } from '../../components/common';
 import { ScanEditor } from '../../components/ocr/ScanEditor';
 import { ScanFailure } from '../../components/ocr/ScanFailure';
 import { ScanPanes } from '../../components/ocr/ScanPanes';
 import { ScanStart } from '../../components/ocr/ScanStart';
+import { useStores } from '../../context/StoresContext';
 import { useScan } from '../../hooks/ocr/useScan';
 
 export function OcrScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { ocr } = useStores();
+  return (
+    <LoadGate sources={[ocr.state]} screenTitle={t('tools.ocr')}>
+      <LoadedScreen />
+    </LoadGate>
+  );
+}
+
+function LoadedScreen(): ReactElement {
   const { t } = useTranslation();
   const { scan, startScan, recognizeImage } = useScan();
 

@@ -118,6 +118,52 @@ describe('unsaved text', () => {
   });
 });
 
+describe('after a kill', () => {
+  const LAUNCH_OPTIONS = { link: '/ocr' };
+
+  test('the edited text is restored', async () => {
+    const app = await renderScannedText('Fire dri11');
+    await enterText('Scanned text', 'Fire drill');
+    await restartApp(app, LAUNCH_OPTIONS);
+    expect(screen.getByLabelText('Scanned text')).toHaveDisplayValue(
+      'Fire drill',
+    );
+  });
+
+  test('the image of unsaved text is kept', async () => {
+    const app = await renderScannedText('Fire drill');
+    const { services } = await restartApp(app);
+    expect(await services.files.listFiles('scans')).toHaveLength(1);
+  });
+
+  test('the image of saved text is removed', async () => {
+    const app = await renderScannedText('Fire drill');
+    await pressButton('Save as memo');
+    const { services } = await restartApp(app);
+    expect(await services.files.listFiles('scans')).toEqual([]);
+  });
+
+  test('discarded text is not restored', async () => {
+    const app = await renderScannedText('Fire drill');
+    await pressButton('Back');
+    await pressInModal('Discard');
+    await restartApp(app, LAUNCH_OPTIONS);
+    expect(screen.getByText('Turn paper into text')).toBeOnTheScreen();
+  });
+
+  test('saving a correction still updates the same memo', async () => {
+    const app = await renderScannedText('Fire dri11');
+    await pressButton('Save as memo');
+    await enterText('Scanned text', 'Fire drill');
+    const { stores } = await restartApp(app, LAUNCH_OPTIONS);
+    await pressButton('Save as memo');
+    await applyChange(stores.collections.memos.ensureLoaded);
+    expect(stores.collections.memos.getRecords()).toMatchObject([
+      { body: 'Fire drill' },
+    ]);
+  });
+});
+
 describe('scanning again', () => {
   async function retakePhoto() {
     await pressButton('Take a photo');
@@ -153,7 +199,7 @@ describe('scanning again', () => {
   test('the previous image is removed', async () => {
     const { services } = await renderScannedText('Page one');
     await retakePhoto();
-    expect(await services.files.listFiles('temporary')).toHaveLength(1);
+    expect(await services.files.listFiles('scans')).toHaveLength(1);
   });
 });
 
@@ -161,5 +207,5 @@ test('leaving the tool removes the image', async () => {
   const { services } = await renderScannedText('');
   await pressButton('Back');
   await finishAnimations();
-  expect(await services.files.listFiles('temporary')).toEqual([]);
+  expect(await services.files.listFiles('scans')).toEqual([]);
 });
