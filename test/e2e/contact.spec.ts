@@ -59,3 +59,14 @@ test('removing a phone row keeps the text of the next row', async ({
   await getButton(page, 'Remove phone number 1').tap();
   await expect(firstPhone).toHaveValue('119');
 });
+
+test('the focused note stays in view when the screen shrinks above a keyboard', async ({
+  page,
+}) => {
+  await openApp(page, { link: '/contact' });
+  await getButton(page, 'New contact').tap();
+  const note = page.getByLabel('Note', { exact: true });
+  await note.tap();
+  await page.setViewportSize({ ...VIEWPORTS.phone, height: 480 });
+  await expect(note).toBeInViewport({ ratio: 1 });
+});

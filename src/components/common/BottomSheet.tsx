@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { ModalController } from '../../hooks/useModal';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
@@ -72,12 +73,9 @@ export function BottomSheet({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FieldScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           children
         )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 
-type ScrollContentProps = ScrollViewProps & { hasAddButton?: boolean };
+type ScrollContentProps = FieldScrollViewProps & { hasAddButton?: boolean };
 
 export function ScrollContent({
   hasAddButton,
@@ -11,8 +11,7 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const contentStyle = useContentStyle({ hasAddButton });
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       {...props}
       contentContainerStyle={[contentStyle, contentContainerStyle]}
     />

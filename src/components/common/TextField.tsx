@@ -1,6 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
+import { FocusedFieldContext } from '../../context/FocusedFieldContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -21,8 +28,19 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setFocusedField(frameRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
+
   return (
-    <View style={styles.field}>
+    <View ref={frameRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <Text aria-hidden variant="label" weight="semibold">
           {label}
