@@ -3,11 +3,22 @@ import { normalizeEmail } from '../contact/normalization';
 
 const EMAIL_PATTERN = /\w[\w.%+'-]*@[\w-]+(?:\.[\w-]+)*/g;
 
-/** 10 to 15 digits that start with 0 or follow +, which no date, price or postal code does. */
-const PHONE_PATTERN =
-  /(?<!\d-?)(?:\+\d(?:[ ()-]{0,2}\d){9,14}|0(?:[()-]?\d){9,14})(?!\d)/g;
+/** The content of a character class. Text recognition returns any of these for a hyphen. */
+const HYPHENS = 'ー−\\u2010-\\u2015-';
+const PHONE_SEPARATORS = `[ ().・${HYPHENS}]*`;
 
-const PHONE_SEPARATORS = '[ ().・ー−\\u2010-\\u2015-]*';
+/** Digits that follow + or start with 0, and more of them than a date or a postal code has. */
+const PHONE_FORMATS = [
+  `\\+\\d(?:[ ()${HYPHENS}]{0,2}\\d){9,14}`,
+  `0(?:(?:\\) |[()${HYPHENS}])?\\d){9,14}`,
+  '0\\d{1,3} \\d{3,4} \\d{4}',
+];
+const PHONE_PATTERN = new RegExp(
+  `(?<!\\d[${HYPHENS}]?)(?:${PHONE_FORMATS.join('|')})(?!\\d)`,
+  'g',
+);
+
+const FULL_WIDTH_ASCII_PATTERN = /[！-～]+/g;
 
 export function findPhones(text: string): string[] {
   return text.normalize('NFKC').match(PHONE_PATTERN) ?? [];
@@ -45,11 +56,15 @@ export function removeUngroundedValues(
   text: string,
   sourceText: string,
 ): string {
-  return text
+  const halfWidthText = text.replace(FULL_WIDTH_ASCII_PATTERN, characters =>
+    characters.normalize('NFKC'),
+  );
+  const groundedText = halfWidthText
     .replace(EMAIL_PATTERN, email =>
       containsEmail(sourceText, email) ? email : '',
     )
     .replace(PHONE_PATTERN, phone =>
       containsPhone(sourceText, phone) ? phone : '',
     );
+  return groundedText === halfWidthText ? text : groundedText;
 }

@@ -116,6 +116,20 @@ describe('free text', () => {
   });
 
   test.each([
+    '０３－００００－９９９９',
+    '03ー0000ー9999',
+    '03 0000 9999',
+    'ｉｎｆｏ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+  ])('%s, which the source lacks, is removed from a note', note => {
+    expect(parseContact({ note }).contact.note).toBe('');
+  });
+
+  test('a full-width number that the source has is kept as written', () => {
+    const note = '（代表）０３－００００－００００';
+    expect(parseContact({ note }).contact.note).toBe(note);
+  });
+
+  test.each([
     '2027-01-08 10:00',
     '2027-01-08-2027-01-10',
     '〒060-0001',
@@ -148,4 +162,13 @@ describe('the other type', () => {
       emails: ['taro.mihon@example.com'],
     });
   });
+
+  test.each(['(03) 0000-0000', '０３ー００００ー００００'])(
+    'a memo proposal finds the number %s for its contact',
+    sourceText => {
+      expect(parseProposal(MEMO_JSON, sourceText).contact.phones).toEqual([
+        '03-0000-0000',
+      ]);
+    },
+  );
 });
