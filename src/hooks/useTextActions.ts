@@ -5,7 +5,8 @@ import { showErrorToast, showToast } from '../utils/toast';
 
 type TextActions = {
   copyText: (text: string) => void;
-  shareText: (text: string) => void;
+  /** On iOS it resolves when the share sheet closes. It never rejects. */
+  shareText: (text: string) => Promise<void>;
 };
 
 /** Copy and share, each with its toast. */
@@ -19,7 +20,7 @@ export function useTextActions(): TextActions {
         showToast(t('common.copied'));
       },
       shareText(text) {
-        sharing
+        return sharing
           .shareText(text)
           .catch(() => showErrorToast(t('common.shareFailed')));
       },

@@ -47,7 +47,6 @@ export const qr = defineStrings({
       openLink: 'Open link',
       saveMemo: 'Save as memo',
       saveBookmark: 'Add bookmark',
-      memoSaved: 'Saved to Memos',
       bookmarkExists: 'Already in your bookmarks',
     },
     history: {
@@ -63,7 +62,7 @@ export const qr = defineStrings({
     kinds: { scanned: '読み取り', created: '作成' },
     copyText: 'テキストをコピー',
     scan: {
-      hint: 'QRコードを枠に合わせます',
+      hint: 'QRコードを枠に合わせてください',
       torch: 'ライト',
       start: '読み取りを始める',
       requestTitle: 'QRコードを読み取る',
@@ -85,7 +84,7 @@ export const qr = defineStrings({
       tooLong:
         'QRコードに収まりません。半角英数字は2,331文字、日本語は777文字までです。',
       preview: {
-        blank: '入力すると、ここにコードが表示されます。',
+        blank: 'ここにコードが表示されます。',
         tooLong: '短くするとコードが表示されます。',
       },
     },
@@ -105,7 +104,6 @@ export const qr = defineStrings({
       openLink: 'リンクを開く',
       saveMemo: 'メモに保存',
       saveBookmark: 'ブックマーク',
-      memoSaved: 'メモに保存しました',
       bookmarkExists: 'すでにブックマークにあります',
     },
     history: {

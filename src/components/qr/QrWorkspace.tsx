@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { findCreatedEntry } from '../../domain/qr/history';
 import { useQrHistory } from '../../hooks/qr/useQrHistory';
 import { useSightings } from '../../hooks/qr/useSightings';
+import { useTextActions } from '../../hooks/useTextActions';
 import {
   DiscardGuard,
   Screen,
@@ -29,18 +30,23 @@ export function QrWorkspace({
 }: QrWorkspaceProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { shareText } = useTextActions();
   const { entries, addEntry, deleteEntry, clearHistory } = useQrHistory();
   const [tab, setTab] = useState<Tab>(initialEntryId ? 'history' : 'scan');
-  const getActions = useEntryActions(
-    tab === 'history' ? deleteEntry : undefined,
-  );
   const [draftText, setDraftText] = useState('');
   const [openEntry, setOpenEntry] = useState(() =>
     entries.find(entry => entry.id === initialEntryId),
   );
-  const { handleDetect, resumeScanning } = useSightings(content => {
-    haptics.playHaptic('success');
-    setOpenEntry(addEntry('scanned', content));
+  const { handleDetect, resumeScanning, pauseDuring } = useSightings(
+    content => {
+      haptics.playHaptic('success');
+      setOpenEntry(addEntry('scanned', content));
+    },
+  );
+  const getActions = useEntryActions({
+    // iOS cannot present a result while the share sheet is open.
+    onShare: content => pauseDuring(shareText(content)),
+    onDelete: tab === 'history' ? deleteEntry : undefined,
   });
 
   function handleSheetClosed(): void {

@@ -2,19 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { parseQrLink } from '../../domain/qr/link';
-import { useSaveContent } from '../../hooks/qr/useSaveContent';
+import { useRecordSaving } from '../../hooks/extraction/useRecordSaving';
+import { useSaveBookmark } from '../../hooks/qr/useSaveBookmark';
 import { useTextActions } from '../../hooks/useTextActions';
 import type { QrEntry } from '../../types/qr';
 import type { MenuAction } from '../common';
 
+type EntryCallbacks = {
+  onShare: (content: string) => void;
+  onDelete: ((entry: QrEntry) => void) | undefined;
+};
+
 /** Returns a function that lists an entry's actions, for its sheet and its row menu. */
-export function useEntryActions(
-  onDelete?: (entry: QrEntry) => void,
-): (entry: QrEntry) => MenuAction[] {
+export function useEntryActions({
+  onShare,
+  onDelete,
+}: EntryCallbacks): (entry: QrEntry) => MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { copyText, shareText } = useTextActions();
-  const { saveMemo, saveBookmark } = useSaveContent();
+  const { copyText } = useTextActions();
+  const { saveMemo } = useRecordSaving();
+  const saveBookmark = useSaveBookmark();
   return entry => {
     const link = parseQrLink(entry.content);
     return compact<MenuAction | undefined>([
@@ -31,12 +39,12 @@ export function useEntryActions(
       {
         icon: 'share-outline',
         label: t('common.share'),
-        onPress: () => shareText(entry.content),
+        onPress: () => onShare(entry.content),
       },
       {
         icon: 'document-text-outline',
         label: t('qr.entry.saveMemo'),
-        onPress: () => saveMemo(entry.content),
+        onPress: () => saveMemo({ title: '', body: entry.content }),
       },
       link && {
         icon: 'bookmark-outline',

@@ -5,6 +5,8 @@ import { refreshSightings, type Sightings } from '../../domain/qr/sightings';
 type SightingController = {
   handleDetect: (contents: string[]) => void;
   resumeScanning: () => void;
+  /** Reports no code until `task`, which must not reject, has resolved. */
+  pauseDuring: (task: Promise<void>) => Promise<void>;
 };
 
 /**
@@ -18,13 +20,16 @@ export function useSightings(
   const sightingsRef = useRef<Sightings>(new Map());
   // A ref, because the next frame can arrive before React renders the result.
   const shownContentRef = useRef<string>(undefined);
+  const isPausedRef = useRef(false);
 
   function handleDetect(contents: string[]): void {
     const nowMs = clock.getWallTimeMs();
     const sightings = refreshSightings(sightingsRef.current, contents, nowMs);
     sightingsRef.current = sightings;
     const newContent = contents.find(content => !sightings.has(content));
-    if (newContent !== undefined && shownContentRef.current === undefined) {
+    const isScanning =
+      shownContentRef.current === undefined && !isPausedRef.current;
+    if (newContent !== undefined && isScanning) {
       shownContentRef.current = newContent;
       onScan(newContent);
     }
@@ -38,5 +43,11 @@ export function useSightings(
     }
   }
 
-  return { handleDetect, resumeScanning };
+  async function pauseDuring(task: Promise<void>): Promise<void> {
+    isPausedRef.current = true;
+    await task;
+    isPausedRef.current = false;
+  }
+
+  return { handleDetect, resumeScanning, pauseDuring };
 }

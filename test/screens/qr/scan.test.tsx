@@ -120,6 +120,23 @@ describe('sightings', () => {
     expect(getHistory(app)).toEqual([['scanned', 'first']]);
   });
 
+  test('a second code waits while the share sheet is open', async () => {
+    const app = await scanCodes('first', 'second');
+    jest
+      .spyOn(app.services.sharing, 'shareText')
+      .mockReturnValue(new Promise(() => {}));
+    await pressInModal('Share');
+    await advanceClock(500);
+    expect(getHistory(app)).toEqual([['scanned', 'first']]);
+  });
+
+  test('scanning resumes once the share sheet closes', async () => {
+    await scanCodes('first', 'second');
+    await pressInModal('Share');
+    await advanceClock(500);
+    expect(screen.getByText('second')).toBeOnTheScreen();
+  });
+
   test('a second code is shown once the first result closes', async () => {
     await scanCodes('first', 'second');
     await pressInModal('Close');
