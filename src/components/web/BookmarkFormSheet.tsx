@@ -32,16 +32,16 @@ export function BookmarkFormSheet({
   const controller = useFormSheet(form, { onSubmit: saveBookmark, onClosed });
 
   function saveBookmark(fields: BookmarkFields): void {
-    if (bookmark) {
-      bookmarks.saveEdit(bookmark, {
-        ...fields,
-        title: getBookmarkTitle(fields),
-      });
-    } else {
+    if (!bookmark) {
       bookmarks.createRecord(
         createBookmarkContent(bookmarks.getRecords(), fields),
       );
       showToast(t('web.bookmarkAdded'));
+    } else if (controller.isDirty || !bookmarks.getRecord(bookmark.id)) {
+      bookmarks.saveEdit(bookmark, {
+        ...fields,
+        title: getBookmarkTitle(fields),
+      });
     }
   }
 

@@ -90,6 +90,16 @@ describe('changing', () => {
     expect(screen.getByText('Diary')).toBeOnTheScreen();
   });
 
+  test('saving an untouched form keeps a change that sync made meanwhile', async () => {
+    const { bookmarks } = await renderBookmarks();
+    await chooseJournalAction('Edit bookmark');
+    await applyChange(() =>
+      bookmarks.updateRecord('Journal', { title: 'Diary' }),
+    );
+    await pressInModal('Save');
+    expect(bookmarks.getRecord('Journal').title).toBe('Diary');
+  });
+
   test('a deleted bookmark leaves the list', async () => {
     await renderBookmarks();
     await chooseJournalAction('Delete bookmark');

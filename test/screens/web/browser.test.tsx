@@ -40,6 +40,14 @@ function queryHeading(name) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('navigation', () => {
+  test('the header shortens a long host at its start, so that the site stays visible', async () => {
+    await openJournal('https://bank.example.com.sign-in.example.net/');
+    expect(queryHeading('bank.example.com.sign-in.example.net')).toHaveProp(
+      'ellipsizeMode',
+      'head',
+    );
+  });
+
   test('the header shows the host of the current page', async () => {
     await openJournal();
     await followLink('Back issues');
