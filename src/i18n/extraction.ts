@@ -40,7 +40,7 @@ export const extraction = defineStrings({
       tooLong: 'AI抽出は{{maxLength, number}}文字まで使えます。',
     },
     progress: '連絡先やメモの下書きを作成中…',
-    privacy: '文章が端末の外に送られることはありません。',
+    privacy: '文章は端末の外に送られません。',
     failedTitle: '抽出できませんでした',
     failures: {
       unusable: '下書きを作れませんでした。文章はそのままです。',

@@ -40,11 +40,11 @@ export const ocr = defineStrings({
     noTextTitle: '文字が見つかりません',
     noTextMessage: '明るい所で近づいて撮ってください。',
     failedTitle: '画像を読み取れませんでした',
-    failedMessage: 'もう一度試すか、別の画像をお使いください。',
+    failedMessage: '再試行するか、別の画像をお選びください。',
     text: '読み取ったテキスト',
     saveAsMemo: 'メモに保存',
     saved: '保存済み',
-    discardTitle: 'テキストを破棄しますか？',
+    discardTitle: '内容を破棄しますか？',
     discardMessage: '読み取ったテキストはまだ保存されていません。',
   },
 });

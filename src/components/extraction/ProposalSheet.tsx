@@ -6,6 +6,7 @@ import { memoFormSchema } from '../../domain/memo/form';
 import { useContactForm } from '../../hooks/contact/useContactForm';
 import { useRecordSaving } from '../../hooks/extraction/useRecordSaving';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Proposal, ProposalType } from '../../types/extraction';
 import { Banner, FormSheet, FormTextField, SegmentedControl } from '../common';
 import { ContactFields } from '../contact/ContactFields';
@@ -27,6 +28,7 @@ export function ProposalSheet({
 }: ProposalSheetProps): ReactElement {
   const { t } = useTranslation();
   const { saveContact, saveMemo } = useRecordSaving();
+  const isLandscape = useIsLandscape();
   const [type, setType] = useState(proposal.type);
   const contactForm = useContactForm(proposal.contact);
   const memoForm = useForm({
@@ -71,7 +73,7 @@ export function ProposalSheet({
         <Banner icon="alert-circle" message={t('extraction.droppedValues')} />
       )}
       {type === 'contact' ? (
-        <ContactFields form={contactForm} />
+        <ContactFields form={contactForm} hasTwoColumns={isLandscape} />
       ) : (
         <>
           <FormTextField

@@ -52,14 +52,14 @@ export function EntrySheet({
           {formatEntrySubtitle(entry)}
         </Text>
       </Card>
+      {hasImage && !findContentProblem(entry.content) && (
+        <EntryImage content={entry.content} />
+      )}
       <View style={styles.actions}>
         {otherActions.map(action => (
           <ActionTile key={action.label} {...action} />
         ))}
       </View>
-      {hasImage && !findContentProblem(entry.content) && (
-        <EntryImage content={entry.content} />
-      )}
     </BottomSheet>
   );
 }

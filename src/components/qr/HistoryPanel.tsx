@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { accents } from '../../constants/theme';
+import { parseQrLink } from '../../domain/qr/link';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import type { QrEntry } from '../../types/qr';
 import { truncateText } from '../../utils/text';
@@ -55,7 +56,10 @@ export function HistoryPanel({
       />
       {selectedEntry && (
         <ActionSheet
-          title={truncateText(selectedEntry.content)}
+          title={
+            parseQrLink(selectedEntry.content)?.hostName ??
+            truncateText(selectedEntry.content)
+          }
           actions={getActions(selectedEntry)}
           onClosed={() => setSelectedEntry(undefined)}
         />

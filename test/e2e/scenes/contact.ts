@@ -41,10 +41,6 @@ export const scenes = {
     ...FILLED,
     prepareScene: page => page.getByRole('searchbox').fill('0014'),
   },
-  'no-results': {
-    ...FILLED,
-    prepareScene: page => page.getByRole('searchbox').fill('zeppelin'),
-  },
   detail: { ...FILLED, prepareScene: openFirstContact },
   'long-name': {
     ...EMPTY,

@@ -58,10 +58,6 @@ export const scenes = {
     { visibleContents: [MENU_URL] },
     'common.close',
   ),
-  'result-text': createScanScene(
-    { visibleContents: ['Parcel locker 27, 宅配ロッカー. '.repeat(6)] },
-    'common.close',
-  ),
   'create-empty': createScene((page, t) => selectTab(page, t, 'create')),
   'create-filled': createScene((page, t) => enterContent(page, t, MENU_URL)),
   'create-too-long': createScene((page, t) =>

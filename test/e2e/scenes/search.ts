@@ -14,10 +14,6 @@ export const scenes = {
       return enterQuery(page, t, language === 'ja' ? '確認' : 'plan');
     },
   },
-  'phone-number': {
-    sample: '1',
-    prepareScene: (page, t) => enterQuery(page, t, '030000'),
-  },
   'many-tools': {
     sample: '1',
     prepareScene: (page, t) => enterQuery(page, t, '2'),

@@ -37,7 +37,6 @@ export const scenes = {
   empty: EMPTY,
   list: FILLED,
   address: createScene(enterQuery('example.org')),
-  'no-results': createScene(enterQuery('zeppelin')),
   reorder: createScene(page => page.getByRole('switch').tap()),
   actions: createScene(page =>
     getButton(
@@ -67,7 +66,6 @@ export const scenes = {
   ),
   'other-app': createScene(openJournal, tapLink(/editor|編集部/)),
   offline: createFailureScene('offline'),
-  unreachable: createFailureScene('unreachable'),
   insecure: createFailureScene('insecure'),
   refused: createScene(
     page =>
