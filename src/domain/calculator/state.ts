@@ -51,9 +51,14 @@ function getTokensBeforeOperator({
 
 function applyEquals(state: CalculatorState): CalculatorState {
   const tokens = completeTokens(state.tokens);
-  return state.outcome || !hasOperation(tokens)
-    ? state
-    : { tokens, outcome: evaluateTokens(tokens) };
+  if (state.outcome || tokens.length === 0) {
+    return state;
+  }
+  const outcome = evaluateTokens(tokens);
+  // A lone number is no calculation for the history, but the next digit replaces it.
+  return 'result' in outcome && !hasOperation(tokens)
+    ? { tokens: appendResult([], outcome.result) }
+    : { tokens, outcome };
 }
 
 export function applyKey(
