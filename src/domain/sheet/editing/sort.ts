@@ -5,6 +5,7 @@ import {
   isNumberValue,
   type CellValue,
 } from '../values/cellValue';
+import type { ValidValue } from '../values/coercion';
 import { compareValues } from '../values/comparison';
 import {
   readCell,
@@ -59,6 +60,13 @@ export function detectHeader(
   );
 }
 
+/** Text is in dictionary order: é sorts with e, and katakana with hiragana. */
+function compareAscending(first: ValidValue, second: ValidValue): number {
+  return typeof first === 'string' && typeof second === 'string'
+    ? first.localeCompare(second, 'ja')
+    : compareValues(first, second);
+}
+
 /** Blanks and errors come last in both directions. */
 function compareKeys(
   first: CellValue,
@@ -72,8 +80,8 @@ function compareKeys(
     return Number(isFirstMissing) - Number(isSecondMissing);
   }
   return isDescending
-    ? compareValues(second, first)
-    : compareValues(first, second);
+    ? compareAscending(second, first)
+    : compareAscending(first, second);
 }
 
 /** As in Excel, a formula moves as a copy would. Equal rows keep their order. */

@@ -38,6 +38,13 @@ test('numbers sort by value and before text', () => {
   });
 });
 
+test.each([
+  ['Éclair', 'Fig'],
+  ['アイス', 'りんご'],
+])('%s sorts before %s', (earlier, later) => {
+  expect(sortCells({ A1: later, A2: earlier }, 'A1:A2').A1).toBe(earlier);
+});
+
 test('blanks stay last in descending order', () => {
   expect(
     sortCells({ A2: '1', A3: '2' }, 'A1:A3', { isDescending: true }),
