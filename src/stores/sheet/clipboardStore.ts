@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CellRange } from '../../domain/formula/grid';
 import {
   createClip,
+  getMovedRange,
   moveCells,
   pasteClip,
   pasteText,
@@ -30,6 +31,22 @@ export function createClipboardStore(
   let clip: Clip | undefined;
   history.subscribe(() => clipboardState.setState(UNMARKED_STATE));
 
+  function pasteCells(pastedClip: Clip): void {
+    const target = selection.getState();
+    if (!clipboardState.getState().isCut) {
+      applyEdit(content => pasteClip(content, target, pastedClip));
+    } else if (
+      applyEdit(content => moveCells(content, target, pastedClip.range))
+    ) {
+      // A further paste copies the cells from where they are now.
+      clip = {
+        ...pastedClip,
+        source: getContent(),
+        range: getMovedRange(target, pastedClip.range),
+      };
+    }
+  }
+
   return {
     clipboardState,
 
@@ -42,14 +59,11 @@ export function createClipboardStore(
     async pasteIntoSelection() {
       // An unreadable clipboard is reported like an empty one.
       const text = await clipboard.getText().catch(() => '');
-      applyEdit((content, range) => {
-        if (text !== clip?.text) {
-          return pasteText(content, range, text);
-        }
-        return clipboardState.getState().isCut
-          ? moveCells(content, range, clip.range)
-          : pasteClip(content, range, clip);
-      });
+      if (text === clip?.text) {
+        pasteCells(clip);
+      } else {
+        applyEdit((content, range) => pasteText(content, range, text));
+      }
     },
   };
 }

@@ -66,6 +66,14 @@ test('text copied later in another app is pasted in place of copied cells', asyn
   expect(getCell('B1')).toHaveTextContent('300');
 });
 
+test('a double tap on Paste keeps the references of a cut formula', async () => {
+  await renderSheetEditor({ A1: '=C1', C1: '5' });
+  await chooseAction('More cell actions', 'Cut');
+  await activateCell('B2');
+  await pressLabels('Paste', 'Paste');
+  expect(getCell('B2')).toHaveTextContent('5');
+});
+
 test('a cut cell is emptied when it is pasted', async () => {
   await renderSheetEditor({ A1: 'Pen' });
   await chooseAction('More cell actions', 'Cut');

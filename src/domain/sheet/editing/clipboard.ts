@@ -125,13 +125,21 @@ export function pasteClip(
   return writeWithinGrid(content, writes);
 }
 
+/** Where the cells of `range` go when they are cut and then pasted into `selection`. */
+export function getMovedRange(
+  selection: CellRange,
+  range: CellRange,
+): CellRange {
+  return getClipTargetRange(createRange(getTopLeft(selection)), range);
+}
+
 /** Completes a cut. Formulas anywhere in the sheet follow the moved cells. */
 export function moveCells(
   content: SheetContent,
   selection: CellRange,
   range: CellRange,
 ): SheetContent {
-  const target = getClipTargetRange(createRange(getTopLeft(selection)), range);
+  const target = getMovedRange(selection, range);
   const redirected = {
     ...content,
     cells: mapValues(content.cells, input =>
