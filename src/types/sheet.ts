@@ -1,3 +1,4 @@
+import { isPlainObject, isString } from 'es-toolkit';
 import { z } from 'zod';
 import { syncedRecordSchema } from './record';
 
@@ -8,6 +9,11 @@ export type CellRef = string;
 
 /** The raw input of each cell. */
 export type Cells = Record<CellRef, string>;
+
+/** `z.record` would parse and copy each of up to 2,600 entries whenever the list loads. */
+const cellsSchema = z.custom<Cells>(
+  cells => isPlainObject(cells) && Object.values(cells).every(isString),
+);
 
 const cellFormatSchema = z.object({
   /** Without it, a number has the format that was typed or that its formula inherits. */
@@ -26,7 +32,7 @@ export type CellFormats = Record<CellRef, CellFormat>;
 
 export const sheetSchema = syncedRecordSchema.extend({
   name: z.string(),
-  cells: z.record(z.string(), z.string()),
+  cells: cellsSchema,
   cellFormats: z.record(z.string(), cellFormatSchema),
   /** In points, by column name. A missing column has the default width. */
   columnWidths: z.record(z.string(), z.number().positive()),

@@ -1,5 +1,12 @@
 import { clamp, isEqual } from 'es-toolkit';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import {
   useAnimatedReaction,
@@ -54,6 +61,8 @@ function useMountedRange(
   // The window's size, so that opening the keypad unmounts nothing.
   const { width, height } = useWindowDimensions();
   const [step, setStep] = useState<Point>({ x: 0, y: 0 });
+  // The first paint mounts only what is visible.
+  const trailingStepCount = useDeferredValue(2, 0);
   useAnimatedReaction(
     () => ({
       x: Math.floor(scrollX.get() / MOUNT_STEP),
@@ -74,8 +83,8 @@ function useMountedRange(
       y: (step.y - 1) * MOUNT_STEP,
     }),
     getNearestCell(columnOffsets, {
-      x: (step.x + 2) * MOUNT_STEP + width,
-      y: (step.y + 2) * MOUNT_STEP + height,
+      x: (step.x + trailingStepCount) * MOUNT_STEP + width,
+      y: (step.y + trailingStepCount) * MOUNT_STEP + height,
     }),
   );
 }
