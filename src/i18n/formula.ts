@@ -56,6 +56,7 @@ export const formula = defineStrings({
         'The formula in {{cellRef}} combines ranges of different sizes.',
       syntax:
         'The formula in {{cellRef}} is unfinished or mistyped. Check its brackets, quotes and signs.',
+      unquotedTime: 'Put the time in {{cellRef}} in quotes, as in "1:00".',
       argumentCount:
         '{{subject}} in {{cellRef}} has too many or too few values.',
       tooDeep:
@@ -119,6 +120,8 @@ export const formula = defineStrings({
         '{{cellRef}}の数式が、大きさの違う範囲どうしを計算しています。',
       syntax:
         '{{cellRef}}の数式が途中か、書き方に誤りがあります。かっこ、引用符、記号を確認してください。',
+      unquotedTime:
+        '{{cellRef}}の数式の時刻は、"1:00"のように引用符で囲んでください。',
       argumentCount: '{{cellRef}}の{{subject}}は、引数の数が正しくありません。',
       tooDeep:
         '{{cellRef}}の数式は、かっこの入れ子が{{maxDepth}}段を超えています。',

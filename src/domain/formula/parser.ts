@@ -1,13 +1,16 @@
 import type { AstNode, BinaryOperator, OperationStep } from './ast';
 import { isRepresentable, parseDecimal } from './decimal';
 import type { CellRange } from './grid';
-import { parseRange } from './reference';
+import { parseReferencedRange } from './reference';
 import { tokenizeFormula, type Token } from './tokenizer';
 
 /** Parentheses and function calls count alike. */
 export const MAX_NESTING_DEPTH = 50;
 
-type ParseFailure = 'syntax' | 'tooDeep';
+/** No row number starts with 0, so `9:00` or `0:45` is a time and not a range of rows. */
+const TIME_PATTERN = /^(?:\d+:0\d|0\d?:\d\d)$/;
+
+type ParseFailure = 'syntax' | 'unquotedTime' | 'tooDeep';
 
 /** A reference inside the grid, with its offsets in the source. */
 type SourceReference = { range: CellRange; start: number; end: number };
@@ -141,11 +144,12 @@ function createNumberNode(literal: string): AstNode {
     : { type: 'error', code: '#NUM' };
 }
 
-function addReference(
-  { references }: Cursor,
-  { text, start, end }: Token,
-): AstNode {
-  const range = parseRange(text);
+function addReference(cursor: Cursor, { text, start, end }: Token): AstNode {
+  if (TIME_PATTERN.test(text)) {
+    throw new ParseError('unquotedTime', cursor);
+  }
+  const { references } = cursor;
+  const range = parseReferencedRange(text);
   if (!range) {
     return { type: 'outsideGrid', text };
   }
@@ -177,9 +181,18 @@ function parsePrimary(cursor: Cursor): AstNode {
   throw new ParseError('syntax', cursor);
 }
 
+/** Only before a bracket, as in `--(A1:A9>0)`: elsewhere the dash may stand for one minus. */
+function acceptDoubleMinus(cursor: Cursor): boolean {
+  return (
+    cursor.symbol === '--' &&
+    cursor.tokens[cursor.index + 1]?.text === '(' &&
+    acceptSymbol(cursor, '--')
+  );
+}
+
 /** A primary expression with its leading signs and trailing percent signs. */
 function parseOperand(cursor: Cursor): AstNode {
-  let minusCount = 0;
+  let minusCount = acceptDoubleMinus(cursor) ? 2 : 0;
   while (cursor.symbol === '-' || cursor.symbol === '+') {
     minusCount += cursor.symbol === '-' ? 1 : 0;
     advanceCursor(cursor);

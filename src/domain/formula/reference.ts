@@ -76,15 +76,33 @@ export function parseReference(text: string): Reference {
   };
 }
 
-/** The cells of a reference token, or undefined when they are not all in the grid. */
-export function parseRange(text: string): CellRange | undefined {
+/**
+ * Undefined when `reference` starts outside the grid. A range that only ends
+ * outside it, such as `B2:B1000`, is clamped.
+ */
+export function getReferencedRange({
+  from,
+  to,
+}: Reference): CellRange | undefined {
+  const { top, left, bottom, right } = createRange(from, to);
+  return isInGrid({ rowIndex: top, columnIndex: left })
+    ? {
+        top,
+        left,
+        bottom: Math.min(bottom, LAST_POSITION.rowIndex),
+        right: Math.min(right, LAST_POSITION.columnIndex),
+      }
+    : undefined;
+}
+
+/** `text` is the text of a reference token. */
+export function parseReferencedRange(text: string): CellRange | undefined {
   // Most references are a plain `A1`, which needs no more than this.
   const position = parseCellRef(text);
   if (isInGrid(position)) {
     return createRange(position, position);
   }
-  const { from, to } = parseReference(text);
-  return isInGrid(from) && isInGrid(to) ? createRange(from, to) : undefined;
+  return getReferencedRange(parseReference(text));
 }
 
 function formatCorner(

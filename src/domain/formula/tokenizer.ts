@@ -53,6 +53,17 @@ const OTHER_RULES: TokenRule[] = [
 const NUMERIC_CHARACTERS = new Set('0123456789.');
 const SINGLE_SYMBOLS = new Set('=+-*/^%&(),:;{}');
 
+/** What phone keyboards type for a symbol. Smart punctuation turns `--` into a dash. */
+const SYMBOL_ALIASES = new Map([
+  ['≤', '<='],
+  ['≦', '<='],
+  ['≥', '>='],
+  ['≧', '>='],
+  ['≠', '<>'],
+  ['、', ','],
+  ['—', '--'],
+]);
+
 function readMatch(
   pattern: RegExp,
   source: string,
@@ -117,6 +128,10 @@ function readToken(
     if (text) {
       return { type, text, start, end: start + text.length };
     }
+  }
+  const symbol = SYMBOL_ALIASES.get(character);
+  if (symbol) {
+    return { type: 'symbol', text: symbol, start, end: start + 1 };
   }
   return character.trim() === ''
     ? undefined

@@ -13,6 +13,7 @@ import {
   writeInput,
   type SheetContent,
 } from '../../domain/sheet/editing/content';
+import { completeDate } from '../../domain/sheet/editing/dateCompletion';
 import {
   closeParentheses,
   createDraft,
@@ -24,6 +25,7 @@ import {
 } from '../../domain/sheet/editing/draftReferences';
 import { getTopLeft } from '../../domain/sheet/editing/ranges';
 import { findLimitViolation } from '../../domain/sheet/editing/refusal';
+import type { Services } from '../../services';
 import type { DocumentStore } from './documentStore';
 
 type InputMode = 'keypad' | 'keyboard';
@@ -78,11 +80,10 @@ function getInputMode(input: string): InputMode {
   return isTextInput(input) ? 'keyboard' : 'keypad';
 }
 
-export function createDraftStore({
-  selection,
-  getContent,
-  applyEdit,
-}: DocumentStore): DraftStore {
+export function createDraftStore(
+  { selection, getContent, applyEdit }: DocumentStore,
+  { clock, device }: Pick<Services, 'clock' | 'device'>,
+): DraftStore {
   const draftState = createStore<DraftState>(() => ({
     draft: undefined,
     isTouched: false,
@@ -94,10 +95,17 @@ export function createDraftStore({
     return getTopLeft(selection.getState());
   }
 
+  function completeInput(text: string): string {
+    return completeDate(closeParentheses(text), {
+      region: device.getRegion(),
+      currentYear: new Date(clock.getWallTimeMs()).getFullYear(),
+    });
+  }
+
   function writeDraft(content: SheetContent): SheetContent {
     const { draft, isTouched } = draftState.getState();
     return draft && isTouched && draft.text !== '='
-      ? writeInput(content, [getPosition()], closeParentheses(draft.text))
+      ? writeInput(content, [getPosition()], completeInput(draft.text))
       : content;
   }
 

@@ -32,10 +32,14 @@ export type SheetEditor = DocumentStore &
 
 export function createSheetEditor(
   content: SheetContent,
-  { clock, clipboard }: Pick<Services, 'clock' | 'clipboard'>,
+  {
+    clock,
+    clipboard,
+    device,
+  }: Pick<Services, 'clock' | 'clipboard' | 'device'>,
 ): SheetEditor {
   const documentStore = createDocumentStore(content, clock);
-  const draftStore = createDraftStore(documentStore);
+  const draftStore = createDraftStore(documentStore, { clock, device });
   const { selection } = documentStore;
   const { draftState } = draftStore;
 

@@ -1,6 +1,6 @@
 import {
   formatReference,
-  parseRange,
+  parseReferencedRange,
   parseReference,
 } from '../../../src/domain/formula/reference';
 import { tokenizeFormula } from '../../../src/domain/formula/tokenizer';
@@ -44,6 +44,6 @@ test.each([
   ['B:B', { top: 0, left: 1, bottom: 99, right: 1 }],
   ['2:2', { top: 1, left: 0, bottom: 1, right: 25 }],
   ['A0', undefined],
-])('parseRange reads %s as %j', (text, expected) => {
-  expect(parseRange(text)).toEqual(expected);
+])('parseReferencedRange reads %s as %j', (text, expected) => {
+  expect(parseReferencedRange(text)).toEqual(expected);
 });

@@ -98,3 +98,26 @@ describe('payments and statistics', () => {
     expect(evaluateToText(formula, CELLS)).toBe(expected);
   });
 });
+
+describe('a range may end outside the grid, but not start there', () => {
+  test.each([
+    ['=SUM(A2:A1000)', '90'],
+    ['=SUM(A2:AZ2)', '22'],
+    ['=SUM(A101:A200)', '#REF'],
+    ['=SUM(A0:A4)', '#REF'],
+  ])('%s is %j', (formula, expected) => {
+    expect(evaluateToText(formula, CELLS)).toBe(expected);
+  });
+});
+
+describe('a criterion joined to a recurring fraction matches that fraction', () => {
+  test.each([
+    ['=COUNTIF(A1:A2,">="&A1)', '2'],
+    ['=COUNTIF(A1:A2,"<>"&A1)', '1'],
+    ['=COUNTIF(B1,">"&B1)', '0'],
+  ])('%s is %j', (formula, expected) => {
+    expect(
+      evaluateToText(formula, { A1: '9:20', A2: '10:00', B1: '=1/3' }),
+    ).toBe(expected);
+  });
+});

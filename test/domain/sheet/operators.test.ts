@@ -114,3 +114,17 @@ describe('operators and functions apply to each element of a range', () => {
     expect(evaluateToText(formula, CELLS)).toBe(expected);
   });
 });
+
+describe('symbols that phone keyboards type', () => {
+  test.each([
+    ['=A1≧10', 'TRUE'],
+    ['=A1≤9', 'FALSE'],
+    ['=A1≠10', 'FALSE'],
+    ['=SUM(A1、A2)', '30'],
+    ['=SUMPRODUCT(—(A1:A4>15))', '3'],
+    ['=—A1', '#ERROR'],
+    ['=A2—(A1)', '#ERROR'],
+  ])('%s is %j', (formula, expected) => {
+    expect(evaluateToText(formula, CELLS)).toBe(expected);
+  });
+});

@@ -1,8 +1,6 @@
 import { range as listIndexes } from 'es-toolkit';
 import {
   COLUMN_COUNT,
-  createRange,
-  isInGrid,
   isSingleCell,
   ROW_COUNT,
   type CellPosition,
@@ -10,7 +8,7 @@ import {
 } from '../../formula/grid';
 import {
   formatReference,
-  parseReference,
+  parseReferencedRange,
   type Reference,
 } from '../../formula/reference';
 import { tokenizeFormula } from '../../formula/tokenizer';
@@ -110,17 +108,9 @@ export function formatRange(range: CellRange): string {
   });
 }
 
-/** Returns undefined when `reference` reaches outside the grid. */
-export function getReferencedRange({
-  from,
-  to,
-}: Reference): CellRange | undefined {
-  return isInGrid(from) && isInGrid(to) ? createRange(from, to) : undefined;
-}
-
 export function parseRange(text: string): CellRange | undefined {
   const tokens = tokenizeFormula(text);
   return tokens.length === 1 && tokens[0].type === 'reference'
-    ? getReferencedRange(parseReference(tokens[0].text))
+    ? parseReferencedRange(tokens[0].text)
     : undefined;
 }

@@ -6,13 +6,13 @@ import {
 } from '../../formula/grid';
 import {
   formatReference,
+  getReferencedRange,
   parseReference,
   type Reference,
   type ReferenceCorner,
 } from '../../formula/reference';
 import { tokenizeFormula } from '../../formula/tokenizer';
 import { isFormula } from '../values/input';
-import { getReferencedRange } from './ranges';
 
 /** A reference at `input.slice(start, end)`. */
 export type ReferenceSpan = {
@@ -24,7 +24,7 @@ export type ReferenceSpan = {
 
 const DELETED_REFERENCE = '#REF';
 
-/** Omits references that reach outside the grid. */
+/** Omits references that start outside the grid. */
 export function listReferences(input: string): ReferenceSpan[] {
   if (!isFormula(input)) {
     return [];

@@ -1,7 +1,7 @@
 import type { AstNode, CallNode } from '../../formula/ast';
 import { COLUMN_COUNT, ROW_COUNT, type CellRange } from '../../formula/grid';
 import type { ParsedFormula } from '../../formula/parser';
-import { parseRange } from '../../formula/reference';
+import { parseReferencedRange } from '../../formula/reference';
 import { readReference } from '../../formula/tokenizer';
 
 /** What formulas that differ only in their references have in common. A filled column is parsed once. */
@@ -79,7 +79,7 @@ export function matchTemplate(
     const range =
       text &&
       source.startsWith(fragments[index], offset + text.length) &&
-      parseRange(text);
+      parseReferencedRange(text);
     if (!range) {
       return undefined;
     }

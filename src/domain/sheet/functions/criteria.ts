@@ -8,6 +8,7 @@ import {
 } from '../values/cellValue';
 import { ZERO_VALUE, type ValidValue } from '../values/coercion';
 import { compareValues, ORDER_TESTS } from '../values/comparison';
+import { SIGNIFICANT_DIGIT_COUNT } from '../values/formatting';
 import { parseBoolean, parseNumericText } from '../values/input';
 import { assertSameSize, listValues, type Matrix } from '../values/matrix';
 import { aggregateValues } from './aggregation';
@@ -31,12 +32,28 @@ export function isComparable(
   );
 }
 
+function roundFraction(value: Target): Target {
+  return isNumberValue(value) && !value.number.isInteger()
+    ? {
+        ...value,
+        number: value.number.toSignificantDigits(SIGNIFICANT_DIGIT_COUNT),
+      }
+    : value;
+}
+
+/** `">="&A1` has only the digits of A1 that its text has, and must still match A1. */
+function compareToTarget(value: Target, target: Target): number {
+  return compareValues(roundFraction(value), roundFraction(target));
+}
+
 function createEqualityPredicate(target: Target): Predicate {
   if (isNumberValue(target)) {
     return value => {
       const candidate =
         typeof value === 'string' ? (parseNumericText(value) ?? null) : value;
-      return isNumberValue(candidate) && compareValues(candidate, target) === 0;
+      return (
+        isNumberValue(candidate) && compareToTarget(candidate, target) === 0
+      );
     };
   }
   if (typeof target === 'boolean') {
@@ -61,7 +78,7 @@ function parseCriterion(criterion: string): Predicate {
   if (operator !== '=' && operator !== '<>') {
     return value =>
       isComparable(value, target) &&
-      ORDER_TESTS[operator](compareValues(value, target));
+      ORDER_TESTS[operator](compareToTarget(value, target));
   }
   const isEqual: Predicate =
     text === '' ? value => value === null : createEqualityPredicate(target);

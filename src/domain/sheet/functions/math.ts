@@ -60,11 +60,29 @@ function sumProducts(matrices: Matrix[]): NumberValue {
   return getResult(aggregateValues(products, reduceToSum));
 }
 
+/** Money shows every decimal place that the rounding keeps: `ROUND(¥380/3,2)` is ¥126.67. */
+function roundValue(
+  value: NumberValue,
+  decimalPlaces: number,
+  mode: RoundingMode,
+): NumberValue {
+  const { format } = value;
+  const number = roundDecimal(value.number, decimalPlaces, mode);
+  return format?.type === 'currency'
+    ? createNumberValue(number, {
+        ...format,
+        decimalPlaces: Math.max(
+          format.decimalPlaces ?? 0,
+          number.decimalPlaces(),
+        ),
+      })
+    : deriveValue(value, number);
+}
+
 function defineRounding(mode: RoundingMode): FunctionDefinition {
   return defineFunction(
     [NUMBER_VALUE, makeOptional(INTEGER, 0)],
-    (value, decimalPlaces) =>
-      deriveValue(value, roundDecimal(value.number, decimalPlaces, mode)),
+    (value, decimalPlaces) => roundValue(value, decimalPlaces, mode),
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type CellValue,
   type NumberValue,
 } from './cellValue';
+import { inheritUnit } from './formatInheritance';
 
 /** An associative operation, so that partial results can be cached and merged. */
 export type Reducer = (left: NumberValue, right: NumberValue) => NumberValue;
@@ -31,10 +32,14 @@ export const reduceToSum: Reducer = (left, right) => ({
 });
 
 export const reduceToMin: Reducer = (left, right) =>
-  right.number.lessThan(left.number) ? right : left;
+  right.number.lessThan(left.number)
+    ? inheritUnit(right, left)
+    : inheritUnit(left, right);
 
 export const reduceToMax: Reducer = (left, right) =>
-  right.number.greaterThan(left.number) ? right : left;
+  right.number.greaterThan(left.number)
+    ? inheritUnit(right, left)
+    : inheritUnit(left, right);
 
 /** Text, Booleans and blanks are ignored. */
 export function createAggregate(value: CellValue): Aggregate {

@@ -26,6 +26,7 @@ const ERROR_CODES = {
   noTrueCondition: '#N/A',
   missingElement: '#N/A',
   syntax: '#ERROR',
+  unquotedTime: '#ERROR',
   argumentCount: '#ERROR',
   tooDeep: '#ERROR',
   tooLong: '#ERROR',

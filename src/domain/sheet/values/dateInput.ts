@@ -9,18 +9,22 @@ const YEAR_FIRST_PATTERN = /^(\d{4})([-/.年])(\d\d?)([-/.月])(\d\d?)(日?)$/;
 const YEAR_FIRST_SEPARATORS = ['--', '//', '..', '年月日'];
 
 const MONTH_NAME_PATTERN =
-  /^(\d\d?[ -][a-z]{3,9}|[a-z]{3,9} \d\d?,)[ -]\d{4}$/i;
+  /^(\d\d?[ -][a-z]{3,9}|[a-z]{3,9} \d\d?,?)[ -]\d{4}$/i;
 const MONTH_NAME_FORMATS = ['D', 'DD'].flatMap(day => [
   `${day} MMM YYYY`,
   `${day} MMMM YYYY`,
   `${day}-MMM-YYYY`,
   `MMM ${day}, YYYY`,
   `MMMM ${day}, YYYY`,
+  `MMM ${day} YYYY`,
+  `MMMM ${day} YYYY`,
 ]);
 
 const TIME_PATTERN =
   /^(-?)(\d{1,4}):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(?:\s?([AP])M)?$/i;
-const DATE_TIME_PATTERN = /^(.+?)[ T](\d\d?:.+)$/;
+const WHOLE_HOUR_PATTERN = /^\d\d?(?=\s?[AP]M$)/i;
+const JAPANESE_TIME_PATTERN = /^(\d\d?)時(?:([0-5]?\d)分)?$/;
+const DATE_TIME_PATTERN = /^(.+?)(?:\s+|T)(\d\d?(?::.+|時.*|\s?[AP]M))$/i;
 
 function createDateValue(
   year: number,
@@ -79,10 +83,22 @@ function parseDate(text: string): NumberValue | undefined {
   return parseYearFirstDate(text) ?? parseMonthNameDate(text);
 }
 
-function parseTime(text: string): NumberValue | undefined {
-  const match = TIME_PATTERN.exec(text);
+function parseJapaneseTime(text: string): NumberValue | undefined {
+  const match = JAPANESE_TIME_PATTERN.exec(text);
   if (!match) {
     return undefined;
+  }
+  const [, hours, minutes = 0] = match;
+  return createNumberValue(
+    convertSecondsToDays(Number(hours) * 3600 + Number(minutes) * 60),
+    { type: 'time', timePattern: 'H時mm分' },
+  );
+}
+
+function parseTime(text: string): NumberValue | undefined {
+  const match = TIME_PATTERN.exec(text.replace(WHOLE_HOUR_PATTERN, '$&:00'));
+  if (!match) {
+    return parseJapaneseTime(text);
   }
   const [, sign, hourText, minutes, seconds, meridiem] = match;
   let hours = Number(hourText);

@@ -5,8 +5,7 @@ type InheritedFormat = NumberFormat | undefined;
 const GROUPED_FORMAT: NumberFormat = { type: 'number' };
 const PERCENT_FORMAT: NumberFormat = { type: 'percent' };
 
-/** Multiplying a time by one of these converts it to hours, minutes or seconds. */
-const UNITS_PER_DAY = [24, 1440, 86_400];
+const HOURS_PER_DAY = 24;
 
 /** The format of a result computed from a value in `format`. Only money keeps its decimal places. */
 export function deriveFormat(format: InheritedFormat): InheritedFormat {
@@ -74,7 +73,21 @@ export function getProductFormat(
     return amount;
   }
   const factor = left.format === time ? right.number : left.number;
-  return UNITS_PER_DAY.some(count => factor.equals(count)) ? undefined : time;
+  // A multiple of 24 converts the time to hours, minutes or pay, as in `1200*24*A1`.
+  const isConversion =
+    !factor.isZero() && factor.modulo(HOURS_PER_DAY).isZero();
+  return isConversion ? undefined : time;
+}
+
+/** A plain bound takes the format of the money or time that it limits, as in `MAX(0,A1-"8:00")`. */
+export function inheritUnit(
+  extreme: NumberValue,
+  other: NumberValue,
+): NumberValue {
+  const type = other.format?.type;
+  return (type === 'currency' || type === 'time') && !extreme.format?.type
+    ? { ...extreme, format: other.format }
+    : extreme;
 }
 
 export function getQuotientFormat(

@@ -20,7 +20,7 @@ import {
   SECONDS_PER_DAY,
 } from './serialDate';
 
-const SIGNIFICANT_DIGIT_COUNT = 15;
+export const SIGNIFICANT_DIGIT_COUNT = 15;
 
 /** Outside these exponents, a number without fixed decimals is in scientific notation. */
 const MIN_PLAIN_EXPONENT = -10;
@@ -139,12 +139,15 @@ function getInheritedFormat({
   }
   if (
     format.type === 'currency' &&
-    format.decimalPlaces === 0 &&
+    format.decimalPlaces !== undefined &&
     !removeResidue(number).isInteger()
   ) {
     return {
       ...format,
-      decimalPlaces: getCurrencyDecimalPlaces(format.currencySymbol),
+      decimalPlaces: Math.max(
+        format.decimalPlaces,
+        getCurrencyDecimalPlaces(format.currencySymbol),
+      ),
     };
   }
   return format;

@@ -10,6 +10,7 @@ import { buildContent } from '../../../support/sheetContent';
 
 test.each([
   [{ A1: '=B1*$C$1' }, '=B4*$C$1'],
+  [{ A1: '=SUM(B1:B100)' }, '=SUM(B4:B103)'],
   [{ A1: '5' }, '5'],
   [{ A1: '1', A2: '2' }, '4'],
   [{ A1: '0.1', A2: '0.2' }, '0.4'],
