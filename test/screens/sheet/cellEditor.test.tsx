@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   advanceClock,
   applyChange,
@@ -17,6 +17,14 @@ import {
 
 function getInput() {
   return screen.getByLabelText('Cell content');
+}
+
+function reportCaret(offset) {
+  return applyChange(() =>
+    fireEvent(getInput(), 'selectionChange', {
+      nativeEvent: { selection: { start: offset, end: offset } },
+    }),
+  );
 }
 
 test('acceptance 2: 2 in A1, 3 in A2 and =SUM(A1:A2)*2 in A3 shows 10', async () => {
@@ -89,6 +97,39 @@ test('missing closing parentheses are added on commit', async () => {
   await typeDraft('=ABS(MIN(-2,1');
   await pressLabels('Done');
   expect(screen.getByLabelText('Edit A1')).toHaveTextContent('=ABS(MIN(-2,1))');
+});
+
+test('a date typed without a year gets the current one', async () => {
+  await renderSheetEditor({}, { now: '2027-01-08T09:00:00+09:00' });
+  await typeDraft('25/12');
+  await pressLabels('Done');
+  expect(getCell('A1')).toHaveTextContent('2027/12/25');
+});
+
+describe('with the keypad on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => {
+    jest.restoreAllMocks();
+  });
+
+  test('a late report of an earlier caret does not transpose digits', async () => {
+    await renderSheetEditor();
+    await pressLabels('Edit A1', '1', '2');
+    await reportCaret(1);
+    await pressLabels('3');
+    expect(getInput()).toHaveDisplayValue('123');
+  });
+
+  test('a touch in the field moves the caret', async () => {
+    await renderSheetEditor();
+    await pressLabels('Edit A1', '1', '2');
+    await applyChange(() => fireEvent(getInput(), 'touchStart'));
+    await reportCaret(1);
+    await pressLabels('3');
+    expect(getInput()).toHaveDisplayValue('132');
+  });
 });
 
 test('a suggestion completes the function name', async () => {

@@ -1,5 +1,5 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
 import type { Draft } from '../../../domain/sheet/editing/draft';
@@ -90,9 +90,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     lineHeight: LINE_HEIGHT,
   },
   input: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
+    ...StyleSheet.absoluteFill,
     textAlignVertical: 'top',
   },
   // Android reads the colour "transparent" as unset.

@@ -1,8 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
-import { replaceText, type Draft } from '../../../domain/sheet/editing/draft';
+import {
+  replaceText,
+  type Draft,
+  type TextSpan,
+} from '../../../domain/sheet/editing/draft';
 import { isFormula } from '../../../domain/sheet/values/input';
 import { useSheetEditor } from '../../../hooks/sheet/useSheetEditor';
 import {
@@ -28,6 +33,7 @@ export function DraftInput({
   const { t } = useTranslation();
   const { draftState, updateDraft, moveToNextRow } = useSheetEditor();
   const inputRef = useRef<TextInputHandle>(null);
+  const touchedTextRef = useRef<string>(undefined);
   const [initialDraft] = useState(draft);
   const { text, start, end } = draft;
   const isNewAndEmpty =
@@ -44,6 +50,18 @@ export function DraftInput({
     const timeout = setTimeout(() => inputRef.current?.focus(), 0);
     return () => clearTimeout(timeout);
   }, [draft]);
+
+  function handleSelectionChange(selection: TextSpan): void {
+    // Android also reports the selections that `value` causes. One that arrives
+    // after the next key press would move the caret back and transpose digits.
+    const isProgrammatic =
+      Platform.OS === 'android' &&
+      !usesKeyboard &&
+      touchedTextRef.current !== text;
+    if (!isProgrammatic) {
+      updateDraft(current => ({ ...current, ...selection }));
+    }
+  }
 
   const textProps = usesKeyboard
     ? {
@@ -73,8 +91,11 @@ export function DraftInput({
       onChangeText={newText =>
         updateDraft(current => replaceText(current, newText))
       }
+      onTouchStart={() => {
+        touchedTextRef.current = text;
+      }}
       onSelectionChange={({ nativeEvent }) =>
-        updateDraft(current => ({ ...current, ...nativeEvent.selection }))
+        handleSelectionChange(nativeEvent.selection)
       }
       onSubmitEditing={moveToNextRow}
       style={style}
