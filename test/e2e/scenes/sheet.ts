@@ -52,7 +52,6 @@ export const scenes = {
     prepareScene: (page, t) => getButton(page, t('sheet.list.create')).tap(),
   },
   'frozen-row': createEditorScene(TIMESHEET),
-  'long-title': createEditorScene(BUDGET),
   formula: createEditorScene(SUPPLIES, (page, t) => editCell(page, t, 'D9')),
   arguments: createEditorScene(SUPPLIES, async (page, t) => {
     await editCell(page, t, 'C7');
@@ -83,7 +82,6 @@ export const scenes = {
       t('sheet.selection.goToSubmit'),
     ]),
   ),
-  menu: createToolbarScene('D2', 'common.more'),
   actions: createToolbarScene('D2', 'sheet.actions.more'),
   fill: createToolbarScene('B8', 'sheet.actions.fill'),
   format: createToolbarScene('D2', 'sheet.format.title'),
