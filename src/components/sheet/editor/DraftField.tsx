@@ -17,7 +17,8 @@ type DraftFieldProps = {
   usesKeyboard: boolean;
 };
 
-const LINE_HEIGHT = 22;
+/** An estimate. No `lineHeight` is set, because iOS centres a Text in it but not a TextInput. */
+const LINE_HEIGHT = 20;
 const MAX_LINE_COUNT = 3;
 
 /**
@@ -87,7 +88,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingVertical: (MIN_TOUCH_SIZE - LINE_HEIGHT) / 2,
-    lineHeight: LINE_HEIGHT,
   },
   input: {
     ...StyleSheet.absoluteFill,
