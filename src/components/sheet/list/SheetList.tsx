@@ -20,6 +20,8 @@ export function SheetList({ sheets }: SheetListProps): ReactElement {
         renderItem={({ item }) => (
           <SheetCard sheet={item} onShowActions={setMenuSheet} />
         )}
+        initialNumToRender={8}
+        windowSize={5}
         contentContainerStyle={contentStyle}
       />
       <SheetMenu
