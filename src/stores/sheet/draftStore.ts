@@ -104,7 +104,8 @@ export function createDraftStore(
 
   function writeDraft(content: SheetContent): SheetContent {
     const { draft, isTouched } = draftState.getState();
-    return draft && isTouched && draft.text !== '='
+    const { input } = readCell(content, getPosition());
+    return draft && isTouched && draft.text !== input && draft.text !== '='
       ? writeInput(content, [getPosition()], completeInput(draft.text))
       : content;
   }

@@ -106,6 +106,14 @@ test('a date typed without a year gets the current one', async () => {
   expect(getCell('A1')).toHaveTextContent('2027/12/25');
 });
 
+test('moving the caret does not turn imported text into a date', async () => {
+  await renderSheetEditor({ A1: '1/2' });
+  await pressLabels('Edit A1');
+  await reportCaret(1);
+  await pressLabels('Done');
+  expect(getCell('A1')).toHaveAccessibleName('A1, 1/2');
+});
+
 describe('with the keypad on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
