@@ -1,9 +1,9 @@
 import { getButton } from '../support/phone';
 import {
   dragAcrossCells,
-  getCell,
   tapButtons,
   tapCell,
+  waitForGrid,
 } from '../support/sheet';
 
 const SUPPLIES = /^(Supplies|備品の注文)$/;
@@ -16,7 +16,7 @@ function createEditorScene(sheetName, prepareEditor) {
     sample: '1',
     async prepareScene(page, t) {
       await page.getByText(sheetName).tap();
-      await getCell(page, 'A1').waitFor();
+      await waitForGrid(page);
       await prepareEditor?.(page, t);
     },
   };

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { dragFinger, getButton, getCenter, openApp } from './phone';
 
 /** Cells are labelled with their reference and what they show, as in "A3, 10". */
@@ -24,8 +25,24 @@ export async function dragAcrossCells(page, fromCellRef, toCellRef) {
   await dragFinger(page, from, to, { holdMs: 600, stepCount: 4 });
 }
 
+function hasTransformedAncestor(element) {
+  for (let node = element; node; node = node.parentElement) {
+    if (!new DOMMatrix(getComputedStyle(node).transform).isIdentity) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Waits for the screen transition too, during which a cell moves away from a measured point. */
+export async function waitForGrid(page) {
+  const grid = page.getByTestId('sheet-grid');
+  await grid.waitFor();
+  await expect.poll(() => grid.evaluate(hasTransformedAncestor)).toBe(false);
+}
+
 export async function openNewSheet(page) {
   await openApp(page, { link: '/sheet' });
   await getButton(page, 'New sheet').tap();
-  await getCell(page, 'A1').waitFor();
+  await waitForGrid(page);
 }
