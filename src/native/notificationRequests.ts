@@ -26,7 +26,6 @@ import type {
 /** Carried by each notification, and returned in lists and events. */
 export type NotificationData = {
   kind: NotificationKind;
-  fireAtMs: string;
   url: string;
   targetId: string;
 };
@@ -119,12 +118,7 @@ function buildIosOptions({
 
 export function buildNotification(planned: PlannedNotification): Notification {
   const { id, kind, title, body, url, actions = [], targetId = '' } = planned;
-  const data: NotificationData = {
-    kind,
-    fireAtMs: String(planned.fireAtMs),
-    url,
-    targetId,
-  };
+  const data: NotificationData = { kind, url, targetId };
   if (Platform.OS === 'ios') {
     return { id, title, body, data, ios: buildIosOptions(planned) };
   }

@@ -36,12 +36,7 @@ function parseNotifications(
   return entries.flatMap(({ notification }) => {
     const data = readData(notification);
     return data && notification.id
-      ? {
-          id: notification.id,
-          kind: data.kind,
-          fireAtMs: Number(data.fireAtMs),
-          isDisplayed,
-        }
+      ? { id: notification.id, kind: data.kind, isDisplayed }
       : [];
   });
 }

@@ -22,10 +22,9 @@ export type PlannedNotification = {
 };
 
 /** A notification that the system holds, either pending or displayed. */
-export type SystemNotification = Pick<
-  PlannedNotification,
-  'id' | 'kind' | 'fireAtMs'
-> & { isDisplayed: boolean };
+export type SystemNotification = Pick<PlannedNotification, 'id' | 'kind'> & {
+  isDisplayed: boolean;
+};
 
 export type NotificationEvent =
   | { type: 'press'; url: string }

@@ -9,11 +9,7 @@ const PLANNED_PERIOD_COUNTS: Record<Period, number> = {
   monthly: 12,
 };
 
-type Reminder = {
-  periodStartDay: EpochDay;
-  fireAtMs: number;
-  remainingCount: number;
-};
+type Reminder = { fireAtMs: number; remainingCount: number };
 
 /** The calendar day of the reminder, which always falls inside `period`. */
 function getReminderDay(
@@ -29,11 +25,11 @@ function getReminderDay(
     : endDay - 1 + dayOffset;
 }
 
-/** One reminder after `nowMs` for each period that is neither complete, skipped nor inactive. */
-export function planReminders(
-  history: ChecklistHistory,
-  nowMs: number,
-): Reminder[] {
+/**
+ * One reminder for each period, from the current one, that is neither complete, skipped
+ * nor inactive. The first may be in the past, which keeps its notification displayed.
+ */
+export function planReminders(history: ChecklistHistory): Reminder[] {
   const { checklist } = history;
   const minuteOfDay = checklist.reminderMinuteOfDay;
   if (minuteOfDay === undefined) {
@@ -46,12 +42,10 @@ export function planReminders(
   return results
     .filter(result => result.status === 'open')
     .map(result => ({
-      periodStartDay: result.startDay,
       fireAtMs: getLocalTimeMs(
         getReminderDay(checklist, result, minuteOfDay),
         minuteOfDay,
       ),
       remainingCount: result.itemCount - result.doneCount,
-    }))
-    .filter(reminder => reminder.fireAtMs > nowMs);
+    }));
 }

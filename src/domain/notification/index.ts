@@ -1,5 +1,4 @@
 import { partition, sortBy } from 'es-toolkit';
-import { HOUR_MS } from '../../constants/time';
 import type {
   PlannedNotification,
   SystemNotification,
@@ -7,9 +6,6 @@ import type {
 
 /** Android's limit. That of iOS is 64. */
 const MAX_PENDING_COUNT = 50;
-
-/** Android delivers an inexact notification up to this long after its time. */
-const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 /**
  * The notifications to hand to the system: every countdown, every future alarm, and the
@@ -31,16 +27,7 @@ export function getExpectedNotifications(
   return [...pending.slice(0, MAX_PENDING_COUNT), ...countdowns];
 }
 
-function isDueReminder(
-  { kind, isDisplayed, fireAtMs }: SystemNotification,
-  nowMs: number,
-): boolean {
-  const isAwaitingDelivery =
-    fireAtMs <= nowMs && nowMs < fireAtMs + MAX_DELIVERY_DELAY_MS;
-  return kind === 'reminder' && (isDisplayed || isAwaitingDelivery);
-}
-
-/** The notifications of `existing` to cancel. */
+/** The notifications of `existing` to cancel. A due one stays for as long as it is in `plan`. */
 export function getObsoleteNotifications(
   existing: readonly SystemNotification[],
   plan: readonly PlannedNotification[],
@@ -52,12 +39,11 @@ export function getObsoleteNotifications(
   const dueIds = new Set(
     plan.filter(({ fireAtMs }) => fireAtMs <= nowMs).map(({ id }) => id),
   );
-  return existing.filter(notification => {
-    const { id, kind, isDisplayed } = notification;
+  return existing.filter(({ id, kind, isDisplayed }) => {
     if (expectedIds.has(id)) {
       // Scheduling the new deadline would leave the displayed alarm sounding.
       return kind === 'alarm' && isDisplayed;
     }
-    return !dueIds.has(id) && !isDueReminder(notification, nowMs);
+    return !dueIds.has(id);
   });
 }

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { formatEpochDay, planReminders } from '../../domain/checklist';
+import { planReminders } from '../../domain/checklist';
 import { i18n } from '../../i18n';
 import type { Loadable } from '../../storage/loader';
 import type { SyncedCollection } from '../../storage/syncedCollection';
@@ -47,9 +47,9 @@ export function createReminderSource(
     const formatBody = memoize((count: number) =>
       i18n.t('checklist.reminder.body', { count }),
     );
-    return planReminders(getState(checklist, nowMs).history, nowMs).map(
-      ({ periodStartDay, fireAtMs, remainingCount }) => ({
-        id: `checklist-${checklist.id}-${formatEpochDay(periodStartDay)}`,
+    return planReminders(getState(checklist, nowMs).history).map(
+      ({ fireAtMs, remainingCount }) => ({
+        id: `checklist-${checklist.id}-${fireAtMs}`,
         kind: 'reminder',
         title: checklist.title,
         body: formatBody(remainingCount),

@@ -6,7 +6,12 @@ import {
   pressControl,
   restartApp,
 } from '../../support/app';
-import { getCheckbox, renderDetail } from './support';
+import {
+  getCheckbox,
+  getStoredChecklist,
+  renderDetail,
+  setWallTime,
+} from './support';
 
 let app;
 
@@ -27,6 +32,23 @@ test('finishing the list cancels the reminder of the day', async () => {
   await pressControl('checkbox', 'Mail');
   expect(getReminders()[0].fireAtMs).toBe(
     Date.parse('2027-01-09T18:00:00+09:00'),
+  );
+});
+
+test('finishing the list removes a reminder that has arrived', async () => {
+  await setWallTime(app, '2027-01-08T18:10:00+09:00');
+  await pressControl('checkbox', 'Mail');
+  expect(getReminders()[0].isDisplayed).toBe(false);
+});
+
+test('moving the reminder to a time that has passed cancels that of the day', async () => {
+  await applyChange(() =>
+    app.stores.checklist.updateChecklist(getStoredChecklist(app).id, {
+      reminderMinuteOfDay: 8 * 60,
+    }),
+  );
+  expect(getReminders()[0].fireAtMs).toBe(
+    Date.parse('2027-01-09T08:00:00+09:00'),
   );
 });
 
