@@ -13,6 +13,7 @@ import {
   StateView,
   type IconButtonProps,
 } from '../../components/common';
+import { MINUTE_MS } from '../../constants/time';
 import { useStores } from '../../context/StoresContext';
 import { groupByPeriod } from '../../domain/checklist';
 import { getNextMinuteMs } from '../../domain/time/boundaries';
@@ -28,7 +29,8 @@ export function ChecklistListScreen({
 }: ScreenProps<'ChecklistList'>): ReactElement {
   const { t } = useTranslation();
   const { checklist: store, collections } = useStores();
-  const nowMs = useNow(getNextMinuteMs);
+  // Truncated to the minute, so that the cards do not render again for each clock reading.
+  const nowMs = getNextMinuteMs(useNow(getNextMinuteMs)) - MINUTE_MS;
   const checklists = useRecords(collections.checklists);
   const groups = useMemo(() => groupByPeriod(checklists), [checklists]);
   const [isReordering, setIsReordering] = useState(false);

@@ -3,7 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { accents } from '../../../constants/theme';
-import { getCurrentStreak, getProgressRatio } from '../../../domain/checklist';
+import {
+  getCurrentStreak,
+  getProgressRatio,
+  type ChecklistState,
+} from '../../../domain/checklist';
 import { useChecklistState } from '../../../hooks/checklist/useChecklistState';
 import type { Checklist } from '../../../types/checklist';
 import { Icon, RecordCard, Text } from '../../common';
@@ -23,18 +27,27 @@ type ChecklistCardProps = {
   onShowActions: (checklistId: string) => void;
 };
 
+type CardContentProps = ChecklistCardProps & ChecklistState;
+
 /** With more items, the fraction does not fit inside the ring. */
 const MAX_FRACTION_ITEM_COUNT = 99;
 
-export const ChecklistCard = memo(function ChecklistCardView({
+/** Renders on each change of screen focus. Its content renders only when the state changes. */
+export function ChecklistCard(props: ChecklistCardProps): ReactElement {
+  const state = useChecklistState(props.checklist, props.nowMs);
+  return <CardContent {...props} {...state} />;
+}
+
+const CardContent = memo(function CardContentView({
   checklist,
+  history,
+  result,
   nowMs,
   dragHandle,
   onShowActions,
-}: ChecklistCardProps): ReactElement {
+}: CardContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { history, result } = useChecklistState(checklist, nowMs);
   const streak = useMemo(() => getCurrentStreak(history), [history]);
   return (
     <RecordCard

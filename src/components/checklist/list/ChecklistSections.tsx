@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, useWindowDimensions } from 'react-native';
 import type { ChecklistGroup } from '../../../domain/checklist';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import type { Checklist } from '../../../types/checklist';
@@ -11,11 +11,15 @@ export type ChecklistSectionsProps = {
   renderCard: (checklist: Checklist, dragHandle?: ReactElement) => ReactElement;
 };
 
+/** A card with a one-line title, and its margin. */
+const MIN_ROW_HEIGHT = 88;
+
 export function ChecklistSections({
   groups,
   renderCard,
 }: ChecklistSectionsProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const contentStyle = useContentStyle({ hasAddButton: true });
   return (
     <SectionList
@@ -25,7 +29,8 @@ export function ChecklistSections({
         data: checklists,
       }))}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={Math.ceil(height / MIN_ROW_HEIGHT)}
+      windowSize={3}
       contentContainerStyle={contentStyle}
       renderSectionHeader={({ section }) => (
         <SectionTitle title={t(`checklist.periods.${section.period}`)} />
