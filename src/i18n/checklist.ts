@@ -160,7 +160,7 @@ export const checklist = defineStrings({
     resets: {
       inMinutes: 'あと{{minutes}}分',
       inHours: 'あと{{hours}}時間',
-      onDay: '{{day}}に更新',
+      onDay: '{{day}}にリセット',
     },
     periodCount: {
       daily_other: '{{count}}日',

@@ -121,6 +121,13 @@ describe('renaming', () => {
     );
   });
 
+  test('states the limit as soon as the text exceeds it', async () => {
+    await startRenaming('a'.repeat(501));
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'An item can have up to 500 characters.',
+    );
+  });
+
   test('saves when the app goes to the background', async () => {
     const app = await startRenaming('Inbox');
     await setLifecycleState(app, 'background');

@@ -11,7 +11,11 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { useServices } from '../../../context/ServicesContext';
 import { useStores } from '../../../context/StoresContext';
 import { createStylesHook } from '../../../context/ThemeContext';
-import type { ItemError } from '../../../domain/checklist';
+import {
+  joinLines,
+  validateItemText,
+  type ItemError,
+} from '../../../domain/checklist';
 import { subscribeToDeactivation } from '../../../services/lifecycle';
 import type { ChecklistItem } from '../../../types/checklist';
 import { combineUnsubscribes } from '../../../utils/emitter';
@@ -52,7 +56,9 @@ export function ItemRenameField({
 
   function handleChangeText(text: string): void {
     editedTextRef.current = text;
-    setError(undefined);
+    // Text over the limit is never saved, so report it before the field can close.
+    const textError = validateItemText(joinLines(text));
+    setError(textError === 'tooLong' ? textError : undefined);
   }
 
   function handleSubmit(): void {
@@ -67,6 +73,7 @@ export function ItemRenameField({
     <View style={styles.field}>
       <TextInput
         autoFocus
+        multiline
         submitBehavior="submit"
         enterKeyHint="done"
         aria-label={t('checklist.detail.itemField')}
@@ -90,7 +97,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   input: {
     minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 132,
     paddingHorizontal: spacing.md,
+    paddingTop: 11,
+    paddingBottom: 11,
     borderWidth: 1,
     borderRadius: radii.control,
     borderColor: colors.primary,
