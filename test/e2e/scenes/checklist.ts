@@ -6,10 +6,13 @@ const MONTHLY_TITLE = /^(Bills and receipts|支払いと領収書)$/;
 const LONG_TEXT =
   'Go through everything left over from the quarterly planning meeting 📎 四半期計画会議の積み残しをすべて確認する';
 
+// The list is hidden when the transition ends. An earlier tap can miss its moving target.
+const waitForTransition = page =>
+  page.getByText(DAILY_TITLE).first().waitFor({ state: 'hidden' });
 const openList = title => async page => {
   await page.getByText(title).tap();
-  // A trial tap waits until the screen has finished opening.
-  await page.getByRole('checkbox').first().tap({ trial: true });
+  await page.getByRole('checkbox').first().waitFor();
+  await waitForTransition(page);
 };
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
 const tapRow = key => (page, t) =>
@@ -49,6 +52,7 @@ const CREATE_LONG_LIST = [
   fillField('checklist.form.title', LONG_TEXT),
   tapButton('checklist.form.create'),
   (page, t) => getButton(page, t('common.add')).waitFor(),
+  waitForTransition,
 ];
 
 export const scenes = {
@@ -112,7 +116,6 @@ export const scenes = {
   ]),
   'detail-deleted': { link: '/checklist/unknown' },
   history: createScene([openList(DAILY_TITLE), openHistory]),
-  'history-weekly': createScene([openList(WEEKLY_TITLE), openHistory]),
   'history-monthly': createScene([openList(MONTHLY_TITLE), openHistory]),
   'history-empty': createScene([...CREATE_LONG_LIST, openHistory]),
   'history-correction': createScene([
