@@ -168,7 +168,7 @@ export const timer = defineStrings({
     fields: { hours: '時間', minutes: '分', seconds: '秒' },
     deleteDigit: '1桁削除',
     errors: {
-      duration: '1秒から99:59:59までの時間を入力してください。',
+      duration: '1秒〜99:59:59で入力してください。',
       integer: '{{min}}〜{{max}}の整数を入力してください。',
       timerLimit:
         'タイマーは{{maxCount}}個までです。どれかを削除してください。',
@@ -248,7 +248,7 @@ export const timer = defineStrings({
       entryDeleted: '記録を削除しました',
       emptyWeek: 'この週の記録はありません。',
       emptyTitle: 'まだ記録がありません',
-      emptyMessage: '集中を終えると、その時間がここにたまります。',
+      emptyMessage: '集中した時間を、日ごと・週ごとに振り返れます。',
       openFocus: '集中を始める',
     },
     laps: {

@@ -13,6 +13,7 @@ import { getRemainingMs } from '../../domain/timer/countdown';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { Countdown } from '../../types/timer';
 import { applyOpacity } from '../../utils/color';
+import { combineUnsubscribes } from '../../utils/emitter';
 import { ProgressRing } from '../common';
 
 type CountdownRingProps = {
@@ -40,22 +41,28 @@ export function CountdownRing({
   );
 
   useEffect(() => {
-    const remainingMs = getRemainingMs(countdown, clock.getMonotonicTimeMs());
-    progress.set(remainingMs / countdown.totalMs);
-    if (countdown.status === 'running' && isVisible && remainingMs > 0) {
-      // Steps, so that a long countdown redraws when the arc moves a pixel, not on each frame.
-      const stepCount = isMotionReduced
-        ? remainingMs / SECOND_MS
-        : Math.PI * size * STEPS_PER_POINT;
-      progress.set(
-        withTiming(0, {
-          duration: remainingMs,
-          easing: Easing.steps(Math.ceil(stepCount), false),
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
+    function startAnimation(): void {
+      const remainingMs = getRemainingMs(countdown, clock.getMonotonicTimeMs());
+      progress.set(remainingMs / countdown.totalMs);
+      if (countdown.status === 'running' && isVisible && remainingMs > 0) {
+        // Steps, so that a long countdown redraws when the arc moves a pixel, not on each frame.
+        const stepCount = isMotionReduced
+          ? remainingMs / SECOND_MS
+          : Math.PI * size * STEPS_PER_POINT;
+        progress.set(
+          withTiming(0, {
+            duration: remainingMs,
+            easing: Easing.steps(Math.ceil(stepCount), false),
+            reduceMotion: ReduceMotion.Never,
+          }),
+        );
+      }
     }
-    return () => cancelAnimation(progress);
+
+    startAnimation();
+    return combineUnsubscribes(clock.subscribe(startAnimation), () =>
+      cancelAnimation(progress),
+    );
   }, [clock, countdown, isMotionReduced, isVisible, progress, size]);
 
   return (

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { DURATION_UNITS, splitDuration } from '../../domain/timer/format';
@@ -9,7 +9,7 @@ import { presetFormSchema } from '../../domain/timer/input';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import type { Preset } from '../../types/timer';
 import { createId } from '../../utils/id';
-import { FormSheet, FormTextField } from '../common';
+import { FormSheet, FormTextField, Text } from '../common';
 import { NumberFieldRow } from './NumberFieldRow';
 
 type PresetFormSheetProps = {
@@ -39,6 +39,10 @@ export function PresetFormSheet({
       }),
     onClosed,
   });
+  // The total belongs to no single field, so the form would not validate it again on a change.
+  const durationIssue = presetFormSchema
+    .safeParse(useWatch({ control: form.control }))
+    .error?.issues.find(({ path }) => path[0] === 'durationMs');
   return (
     <FormSheet
       controller={controller}
@@ -51,6 +55,11 @@ export function PresetFormSheet({
           label: t(`timer.fields.${name}`),
         }))}
       />
+      {form.formState.isSubmitted && durationIssue && (
+        <Text role="alert" variant="caption" color="danger">
+          {durationIssue.message}
+        </Text>
+      )}
       <FormTextField
         control={form.control}
         name="label"

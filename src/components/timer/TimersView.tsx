@@ -4,6 +4,7 @@ import { useStores } from '../../context/StoresContext';
 import { useTimerActions } from '../../hooks/timer/useTimerActions';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import type { Timer } from '../../types/timer';
+import { isSystemBack } from '../../utils/systemBack';
 import { AlertView } from './AlertView';
 import { LabelSheet } from './LabelSheet';
 import { SingleTimerView } from './SingleTimerView';
@@ -22,9 +23,9 @@ export function TimersView(): ReactElement {
   const [renamedTimer, setRenamedTimer] = useState<Timer>();
   const hasTimers = timers.length > 0;
 
-  // Back closes the keypad first. A link resets the stack, and still leaves.
+  // Android's back closes the keypad first. Any other way of leaving leaves.
   usePreventRemove(isAdding && hasTimers, ({ data: { action } }) =>
-    action.type === 'RESET' ? navigation.dispatch(action) : setIsAdding(false),
+    isSystemBack(action) ? setIsAdding(false) : navigation.dispatch(action),
   );
 
   function handleAdd(): void {

@@ -72,7 +72,7 @@ export const presetFormSchema = labelFormSchema
     durationMs: getDurationMs(parts),
   }))
   .refine(({ durationMs }) => isValidDuration(durationMs), {
-    path: ['minutes'],
+    path: ['durationMs'],
     error: () => i18n.t('timer.errors.duration'),
   });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   advanceClock,
   applyChange,
@@ -76,10 +77,12 @@ describe('entry', () => {
     ).toBeVisible();
   });
 
-  test('back closes the keypad before it leaves the screen', async () => {
+  test('Android’s back closes the keypad before it leaves the screen', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderTimers(ADD_TEA_TIMER);
     await pressButton('Add a timer');
-    await pressButton('Back');
+    const [[, pressSystemBack]] = addListener.mock.calls;
+    await applyChange(pressSystemBack);
     await finishAnimations();
     expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
   });
@@ -189,6 +192,26 @@ describe('presets', () => {
       ).toHaveLength(expectedCount);
     },
   );
+
+  describe('saving a preset of zero', () => {
+    beforeEach(async () => {
+      await renderTimers();
+      await pressButton('Edit presets');
+      await pressInModal('Add a preset');
+      await pressInModal('Save');
+    });
+
+    test('states the limits', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(
+        'Enter a time from 1 second to 99:59:59.',
+      );
+    });
+
+    test('stops stating them once any field makes the time valid', async () => {
+      await enterText('Seconds', '30');
+      expect(screen.queryByRole('alert')).toBeNull();
+    });
+  });
 
   test('a preset can be deleted', async () => {
     await renderTimers();
