@@ -1,4 +1,45 @@
-const MISSING_IN_HERMES = 'Hermes does not implement it.';
+const message = 'Hermes and React Native do not implement it.';
+
+// Node and Chromium have these, so no test would notice. tsc accepts most of them,
+// because a library's declarations bring in Node's.
+const MISSING_GLOBALS = [
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'DOMException',
+  'FinalizationRegistry',
+  'localStorage',
+  'MessageChannel',
+  'ReadableStream',
+  'SharedArrayBuffer',
+  'structuredClone',
+  'TextDecoder',
+  'TransformStream',
+  'WebAssembly',
+  'window',
+  'WritableStream',
+];
+
+const MISSING_PROPERTIES = [
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map(property => ({ object: 'Intl', property })),
+  ...['abort', 'any', 'timeout'].map(property => ({
+    object: 'AbortSignal',
+    property,
+  })),
+  { object: 'signal', property: 'reason' },
+  ...['groupBy', 'throwIfAborted', 'toSorted'].map(property => ({ property })),
+];
 
 module.exports = {
   root: true,
@@ -19,37 +60,15 @@ module.exports = {
       },
     },
     {
-      // Node and Chromium have these, so no test would notice.
-      files: ['App.tsx', 'src/**'],
+      files: ['index.js', 'App.tsx', 'src/**'],
       rules: {
         'no-restricted-globals': [
           'error',
-          ...[
-            'TextDecoder',
-            'structuredClone',
-            'Buffer',
-            'document',
-            'window',
-            'localStorage',
-          ].map(name => ({ name, message: MISSING_IN_HERMES })),
+          ...MISSING_GLOBALS.map(name => ({ name, message })),
         ],
         'no-restricted-properties': [
           'error',
-          ...[
-            'DisplayNames',
-            'ListFormat',
-            'Locale',
-            'RelativeTimeFormat',
-            'Segmenter',
-          ].map(property => ({
-            object: 'Intl',
-            property,
-            message: MISSING_IN_HERMES,
-          })),
-          ...['toSorted', 'groupBy'].map(property => ({
-            property,
-            message: MISSING_IN_HERMES,
-          })),
+          ...MISSING_PROPERTIES.map(entry => ({ ...entry, message })),
         ],
       },
     },
