@@ -69,8 +69,8 @@ export function AgendaList({
           eventsByDate && <AgendaFooter selection={selection} />
         }
         stickySectionHeadersEnabled={false}
-        initialNumToRender={16}
-        windowSize={5}
+        initialNumToRender={12}
+        windowSize={3}
         contentContainerStyle={contentStyle}
       />
       {openedEvent && (
