@@ -62,7 +62,7 @@ export const map = defineStrings({
       '地図アプリを開けませんでした。インストールしてからお試しください。',
     move: '移動',
     moved: '「{{title}}」を移動しました',
-    placementHint: '地図を動かしてピンを合わせます。',
+    placementHint: '地図を動かして位置を調整',
     addHere: 'ここに追加',
     moveHere: 'ここに移動',
     showAll: 'すべてのメモを表示',
