@@ -3,13 +3,18 @@ import { buildVectorData } from '../fixtures/drawing';
 import { dragFinger, getButton, getCenter, openApp } from './support/phone';
 import { resizeViewport, VIEWPORTS } from './support/scenes';
 
+function getCanvas(page) {
+  return page.getByRole('img', { name: /^Page with/ });
+}
+
 function getStrokes(page) {
-  return page.getByRole('img', { name: /^Page with/ }).locator('path');
+  return getCanvas(page).locator('path');
 }
 
 async function openNewNote(page) {
   await openApp(page, { link: '/drawing' });
   await getButton(page, 'New note').tap();
+  await getCanvas(page).waitFor();
   // The tap waits for the screen transition to end.
   await page.getByRole('radio', { name: 'Pen' }).tap();
 }
@@ -96,11 +101,12 @@ test('a 3 MB drawing reloads with a new stroke', async ({ page }) => {
     stores.collections.drawings.createRecord({ title: 'Large', strokePath });
   }, text);
   await getButton(page, /^Large,/).tap();
+  await getCanvas(page).waitFor();
   await page.getByRole('radio', { name: 'Red' }).tap();
   await page.touchscreen.tap(120, 300);
   await page.waitForTimeout(2000);
   await page.reload();
   await getButton(page, /^Large,/).tap();
-  await page.getByRole('radio', { name: 'Red' }).waitFor();
+  await getCanvas(page).waitFor();
   await expect(getStrokes(page)).toHaveCount(4001);
 });

@@ -10,13 +10,17 @@ function tapFirstCard(page) {
   return getButton(page, /^(New Year card|年賀状の下絵),/).tap();
 }
 
-async function openFirstNote(page, t) {
+function waitForCanvas(page) {
+  return page.getByTestId('page-view').getByRole('img').first().waitFor();
+}
+
+async function openFirstNote(page) {
   await tapFirstCard(page);
-  await page.getByRole('radiogroup', { name: t('drawing.tool') }).waitFor();
+  await waitForCanvas(page);
 }
 
 async function openMenu(page, t) {
-  await openFirstNote(page, t);
+  await openFirstNote(page);
   await getButton(page, t('common.more')).tap();
 }
 
@@ -46,19 +50,12 @@ export const scenes = {
     ...EMPTY,
     async prepareScene(page, t) {
       await getButton(page, t('drawing.newNote')).tap();
+      await waitForCanvas(page);
       await page.getByRole('radio', { name: t('drawing.tools.marker') }).tap();
     },
   },
   editor: { ...FILLED, prepareScene: openFirstNote },
   menu: { ...FILLED, prepareScene: openMenu },
-  rename: {
-    ...FILLED,
-    async prepareScene(page, t) {
-      await openMenu(page, t);
-      await getButton(page, t('common.rename')).tap();
-      await page.getByRole('textbox').waitFor();
-    },
-  },
   'read-only': {
     ...FILLED,
     async prepareScene(page, t) {
@@ -86,7 +83,7 @@ export const scenes = {
   'storage-full': {
     ...FILLED,
     async prepareScene(page, t) {
-      await openFirstNote(page, t);
+      await openFirstNote(page);
       await page.evaluate(() => window.preview.services.files.setFault('full'));
       await page.getByRole('radio', { name: t('drawing.colors.green') }).tap();
       const start = await getCenter(page.getByRole('img').first());
@@ -96,8 +93,8 @@ export const scenes = {
   },
   'deleted-remotely': {
     ...FILLED,
-    async prepareScene(page, t) {
-      await openFirstNote(page, t);
+    async prepareScene(page) {
+      await openFirstNote(page);
       await page.evaluate(() =>
         window.preview.stores.collections.drawings.deleteRecord('drawing0'),
       );

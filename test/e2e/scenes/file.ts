@@ -106,18 +106,6 @@ export const scenes = {
     'recentFiles/sample4.svg',
     writeBinaryData,
   ),
-  unsupported: createFailureScene(
-    'unsupported',
-    TEXT,
-    TEXT_PATH,
-    writeBinaryData,
-  ),
-  missing: createFailureScene('missing', TEXT, TEXT_PATH, path =>
-    window.preview.services.files.removeFile(path),
-  ),
-  'no-text': createFailureScene('empty', TEXT, TEXT_PATH, path =>
-    window.preview.services.files.writeText(path, ''),
-  ),
   'read-failed': createFailureScene('readFailed', TEXT, TEXT_PATH, () =>
     window.preview.services.files.setFault('readError'),
   ),

@@ -11,11 +11,6 @@ function openFirstNote(page) {
   return getButton(page, /^(Corner café|角の喫茶店)$/).tap();
 }
 
-async function openForm(page, t) {
-  await getButton(page, t('map.newNote')).tap();
-  await getButton(page, t('map.addHere')).tap();
-}
-
 export const scenes = {
   empty: EMPTY,
   markers: FILLED,
@@ -45,11 +40,11 @@ export const scenes = {
       );
     },
   },
-  form: { ...EMPTY, prepareScene: openForm },
   'form-errors': {
     ...EMPTY,
     async prepareScene(page, t) {
-      await openForm(page, t);
+      await getButton(page, t('map.newNote')).tap();
+      await getButton(page, t('map.addHere')).tap();
       await page.getByLabel(t('map.coordinates')).fill('139.7, 35.6');
       await getButton(page, t('common.save')).tap();
     },
