@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { Card, Icon, Text, type MenuAction } from '../common';
 
-/** An action in a wrapping row, two to a line. */
+/** An action in a wrapping row, two to a line, or one with large text. */
 export function ActionTile({
   icon,
   label,
   isDestructive,
   onPress,
 }: MenuAction): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   return (
-    <Card variant="inset" onPress={onPress} style={styles.tile}>
+    <Card
+      variant="inset"
+      onPress={onPress}
+      style={[styles.tile, hasLargeText && styles.fullWidth]}
+    >
       <Icon
         name={icon}
         size={20}
@@ -41,5 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  fullWidth: { flexBasis: '100%' },
   label: { flexShrink: 1 },
 });
