@@ -1,4 +1,4 @@
-import { isPlainObject, isString } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 import { syncedRecordSchema } from './record';
 
@@ -12,7 +12,9 @@ export type Cells = Record<CellRef, string>;
 
 /** `z.record` would parse and copy each of up to 2,600 entries whenever the list loads. */
 const cellsSchema = z.custom<Cells>(
-  cells => isPlainObject(cells) && Object.values(cells).every(isString),
+  cells =>
+    isPlainObject(cells) &&
+    Object.keys(cells).every(cellRef => typeof cells[cellRef] === 'string'),
 );
 
 const cellFormatSchema = z.object({
