@@ -13,15 +13,29 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+function createProject(platform, testPattern) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    testMatch: [`<rootDir>/test/${testPattern}`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  testEnvironment: '<rootDir>/test/support/environment.js',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  transformIgnorePatterns: [
-    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  projects: [
+    createProject('ios', '**/*.test.{ts,tsx}'),
+    createProject('android', 'native/launch/launch.test.tsx'),
   ],
   // The first test of a file also transforms the screens that it opens.
   testTimeout: 120_000,
