@@ -13,6 +13,7 @@ import {
 import { createDisplayStore, type DisplayStore } from './displayStore';
 import { createDrawingStore, type DrawingStore } from './drawing/drawingStore';
 import { createFileStore, type FileStore } from './file/fileStore';
+import { createFormDraftStore, type FormDraftStore } from './formDraftStore';
 import { createLinkStore, type LinkStore } from './linkStore';
 import { createLocaleStore, type LocaleStore } from './localeStore';
 import {
@@ -42,6 +43,7 @@ export interface Stores extends Pick<
   display: DisplayStore;
   drawing: DrawingStore;
   file: FileStore;
+  formDraft: FormDraftStore;
   link: LinkStore;
   locale: LocaleStore;
   notification: NotificationStore;
@@ -98,6 +100,7 @@ export function createStores(services: Services): Stores {
     display: createDisplayStore(context),
     drawing: createDrawingStore(context),
     file: createFileStore(context),
+    formDraft: createFormDraftStore(context),
     notification: createNotificationStore(context, {
       checklist,
       link,

@@ -30,7 +30,10 @@ export function ProposalSheet({
   const { saveContact, saveMemo } = useRecordSaving();
   const isLandscape = useIsLandscape();
   const [type, setType] = useState(proposal.type);
-  const contactForm = useContactForm(proposal.contact);
+  const contactForm = useContactForm(
+    `proposal/${proposal.contact.name}`,
+    proposal.contact,
+  );
   const memoForm = useForm({
     resolver: zodResolver(memoFormSchema),
     defaultValues: proposal.memo,

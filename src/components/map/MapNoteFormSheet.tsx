@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatCoordinates } from '../../domain/map/coordinates';
 import { mapNoteFormSchema } from '../../domain/map/form';
 import type { MapNoteDraft } from '../../hooks/map/useMapNotes';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import type { MapNote } from '../../types/map';
 import type { RecordContent } from '../../types/record';
@@ -21,7 +21,7 @@ export function MapNoteFormSheet({
   ...callbacks
 }: MapNoteFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
+  const form = useDraftForm(`mapNote/${loadedVersion?.id ?? 'new'}`, {
     resolver: zodResolver(mapNoteFormSchema),
     defaultValues: {
       title: loadedVersion?.title ?? '',

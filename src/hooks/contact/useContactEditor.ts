@@ -17,7 +17,10 @@ export function useContactEditor(
 ): ContactEditorController {
   const navigation = useNavigation();
   const { contacts } = useStores().collections;
-  const form = useContactForm(initialContact);
+  const form = useContactForm(
+    `contact/${initialContact?.id ?? 'new'}`,
+    initialContact,
+  );
   const { isDirty } = form.formState;
   const hasSubmittedRef = useRef(false);
   const [savedId, setSavedId] = useState<string>();

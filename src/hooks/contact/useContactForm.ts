@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   contactFormSchema,
   createContactFormValues,
   type ContactFormValues,
 } from '../../domain/contact/form';
 import type { ContactContent } from '../../types/contact';
+import { useDraftForm } from '../useDraftForm';
 
 export type ContactForm = UseFormReturn<
   ContactFormValues,
@@ -16,9 +17,10 @@ export type ContactForm = UseFormReturn<
 
 /** The form of `ContactFields`. It submits the normalized content of a contact. */
 export function useContactForm(
+  draftKey: string,
   initialContent?: Partial<ContactContent>,
 ): ContactForm {
-  const form = useForm({
+  const form = useDraftForm(draftKey, {
     resolver: zodResolver(contactFormSchema),
     defaultValues: createContactFormValues(initialContent),
   });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
@@ -9,6 +9,7 @@ import { MAX_URL_LENGTH, parseWebUrl } from '../../domain/web/url';
 import type { BookmarkFields } from '../../types/web';
 import { truncateText } from '../../utils/text';
 import { createTextSchema } from '../../utils/validation';
+import { useDraftForm } from '../useDraftForm';
 
 /** `savedUrl` is that of the bookmark being edited, which is not a duplicate of itself. */
 export function useBookmarkForm(
@@ -39,7 +40,7 @@ export function useBookmarkForm(
     url: z.string().transform(parseUrlField),
     title: createTextSchema(MAX_TITLE_LENGTH),
   });
-  return useForm({
+  return useDraftForm(`bookmark/${url}`, {
     resolver: zodResolver(schema),
     defaultValues: { title, url },
   });

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../../constants/limits';
 import { useStores } from '../../../context/StoresContext';
+import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormSheet } from '../../../hooks/useFormSheet';
 import {
   DEFAULT_CHECKLIST_SETTINGS,
@@ -44,7 +45,7 @@ export function ChecklistFormSheet({
     ),
     schedule: scheduleSettingsSchema,
   });
-  const form = useForm({
+  const form = useDraftForm(`checklist/${checklist?.id ?? 'new'}`, {
     resolver: zodResolver(schema),
     defaultValues: {
       title: initialSettings.title,

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import {
+  enterText,
+  finishAnimations,
+  pressButton,
+  pressInModal,
+  renderApp,
+  restartApp,
+} from '../../support/app';
+
+async function openForm(buttonName) {
+  await pressButton(buttonName);
+  await finishAnimations();
+}
+
+async function reopenBookmarkForm(finishEditing) {
+  const app = await renderApp({ link: '/web' });
+  await openForm('Add bookmark');
+  await enterText('Name', 'Desk journal');
+  await finishEditing?.();
+  await restartApp(app, { link: '/web' });
+  await openForm('Add bookmark');
+}
+
+test.each([
+  ['/contact', 'New contact', 'Name'],
+  ['/web', 'Add bookmark', 'Name'],
+  ['/checklist', 'New checklist', 'Title'],
+])(
+  'the form of %s has its input again after a kill',
+  async (link, buttonName, label) => {
+    const app = await renderApp({ link });
+    await openForm(buttonName);
+    await enterText(label, 'Half typed');
+    await restartApp(app, { link });
+    await openForm(buttonName);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('Half typed');
+  },
+);
+
+test('closing a form with restored input asks first', async () => {
+  await reopenBookmarkForm();
+  await pressButton('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('discarded input does not return', async () => {
+  await reopenBookmarkForm(async () => {
+    await pressButton('Close');
+    await pressInModal('Discard');
+    await finishAnimations();
+  });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
