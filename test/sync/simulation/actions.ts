@@ -82,7 +82,10 @@ function exchangeBackup({ world, device }) {
 function removeUnusedFiles({ device }) {
   const [, sketches] = device.collections;
   // As in the app, files are removed only once the records that dropped them are stored.
-  if (device.pendingCalls.every(call => call.methodName !== 'setMany')) {
+  const isFlushed =
+    !device.database.health.getState().writeFailure &&
+    device.pendingCalls.every(call => call.methodName !== 'setMany');
+  if (isFlushed) {
     const pathsInUse = sketches.getFilePathsInUse();
     [...device.memory.files.keys()]
       .filter(path => !pathsInUse.has(path))
