@@ -1,4 +1,4 @@
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../services/keyValueStorage';
@@ -51,7 +51,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
   const unreadableValues = new Map<string, string>();
   const unreadableCollections = new Set<string>();
   let deviceId: string | undefined;
-  let keysByCollection: Record<string, string[]> = {};
+  let keysAtLaunch: string[] = [];
 
   const metadataLoader = createLoader(async () => {
     let metadata = await readMetadata(storage);
@@ -63,7 +63,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
   });
 
   const keyLoader = createLoader(async () => {
-    keysByCollection = groupBy(await storage.getAllKeys(), getCollectionName);
+    keysAtLaunch = await storage.getAllKeys();
   });
 
   function getDeviceId(): string {
@@ -77,7 +77,8 @@ export function createDatabase(storage: KeyValueStorage): Database {
 
   async function listKeys(collectionName: string): Promise<string[]> {
     await keyLoader.ensureLoaded();
-    return keysByCollection[collectionName] ?? [];
+    const prefix = `${collectionName}/`;
+    return keysAtLaunch.filter(key => key.startsWith(prefix));
   }
 
   async function readValues<T>(
@@ -102,10 +103,10 @@ export function createDatabase(storage: KeyValueStorage): Database {
   }
 
   function hasUnreadableValues(collectionName: string): boolean {
-    const movedKeys = keysByCollection.unreadable ?? [];
+    const movedPrefix = `unreadable/${collectionName}/`;
     return (
       unreadableCollections.has(collectionName) ||
-      movedKeys.some(key => key.startsWith(`unreadable/${collectionName}/`))
+      keysAtLaunch.some(key => key.startsWith(movedPrefix))
     );
   }
 
