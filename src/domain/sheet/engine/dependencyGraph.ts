@@ -1,6 +1,8 @@
 import { partition, range } from 'es-toolkit';
+import type { CellRef } from '../../../types/sheet';
 import {
   COLUMN_COUNT,
+  formatCellRef,
   isSingleCell,
   ROW_COUNT,
   type CellPosition,
@@ -10,6 +12,7 @@ import type { CellContent, Formula } from './content';
 
 export type Cell = CellPosition &
   CellContent & {
+    cellRef: CellRef;
     value: CellValue;
     /**
      * A `stale` cell awaits recalculation, and a `waiting` one awaits its
@@ -29,6 +32,10 @@ type Column = {
 
 export type DependencyGraph = Column[];
 
+const CELL_REFS = range(COLUMN_COUNT).map(columnIndex =>
+  range(ROW_COUNT).map(rowIndex => formatCellRef({ rowIndex, columnIndex })),
+);
+
 export function createDependencyGraph(): DependencyGraph {
   return range(COLUMN_COUNT).map(() => ({
     cells: new Array<Cell | undefined>(ROW_COUNT).fill(undefined),
@@ -45,6 +52,7 @@ export function getOrCreateCell(
   return (graph[columnIndex].cells[rowIndex] ??= {
     rowIndex,
     columnIndex,
+    cellRef: CELL_REFS[columnIndex][rowIndex],
     formula: undefined,
     constant: null,
     value: null,

@@ -97,7 +97,9 @@ export function createSheetEngine(
 
   function setCells(changes: Cells): CellRef[] {
     const roots = [...applyInputs(changes), ...updateToday()];
-    return recalculateCells(collectDependents(graph, roots)).map(formatCellRef);
+    return recalculateCells(collectDependents(graph, roots)).map(
+      cell => cell.cellRef,
+    );
   }
 
   function getValue(cellRef: CellRef): CellValue {

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '../../../utils/memoizeWeakly';
 import { removeResidue, type Decimal } from '../../formula/decimal';
 import type { CellValue } from '../values/cellValue';
 import {
@@ -35,13 +36,15 @@ export const NUMBER = defineScalar<Decimal>(
   value => coerceToNumber(value).number,
 );
 
+/** Memoized, because decimal.js converts through a string and filled formulas share their constants. */
+const truncateToInteger = memoizeWeakly((number: Decimal) =>
+  (number.isInteger() ? number : removeResidue(number).trunc()).toNumber(),
+);
+
 /** Truncated towards zero. */
-export const INTEGER = defineScalar(value => {
-  const { number } = coerceToNumber(value);
-  return (
-    number.isInteger() ? number : removeResidue(number).trunc()
-  ).toNumber();
-});
+export const INTEGER = defineScalar(value =>
+  truncateToInteger(coerceToNumber(value).number),
+);
 
 export const TEXT = defineScalar(coerceToText);
 
