@@ -21,6 +21,11 @@ function createProject(platform, testPattern) {
       defaultPlatform: platform,
       platforms: ['android', 'ios', 'native'],
     },
+    // Metro loads this source file. In the CommonJS build Babel does not recognize its worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/test/support/environment.js',
     testMatch: [`<rootDir>/test/${testPattern}`],

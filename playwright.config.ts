@@ -9,6 +9,8 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
+  workers: '100%',
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

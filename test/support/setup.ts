@@ -23,6 +23,8 @@ const LIBRARY_WARNINGS = [
   // react-native-draggable-flatlist
   /outdated JSX transform/,
   /Dependencies should only be used on the web/i,
+  // react-native-webview
+  /Deep imports from the 'react-native' package/,
 ];
 
 const printWarning = console.warn;
