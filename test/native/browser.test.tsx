@@ -68,6 +68,11 @@ test('a page is denied the camera and the microphone', () => {
   expect(getProps().mediaCapturePermissionGrantType).toBe('deny');
 });
 
+test('dataDetectorTypes is an array, as Android requires', () => {
+  renderSurface();
+  expect(getProps().dataDetectorTypes).toEqual(['none']);
+});
+
 test('every origin is whitelisted, so that the library opens no app itself', () => {
   renderSurface();
   expect(getProps().originWhitelist).toEqual(['*']);

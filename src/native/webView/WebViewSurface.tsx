@@ -21,6 +21,9 @@ import { getPageFailure } from './pageFailure';
 /** The library passes any URL outside this list to another app without asking. */
 const ORIGIN_WHITELIST = ['*'];
 
+/** The native prop is an array, and only the library's iOS component wraps a string in one. */
+const DATA_DETECTOR_TYPES = ['none' as const];
+
 function renderEmptyView(): ReactElement {
   return <View />;
 }
@@ -175,7 +178,7 @@ export function WebViewSurface({
       source={source}
       originWhitelist={ORIGIN_WHITELIST}
       mediaCapturePermissionGrantType="deny"
-      dataDetectorTypes="none"
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       decelerationRate="normal"
