@@ -12,11 +12,11 @@ function getPlaylistIds(ids, options) {
 describe('createPlaylist', () => {
   const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
-  it('keeps the order by default', () => {
+  test('keeps the order by default', () => {
     expect(getPlaylistIds('abc', {})).toEqual(['a', 'b', 'c']);
   });
 
-  it('rotates the loop to firstPhotoId', () => {
+  test('rotates the loop to firstPhotoId', () => {
     expect(getPlaylistIds('abc', { firstPhotoId: 'b' })).toEqual([
       'b',
       'c',
@@ -24,26 +24,26 @@ describe('createPlaylist', () => {
     ]);
   });
 
-  it('changes the order when shuffled', () => {
+  test('changes the order when shuffled', () => {
     expect(getPlaylistIds(ALPHABET, { isShuffled: true }).join('')).not.toBe(
       ALPHABET,
     );
   });
 
-  it('has each photo once when shuffled', () => {
+  test('has each photo once when shuffled', () => {
     expect(getPlaylistIds(ALPHABET, { isShuffled: true }).sort().join('')).toBe(
       ALPHABET,
     );
   });
 
-  it('starts with firstPhotoId when shuffled', () => {
+  test('starts with firstPhotoId when shuffled', () => {
     expect(
       getPlaylistIds(ALPHABET, { isShuffled: true, firstPhotoId: 'q' })[0],
     ).toBe('q');
   });
 });
 
-it.each([
+test.each([
   [2, 2],
   [3, 0],
   [-1, 2],
@@ -56,21 +56,21 @@ it.each([
 );
 
 describe('getSlideLayers', () => {
-  it('preloads the next slide', () => {
+  test('preloads the next slide', () => {
     expect(getSlideLayers({ shown: 4, target: 4 }, 9)).toEqual([
       { position: 4, phase: 'shown' },
       { position: 5, phase: 'preloading' },
     ]);
   });
 
-  it('fades the target in over the shown slide', () => {
+  test('fades the target in over the shown slide', () => {
     expect(getSlideLayers({ shown: 4, target: 3 }, 9)).toEqual([
       { position: 4, phase: 'shown' },
       { position: 3, phase: 'fadingIn' },
     ]);
   });
 
-  it('has one layer for a single photo', () => {
+  test('has one layer for a single photo', () => {
     expect(getSlideLayers({ shown: 0, target: 0 }, 1)).toEqual([
       { position: 0, phase: 'shown' },
     ]);

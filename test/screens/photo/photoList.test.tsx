@@ -23,7 +23,7 @@ async function renderEditList() {
 }
 
 describe('adding photos', () => {
-  it('keeps the picked photos after a restart', async () => {
+  test('keeps the picked photos after a restart', async () => {
     const app = await renderPhotoList([]);
     setPickedImages(app, ['x', 'y']);
     await pressButton('Add photos');
@@ -31,13 +31,13 @@ describe('adding photos', () => {
     expect(screen.getByText('2 photos')).toBeOnTheScreen();
   });
 
-  it('stays empty when the picker is cancelled', async () => {
+  test('stays empty when the picker is cancelled', async () => {
     await renderPhotoList([]);
     await pressButton('Add photos');
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['ENOSPC', /storage is full/],
     ['Unsupported file type', /could not be added/],
   ])('explains the picker error %s', async (errorMessage, expectedText) => {
@@ -49,7 +49,7 @@ describe('adding photos', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('links to Settings when access is denied', async () => {
+  test('links to Settings when access is denied', async () => {
     const { services } = await renderPhotoList([]);
     jest
       .spyOn(services.imagePicker, 'pickImages')
@@ -60,7 +60,7 @@ describe('adding photos', () => {
     ).toBeOnTheScreen();
   });
 
-  it('states the limit at 500 photos', async () => {
+  test('states the limit at 500 photos', async () => {
     await renderPhotoList(range(500).map(String));
     await pressButton('Add photos');
     expect(screen.getByText(/holds 500 photos/)).toBeOnTheScreen();
@@ -68,7 +68,7 @@ describe('adding photos', () => {
 });
 
 describe('editing', () => {
-  it('moves a photo with its drag handle', async () => {
+  test('moves a photo with its drag handle', async () => {
     const app = await renderEditList();
     await applyChange(() =>
       fireEvent(
@@ -80,7 +80,7 @@ describe('editing', () => {
     expect(getPhotoIds(app)).toEqual(['b', 'a', 'c']);
   });
 
-  it('moves a photo to the start from its action sheet', async () => {
+  test('moves a photo to the start from its action sheet', async () => {
     const app = await renderPhotoList();
     await applyChange(() =>
       fireEvent(screen.getByLabelText('Photo 3'), 'longPress'),
@@ -89,19 +89,19 @@ describe('editing', () => {
     expect(getPhotoIds(app)).toEqual(['c', 'a', 'b']);
   });
 
-  it('removes one photo', async () => {
+  test('removes one photo', async () => {
     const app = await renderEditList();
     await pressButton('Remove photo 2');
     expect(getPhotoIds(app)).toEqual(['a', 'c']);
   });
 
-  it('shows the empty state after Remove all', async () => {
+  test('shows the empty state after Remove all', async () => {
     await renderEditList();
     await pressButton('Remove all');
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
   });
 
-  it('restores only the last removal on Undo', async () => {
+  test('restores only the last removal on Undo', async () => {
     const app = await renderEditList();
     await pressButton('Remove photo 2');
     await pressButton('Remove all');

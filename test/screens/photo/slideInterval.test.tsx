@@ -17,7 +17,7 @@ async function openIntervalSheet(slideInterval) {
   return app;
 }
 
-it('keeps an interval between the presets after a restart', async () => {
+test('keeps an interval between the presets after a restart', async () => {
   const app = await openIntervalSheet(10);
   await pressControl('tab', '45 s');
   await pressButton('One second shorter');
@@ -25,7 +25,7 @@ it('keeps an interval between the presets after a restart', async () => {
   expect(screen.getByText('44 seconds')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [4, 'One second shorter', 3],
   [59, 'One second longer', 60],
 ])(

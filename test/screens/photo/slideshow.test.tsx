@@ -34,13 +34,13 @@ function emitImageEvent(layerIndex, eventName) {
 }
 
 describe('playback', () => {
-  it('starts at the tapped photo', async () => {
+  test('starts at the tapped photo', async () => {
     await renderPhotoList();
     await pressButton('Photo 2');
     expect(getPositionLabel()).toBe('Photo 2 of 3');
   });
 
-  it.each([
+  test.each([
     [3, 2999, 'Photo 1 of 3'],
     [3, 3000, 'Photo 2 of 3'],
     [60, 59_999, 'Photo 1 of 3'],
@@ -55,13 +55,13 @@ describe('playback', () => {
     },
   );
 
-  it('wraps from the first photo back to the last', async () => {
+  test('wraps from the first photo back to the last', async () => {
     await renderSlideshow();
     await pressButton('Previous photo');
     expect(getPositionLabel()).toBe('Photo 3 of 3');
   });
 
-  it('restarts the interval after a manual step', async () => {
+  test('restarts the interval after a manual step', async () => {
     await renderSlideshow();
     await advanceClock(3000);
     await pressButton('Next photo');
@@ -69,14 +69,14 @@ describe('playback', () => {
     expect(getPositionLabel()).toBe('Photo 2 of 3');
   });
 
-  it('does not advance while paused', async () => {
+  test('does not advance while paused', async () => {
     await renderSlideshow();
     await pressButton('Pause');
     await advanceClock(10_000);
     expect(getPositionLabel()).toBe('Photo 1 of 3');
   });
 
-  it('does not advance in the background', async () => {
+  test('does not advance in the background', async () => {
     const app = await renderSlideshow();
     await setLifecycleState(app, 'background');
     await advanceClock(10_000);
@@ -85,12 +85,12 @@ describe('playback', () => {
 });
 
 describe('images', () => {
-  it('mounts only the current and the next photo', async () => {
+  test('mounts only the current and the next photo', async () => {
     await renderSlideshow();
     expect(getMountedPhotoIds()).toEqual(['a', 'b']);
   });
 
-  it('releases the previous photo after the cross-fade', async () => {
+  test('releases the previous photo after the cross-fade', async () => {
     await renderSlideshow();
     await emitImageEvent(1, 'load');
     await pressButton('Next photo');
@@ -98,14 +98,14 @@ describe('images', () => {
     expect(getMountedPhotoIds()).toEqual(['b', 'c']);
   });
 
-  it('keeps the previous photo until the next has loaded', async () => {
+  test('keeps the previous photo until the next has loaded', async () => {
     await renderSlideshow();
     await pressButton('Next photo');
     await finishAnimations();
     expect(getMountedPhotoIds()).toEqual(['a', 'b']);
   });
 
-  it('explains a photo that cannot be decoded', async () => {
+  test('explains a photo that cannot be decoded', async () => {
     await renderSlideshow(['a']);
     await emitImageEvent(0, 'error');
     expect(screen.getByText(/cannot be shown/)).toBeOnTheScreen();
@@ -113,12 +113,12 @@ describe('images', () => {
 });
 
 describe('keep-awake', () => {
-  it('is on while playing', async () => {
+  test('is on while playing', async () => {
     const { services } = await renderSlideshow();
     expect(services.display.state.getState().isKeptAwake).toBe(true);
   });
 
-  it.each(['Pause', 'Close'])('is off after %s', async label => {
+  test.each(['Pause', 'Close'])('is off after %s', async label => {
     const { services } = await renderSlideshow();
     await pressButton(label);
     expect(services.display.state.getState().isKeptAwake).toBe(false);
@@ -126,34 +126,34 @@ describe('keep-awake', () => {
 });
 
 describe('controls', () => {
-  it('hide after 4 seconds of playback', async () => {
+  test('hide after 4 seconds of playback', async () => {
     await renderSlideshow();
     await advanceClock(4000);
     expect(screen.queryByLabelText('Close')).toBeNull();
   });
 
-  it('return on a tap', async () => {
+  test('return on a tap', async () => {
     await renderSlideshow();
     await advanceClock(4000);
     await pressButton('Photo 1 of 3');
     expect(screen.getByLabelText('Close')).toBeOnTheScreen();
   });
 
-  it('stay while paused', async () => {
+  test('stay while paused', async () => {
     await renderSlideshow();
     await pressButton('Pause');
     await advanceClock(4000);
     expect(screen.getByLabelText('Close')).toBeOnTheScreen();
   });
 
-  it('crop the photo on Fill the screen', async () => {
+  test('crop the photo on Fill the screen', async () => {
     await renderSlideshow(['a']);
     await pressControl('switch', 'Fill the screen');
     expect(screen.getByTestId('slide-image')).toHaveProp('resizeMode', 'cover');
   });
 });
 
-it('shows the clock that was turned on before a restart', async () => {
+test('shows the clock that was turned on before a restart', async () => {
   const app = await renderPhotoList();
   await pressControl('checkbox', 'Clock');
   await restartApp(app, { link: '/photo' });

@@ -26,14 +26,14 @@ function readPhotoContents({ services, stores }) {
 }
 
 describe('pickPhotos', () => {
-  it('appends the photos in the picked order', async () => {
+  test('appends the photos in the picked order', async () => {
     const app = await launchWithPhotos(['a']);
     setPickedImages(app, ['z', 'y']);
     await app.stores.photo.pickPhotos();
     expect(await readPhotoContents(app)).toEqual(['a', 'z', 'y']);
   });
 
-  it('opens the picker once for two concurrent calls', async () => {
+  test('opens the picker once for two concurrent calls', async () => {
     const app = await launchWithPhotos([]);
     const chooseFiles = setPickedImages(app, ['z']);
     await Promise.all([
@@ -43,7 +43,7 @@ describe('pickPhotos', () => {
     expect(chooseFiles).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps 500 copies when the picker ignores maxCount', async () => {
+  test('keeps 500 copies when the picker ignores maxCount', async () => {
     const { services, stores } = await launchWithPhotos(range(499).map(String));
     const { pickImages } = services.imagePicker;
     setPickedImages({ services }, ['x', 'y', 'z']);
@@ -53,7 +53,7 @@ describe('pickPhotos', () => {
     expect(await services.files.listFiles('photos')).toHaveLength(500);
   });
 
-  it('does not count a removed photo towards the limit', async () => {
+  test('does not count a removed photo towards the limit', async () => {
     const app = await launchWithPhotos(range(500).map(String));
     setPickedImages(app, ['z']);
     app.stores.photo.removePhotos(['0']);
@@ -62,14 +62,14 @@ describe('pickPhotos', () => {
 });
 
 describe('removePhotos', () => {
-  it('deletes the copy after a minute', async () => {
+  test('deletes the copy after a minute', async () => {
     const { services, stores } = await launchWithPhotos(['a', 'b']);
     stores.photo.removePhotos(['a']);
     await jest.advanceTimersByTimeAsync(61_000);
     expect(await services.files.listFiles('photos')).toEqual(['photos/b.jpg']);
   });
 
-  it('deletes the copy on the next load when the app ended first', async () => {
+  test('deletes the copy on the next load when the app ended first', async () => {
     const { memory, stores } = await launchWithPhotos(['a', 'b']);
     stores.photo.removePhotos(['a']);
     await stores.database.flushWrites();
@@ -78,7 +78,7 @@ describe('removePhotos', () => {
     expect(await services.files.listFiles('photos')).toEqual(['photos/b.jpg']);
   });
 
-  it('keeps the copy and the index of a restored photo', async () => {
+  test('keeps the copy and the index of a restored photo', async () => {
     const app = await launchWithPhotos(['a', 'b', 'c']);
     app.stores.photo.removePhotos(['b']);
     await jest.advanceTimersByTimeAsync(5000);
