@@ -20,11 +20,14 @@ import {
 /** The largest difference in date between two time zones. A date further ahead is a clock error. */
 export const MAX_DAYS_AHEAD = 2;
 
-type Schedule = ResetSchedule & Pick<Checklist, 'scheduleChanges'>;
+/** `activeWeekdays` has no effect on when a period starts. */
+type ResetTiming = Omit<ResetSchedule, 'activeWeekdays'>;
+
+type Schedule = ResetTiming & Pick<Checklist, 'scheduleChanges'>;
 
 /** The date of `timeMs` when each day begins at `resetMinuteOfDay`. */
 export function getScheduleDay(
-  { resetMinuteOfDay }: ResetSchedule,
+  { resetMinuteOfDay }: ResetTiming,
   timeMs: number,
 ): EpochDay {
   const day = getLocalDay(timeMs);
@@ -32,10 +35,7 @@ export function getScheduleDay(
 }
 
 /** The next instant at which `getToday` can change. */
-export function getNextDayStart(
-  schedule: ResetSchedule,
-  nowMs: number,
-): number {
+export function getNextDayStart(schedule: ResetTiming, nowMs: number): number {
   return getLocalTimeMs(
     getScheduleDay(schedule, nowMs) + 1,
     schedule.resetMinuteOfDay,
@@ -62,7 +62,7 @@ export function getToday(schedule: Schedule, nowMs: number): EpochDay {
 
 /** The schedule that was in force on `day`. */
 export function getScheduleAt(
-  schedule: Schedule,
+  schedule: Schedule & ResetSchedule,
   day: EpochDay,
   today: EpochDay,
 ): ResetSchedule {
@@ -86,7 +86,7 @@ function getMonthlyResetDay(
 }
 
 function getRegularPeriod(
-  { period, resetWeekday, resetDayOfMonth }: ResetSchedule,
+  { period, resetWeekday, resetDayOfMonth }: ResetTiming,
   day: EpochDay,
 ): DayRange {
   switch (period) {
@@ -162,7 +162,7 @@ type ChangeOptions = {
 
 /** The `scheduleChanges` that keep the current completions and the history when `previous` becomes `next`. */
 export function getScheduleChanges(
-  previous: Schedule,
+  previous: Schedule & ResetSchedule,
   next: ResetSchedule,
   { nowMs, isFirstPeriod }: ChangeOptions,
 ): ScheduleChange[] | undefined {
