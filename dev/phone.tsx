@@ -11,6 +11,7 @@ import {
   flushMemory,
   loadPersistentMemory,
 } from './browser/persistentMemory';
+import { preventClickOnNewModal } from './browser/touchClicks';
 import { createFakeServices, type FakeServices } from './fakes';
 import './phone.css';
 
@@ -26,6 +27,9 @@ function connectBrowser(services: FakeServices): void {
       brightnessOverride !== undefined,
     ),
   );
+  document.addEventListener('touchend', preventClickOnNewModal, {
+    capture: true,
+  });
   document.addEventListener('visibilitychange', () =>
     services.lifecycle.setState(document.hidden ? 'background' : 'active'),
   );
