@@ -28,6 +28,7 @@ export default defineConfig({
     baseURL: previewUrl ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 30_000,
     timezoneId: 'Asia/Tokyo',
     launchOptions: {
       args: ['--disable-gpu'],

@@ -18,12 +18,15 @@ export async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Drags one finger in a straight line, after holding it still for `holdMs`. */
+/**
+ * Drags one finger in a straight line. It is still for `holdMs` before and `restMs` after.
+ * Without a rest the drag ends as a fling, and Chromium ignores the tap that follows one.
+ */
 export async function dragFinger(
   page,
   from,
   to,
-  { holdMs = 100, stepCount = 12 } = {},
+  { holdMs = 100, restMs = 0, stepCount = 12 } = {},
 ) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {
@@ -40,6 +43,7 @@ export async function dragFinger(
     });
     await page.waitForTimeout(20);
   }
+  await page.waitForTimeout(restMs);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],

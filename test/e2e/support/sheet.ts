@@ -22,7 +22,7 @@ export async function tapButtons(page, names) {
 export async function dragAcrossCells(page, fromCellRef, toCellRef) {
   const from = await getCenter(getCell(page, fromCellRef));
   const to = await getCenter(getCell(page, toCellRef));
-  await dragFinger(page, from, to, { holdMs: 600, stepCount: 4 });
+  await dragFinger(page, from, to, { holdMs: 600, restMs: 300, stepCount: 4 });
 }
 
 function hasTransformedAncestor(element) {
