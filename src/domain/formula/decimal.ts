@@ -1,4 +1,5 @@
 import DecimalJs from 'decimal.js';
+import { memoizeWeakly } from '../../utils/memoizeWeakly';
 
 /** The significant digits that arithmetic keeps. */
 const PRECISION = 28;
@@ -31,8 +32,6 @@ const literalCache = new Map<string, Decimal>();
 
 /** decimal.js divides several times faster by an integer of at most this many digits. */
 const SHORT_DIVISOR_DIGIT_COUNT = 7;
-
-const reciprocalCache = new WeakMap<Decimal, Decimal>();
 
 /** `literal` must be validated first: decimal.js also accepts `0x10` and `Infinity`. */
 export function parseDecimal(literal: string): Decimal {
@@ -76,22 +75,22 @@ export function subtractDecimals(left: Decimal, right: Decimal): Decimal {
   return snapToZero(left.minus(right), left, right);
 }
 
-/** Computes 1/1.07 as 100/107, once for all the cells that divide by the same constant or cell. */
-function getReciprocal(value: Decimal): Decimal {
-  let reciprocal = reciprocalCache.get(value);
-  if (!reciprocal) {
-    const scale = parseDecimal(`1e${value.decimalPlaces()}`);
-    reciprocal = scale.dividedBy(value.times(scale));
-    reciprocalCache.set(value, reciprocal);
+/**
+ * Computes 1/1.07 as 100/107, once for all the cells that divide by the same constant or
+ * cell. Returns null for an integer or a long `divisor`, where that gains nothing.
+ */
+const getReciprocal = memoizeWeakly((divisor: Decimal): Decimal | null => {
+  if (divisor.isInteger() || divisor.precision() > SHORT_DIVISOR_DIGIT_COUNT) {
+    return null;
   }
-  return reciprocal;
-}
+  const scale = parseDecimal(`1e${divisor.decimalPlaces()}`);
+  return scale.dividedBy(divisor.times(scale));
+});
 
 /** Avoids long division for a divisor such as 1.07, at the cost of the last guard digit. */
 export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
-  return divisor.isInteger() || divisor.precision() > SHORT_DIVISOR_DIGIT_COUNT
-    ? dividend.dividedBy(divisor)
-    : dividend.times(getReciprocal(divisor));
+  const reciprocal = getReciprocal(divisor);
+  return reciprocal ? dividend.times(reciprocal) : dividend.dividedBy(divisor);
 }
 
 /** Unlike `compareDecimals`, it compares the guard digits too. */
