@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useImperativeHandle,
   useState,
   type ReactElement,
@@ -72,8 +73,11 @@ export function FakeMapSurface({
 
   useImperativeHandle(ref, () => ({
     showRegion(nextRegion) {
-      setRegion(nextRegion);
-      setMovedCamera(undefined);
+      // As on a phone, moving the camera does not delay the caller's own render.
+      startTransition(() => {
+        setRegion(nextRegion);
+        setMovedCamera(undefined);
+      });
     },
     getCenter: async () =>
       getCoordinates(camera, { x: width / 2, y: height / 2 }),
