@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../constants/theme';
 import { formatResult } from '../../domain/calculator/numbers';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { CalcEntry } from '../../types/calculator';
@@ -30,6 +34,7 @@ export function RecentEntries({
           <Text
             color="textMuted"
             isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             numberOfLines={1}
             style={styles.expression}
           >
@@ -38,6 +43,7 @@ export function RecentEntries({
           <Text
             color="textMuted"
             isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >{` = ${formatResult(entry.result)}`}</Text>
         </Touchable>
       ))}

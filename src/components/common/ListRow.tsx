@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
-import { spacing, type ColorName } from '../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  spacing,
+  type ColorName,
+} from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -48,7 +52,12 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textMuted" align="right" style={styles.value}>
+        <Text
+          color="textMuted"
+          align="right"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}
