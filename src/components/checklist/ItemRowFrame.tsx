@@ -5,8 +5,9 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { RowDivider } from '../common';
 
 type ItemRowFrameProps = { itemId: string; children: ReactNode };
 
@@ -32,7 +33,7 @@ export function ItemRowFrame({
       ]}
     >
       {children}
-      {itemId !== firstId && <View style={styles.divider} />}
+      {itemId !== firstId && <RowDivider />}
     </View>
   );
 }
@@ -43,13 +44,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   last: {
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
-  },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.lg,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.border,
   },
 }));

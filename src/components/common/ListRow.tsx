@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   spacing,
   type ColorName,
 } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
 import { Icon } from './Icon';
+import { RowDivider } from './RowDivider';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,10 +36,9 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const styles = useStyles();
   const content = (
     <>
-      <View style={styles.divider} />
+      <RowDivider />
       {leading}
       <View style={styles.texts}>
         <Text weight="medium" color={isDisabled ? 'textMuted' : titleColor}>
@@ -89,7 +88,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,14 +97,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.lg,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.border,
-  },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '55%' },
-}));
+});

@@ -30,6 +30,7 @@ export * from './ProgressBar';
 export * from './ProgressRing';
 export * from './ReadErrorView';
 export * from './RecordCard';
+export * from './RowDivider';
 export * from './RowGroup';
 export * from './Screen';
 export * from './ScrollContent';

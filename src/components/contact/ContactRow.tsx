@@ -7,7 +7,7 @@ import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { summarizeContact } from '../../domain/contact/text';
 import type { Contact } from '../../types/contact';
-import { Text, Touchable } from '../common';
+import { RowDivider, Text, Touchable } from '../common';
 import { ExcerptText } from '../search/ExcerptText';
 import { ContactAvatar } from './ContactAvatar';
 
@@ -52,7 +52,7 @@ export const ContactRow = memo(function ContactRowView({
         { height },
       ]}
     >
-      {!isFirst && <View style={styles.divider} />}
+      {!isFirst && <RowDivider leftInset={AVATAR_SIZE + 2 * spacing.md} />}
       <ContactAvatar name={name} size={AVATAR_SIZE} />
       {query ? (
         <View style={[styles.texts, styles.excerpts]}>
@@ -92,14 +92,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   lastRow: {
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
-  },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: AVATAR_SIZE + 2 * spacing.md,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.border,
   },
   texts: { flex: 1, gap: 2 },
   excerpts: { paddingVertical: spacing.md },
