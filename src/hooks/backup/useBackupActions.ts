@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { MAX_BACKUP_BYTES, type Backup } from '../../domain/backup/backupFile';
@@ -9,6 +9,7 @@ import type {
 import { getWriteFailure } from '../../utils/errors';
 import { formatByteSize } from '../../utils/formatting';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 export type BackupTask = 'save' | 'open' | 'restore';
 
@@ -26,9 +27,8 @@ type BackupActions = {
 export function useBackupActions(): BackupActions {
   const { t } = useTranslation();
   const backupStore = useStores().backup;
-  const [runningTask, setRunningTask] = useState<BackupTask>();
+  const { runningTask, runTask } = useExclusiveTask<BackupTask>();
   const [chosenFile, setChosenFile] = useState<BackupActions['chosenFile']>();
-  const isRunningRef = useRef(false);
 
   function showFailure(task: BackupTask, error: unknown): void {
     const failure = getWriteFailure(error);
@@ -40,18 +40,13 @@ export function useBackupActions(): BackupActions {
     showErrorToast(t(`backup.failures.${task}`, { reason }));
   }
 
-  async function runTask(
+  function runBackupTask(
     task: BackupTask,
     performTask: () => Promise<void>,
   ): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setRunningTask(task);
-    await performTask().catch(error => showFailure(task, error));
-    isRunningRef.current = false;
-    setRunningTask(undefined);
+    return runTask(task, () =>
+      performTask().catch(error => showFailure(task, error)),
+    );
   }
 
   async function saveBackup(): Promise<void> {
@@ -81,8 +76,9 @@ export function useBackupActions(): BackupActions {
     runningTask,
     chosenFile,
     clearChosenFile: () => setChosenFile(undefined),
-    saveBackup: () => runTask('save', saveBackup),
-    openBackup: () => runTask('open', openBackup),
-    restoreBackup: backup => runTask('restore', () => restoreBackup(backup)),
+    saveBackup: () => runBackupTask('save', saveBackup),
+    openBackup: () => runBackupTask('open', openBackup),
+    restoreBackup: backup =>
+      runBackupTask('restore', () => restoreBackup(backup)),
   };
 }

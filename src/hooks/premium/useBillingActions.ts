@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import type { BillingResult } from '../../types/premium';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { useAppStoreName } from './useAppStoreName';
 
 type BillingAction = 'purchasePremium' | 'restorePurchase';
@@ -16,9 +16,7 @@ export function useBillingActions(): BillingActions {
   const { t } = useTranslation();
   const { premium } = useStores();
   const appStoreName = useAppStoreName();
-  const [runningAction, setRunningAction] = useState<BillingAction>();
-  // A second tap can arrive before `runningAction` has rendered.
-  const isRunningRef = useRef(false);
+  const { runningTask, runTask } = useExclusiveTask<BillingAction>();
 
   function showResult(action: BillingAction, result: BillingResult): void {
     const message = t(`premium.results.${result}`, { store: appStoreName });
@@ -31,19 +29,14 @@ export function useBillingActions(): BillingActions {
     }
   }
 
-  async function runAction(action: BillingAction): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setRunningAction(action);
-    showResult(action, await premium[action]());
-    isRunningRef.current = false;
-    setRunningAction(undefined);
+  function runAction(action: BillingAction): Promise<void> {
+    return runTask(action, async () =>
+      showResult(action, await premium[action]()),
+    );
   }
 
   return {
-    runningAction,
+    runningAction: runningTask,
     purchasePremium: () => runAction('purchasePremium'),
     restorePurchase: () => runAction('restorePurchase'),
   };
