@@ -1,5 +1,4 @@
 import type { CellRef } from '../../../types/sheet';
-import { formatCellRef } from '../../formula/grid';
 import { CellError } from '../values/cellError';
 import { areValuesIdentical, type CellValue } from '../values/cellValue';
 import type { EvaluationContext } from './context';
@@ -28,7 +27,7 @@ export function createCycleError(
 
 /** Names the same cells of `cycle` wherever the search entered it. */
 function describeCycle(cycle: Cell[]): CellError {
-  const cellRefs = cycle.map(formatCellRef);
+  const cellRefs = cycle.map(cell => cell.cellRef);
   const firstRef = cellRefs.reduce((left, right) =>
     right < left ? right : left,
   );

@@ -1,10 +1,5 @@
 import type { CellRef, Cells } from '../../../types/sheet';
-import {
-  formatCellRef,
-  isInGrid,
-  isInRange,
-  parseCellRef,
-} from '../../formula/grid';
+import { isInGrid, isInRange, parseCellRef } from '../../formula/grid';
 import type { CellValue } from '../values/cellValue';
 import { getDateSerial } from '../values/serialDate';
 import { createAggregateCache } from './aggregateCache';
@@ -120,7 +115,7 @@ export function createSheetEngine(
       formula.ranges.some(range => isInRange(dependent, range)),
     );
     if (readDependent) {
-      return createCycleError(cellRef, formatCellRef(readDependent));
+      return createCycleError(cellRef, readDependent.cellRef);
     }
     const circularPrecedent = findUnresolvedPrecedent(graph, formula);
     return circularPrecedent
