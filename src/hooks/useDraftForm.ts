@@ -8,24 +8,19 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useServices } from '../context/ServicesContext';
-import { useStores } from '../context/StoresContext';
+import { useDraft } from './useDraft';
 
 type DraftFormOptions<Values extends FieldValues, Output> = {
   resolver: Resolver<Values, unknown, Output>;
   defaultValues: Values;
 };
 
-/**
- * A `useForm` whose input survives a kill: it returns when the form with the same
- * `draftKey` next opens. Closing the form, saved or not, removes the draft.
- */
+/** A `useForm` whose changed fields survive a kill as in `useDraft`. */
 export function useDraftForm<Values extends FieldValues, Output>(
   draftKey: string,
   { resolver, defaultValues }: DraftFormOptions<Values, Output>,
 ): UseFormReturn<Values, unknown, Output> {
-  const { lifecycle } = useServices();
-  const { formDraft } = useStores();
+  const [restoredDraft, storeDraft] = useDraft(draftKey);
   const [initialValues] = useState(defaultValues);
   const [formControl] = useState(() => {
     const control = createFormControl({
@@ -33,32 +28,27 @@ export function useDraftForm<Values extends FieldValues, Output>(
       defaultValues: defaultValues as DefaultValues<Values>,
     });
     control.reset(
-      { ...defaultValues, ...formDraft.getDraft(draftKey) },
+      { ...defaultValues, ...restoredDraft },
       { keepDefaultValues: true },
     );
     return control.formControl;
   });
 
-  useEffect(() => {
-    const unsubscribe = formControl.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const changes = pickBy(
-          values,
-          (value, name) => !isEqual(value, initialValues[name]),
-        );
-        // react-hook-form mutates nested values in place.
-        formDraft.setDraft(draftKey, cloneDeep(changes));
-      },
-    });
-    return () => {
-      unsubscribe();
-      // An unmount in the background is Android destroying the activity.
-      if (lifecycle.getState() !== 'background') {
-        formDraft.setDraft(draftKey, {});
-      }
-    };
-  }, [draftKey, formControl, formDraft, initialValues, lifecycle]);
+  useEffect(
+    () =>
+      formControl.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const changes = pickBy(
+            values,
+            (value, name) => !isEqual(value, initialValues[name]),
+          );
+          // react-hook-form mutates nested values in place.
+          storeDraft(cloneDeep(changes));
+        },
+      }),
+    [formControl, initialValues, storeDraft],
+  );
 
   return useForm({ formControl, resolver });
 }

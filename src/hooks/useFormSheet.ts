@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useModal, type ModalController } from './useModal';
+import { useSubmitOnce } from './useSubmitOnce';
 
 export type FormSheetController = {
   modal: ModalController;
@@ -19,19 +19,9 @@ export function useFormSheet<Values extends FieldValues, Output>(
   { onSubmit, onClosed }: FormSheetCallbacks<Output>,
 ): FormSheetController {
   const modal = useModal(onClosed);
-  const hasSubmittedRef = useRef(false);
-
-  function handleValidInput(values: Output): void {
-    if (!hasSubmittedRef.current) {
-      hasSubmittedRef.current = true;
-      onSubmit(values);
-      modal.closeModal();
-    }
-  }
-
-  return {
-    modal,
-    isDirty: form.formState.isDirty,
-    submitForm: () => form.handleSubmit(handleValidInput)(),
-  };
+  const submitForm = useSubmitOnce(form, values => {
+    onSubmit(values);
+    modal.closeModal();
+  });
+  return { modal, isDirty: form.formState.isDirty, submitForm };
 }

@@ -5,7 +5,13 @@ import { createStoredValue } from '../storage/storedValue';
 import type { StoreContext } from './context';
 
 /** The fields of a form that the user has changed. */
-type FormDraft = Record<string, unknown>;
+export type FormDraft = Record<string, unknown>;
+
+/**
+ * The limit for the JSON of all drafts. It exceeds any valid input, and at 3 bytes
+ * a code unit stays under the 2 MB that Android can read back from one key.
+ */
+const MAX_JSON_LENGTH = 600_000;
 
 const draftsSchema = z.record(
   z.string(),
@@ -14,7 +20,7 @@ const draftsSchema = z.record(
 
 export interface FormDraftStore {
   getDraft(draftKey: string): FormDraft;
-  /** An empty `draft` removes the stored one. */
+  /** An empty `draft` removes the stored one. One past the size limit leaves it unchanged. */
   setDraft(draftKey: string, draft: FormDraft): void;
 }
 
@@ -31,12 +37,17 @@ export function createFormDraftStore({
 
   function setDraft(draftKey: string, draft: FormDraft): void {
     if (
-      drafts.getLoadStatus() === 'ready' &&
-      !isEqual(draft, getDraft(draftKey))
+      drafts.getLoadStatus() !== 'ready' ||
+      isEqual(draft, getDraft(draftKey))
     ) {
-      drafts.updateState({
-        [draftKey]: isEqual(draft, {}) ? undefined : draft,
-      });
+      return;
+    }
+    const nextDrafts = {
+      ...drafts.getState(),
+      [draftKey]: isEqual(draft, {}) ? undefined : draft,
+    };
+    if (JSON.stringify(nextDrafts).length <= MAX_JSON_LENGTH) {
+      drafts.updateState(nextDrafts);
     }
   }
 

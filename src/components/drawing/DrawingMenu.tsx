@@ -6,7 +6,7 @@ import { useRecord } from '../../hooks/useRecords';
 import type { Drawing } from '../../types/drawing';
 import { truncateText } from '../../utils/text';
 import { showErrorToast, showToast } from '../../utils/toast';
-import { ActionSheet, NameSheet, type MenuAction } from '../common';
+import { ActionSheet, RenameSheet, type MenuAction } from '../common';
 
 export type DrawingMenuState = { step: 'actions' | 'rename'; drawing: Drawing };
 
@@ -72,8 +72,8 @@ export function DrawingMenu({
       onClosed={() => onChangeState(undefined)}
     />
   ) : (
-    <NameSheet
-      title={t('common.rename')}
+    <RenameSheet
+      recordId={drawing.id}
       initialName={drawing.title}
       onSubmit={name =>
         applyToStoredVersion(({ id }) =>

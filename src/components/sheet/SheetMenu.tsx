@@ -8,7 +8,7 @@ import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { Sheet } from '../../types/sheet';
 import { truncateText } from '../../utils/text';
 import { showToast } from '../../utils/toast';
-import { ActionSheet, NameSheet, type MenuAction } from '../common';
+import { ActionSheet, RenameSheet, type MenuAction } from '../common';
 
 type SheetMenuProps = {
   /** The menu is open while this is set. The rename form outlives it, so keep the component mounted. */
@@ -80,8 +80,8 @@ export function SheetMenu({
         />
       )}
       {renamedSheet && (
-        <NameSheet
-          title={t('common.rename')}
+        <RenameSheet
+          recordId={renamedSheet.id}
           initialName={renamedSheet.name}
           onSubmit={name => onRename(name, renamedSheet)}
           onClosed={() => setRenamedSheet(undefined)}

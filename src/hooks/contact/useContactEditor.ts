@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStores } from '../../context/StoresContext';
 import type { Contact, ContactContent } from '../../types/contact';
+import { useSubmitOnce } from '../useSubmitOnce';
 import { useContactForm, type ContactForm } from './useContactForm';
 
 type ContactEditorController = {
@@ -22,7 +23,6 @@ export function useContactEditor(
     initialContact,
   );
   const { isDirty } = form.formState;
-  const hasSubmittedRef = useRef(false);
   const [savedId, setSavedId] = useState<string>();
 
   // Navigates after the render that has cleared hasUnsavedInput, so that no dialog asks.
@@ -44,16 +44,13 @@ export function useContactEditor(
       : contacts.saveEdit(initialContact, content);
   }
 
-  function handleValidInput(content: ContactContent): void {
-    if (!hasSubmittedRef.current) {
-      hasSubmittedRef.current = true;
-      setSavedId(saveContact(content).id);
-    }
-  }
+  const submitForm = useSubmitOnce(form, content =>
+    setSavedId(saveContact(content).id),
+  );
 
   return {
     form,
     hasUnsavedInput: isDirty && savedId === undefined,
-    submitForm: () => form.handleSubmit(handleValidInput)(),
+    submitForm,
   };
 }

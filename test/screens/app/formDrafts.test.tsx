@@ -52,3 +52,8 @@ test('discarded input does not return', async () => {
   });
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
+
+test('a paste too large for one storage key leaves the earlier draft', async () => {
+  await reopenBookmarkForm(() => enterText('Name', 'あ'.repeat(700_000)));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk journal');
+});

@@ -1,33 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { createTextSchema } from '../../utils/validation';
 import { FormSheet } from './FormSheet';
 import { FormTextField } from './FormTextField';
 
-type NameSheetProps = {
-  title: string;
+type RenameSheetProps = {
+  recordId: string;
   initialName: string;
   onSubmit: (name: string) => void;
   onClosed: () => void;
 };
 
-/** Asks for the name of a record. */
-export function NameSheet({
-  title,
+export function RenameSheet({
+  recordId,
   initialName,
   onSubmit,
   onClosed,
-}: NameSheetProps): ReactElement {
+}: RenameSheetProps): ReactElement {
   const { t } = useTranslation();
   const schema = z.object({
     name: createTextSchema(MAX_TITLE_LENGTH).min(1, t('common.nameRequired')),
   });
-  const form = useForm({
+  const form = useDraftForm(`name/${recordId}`, {
     resolver: zodResolver(schema),
     defaultValues: { name: initialName },
   });
@@ -36,7 +35,7 @@ export function NameSheet({
     onClosed,
   });
   return (
-    <FormSheet controller={controller} title={title}>
+    <FormSheet controller={controller} title={t('common.rename')}>
       <FormTextField
         control={form.control}
         name="name"
