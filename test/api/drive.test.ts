@@ -4,8 +4,8 @@ import {
   createErrorResponse,
   createFakeDriveServer,
 } from '../fakes/driveServer';
-import { loadDevicePair, syncInOrder } from '../sync/support/devices';
-import { addMemo, getMemoTitles } from '../sync/support/records';
+import { loadDevicePair, syncInOrder } from '../support/sync/devices';
+import { addMemo, getMemoTitles } from '../support/sync/records';
 
 let server;
 let tokenSource;

@@ -8,8 +8,8 @@ import storedValues from '../fixtures/format-1/storage.json';
 import { finishAnimations, renderApp } from '../support/app';
 import { loadStores } from '../support/stores';
 import { installFakeTimers } from '../support/time';
-import { restoreBackupText } from '../sync/support/backups';
-import { loadDevice } from '../sync/support/devices';
+import { restoreBackupText } from '../support/sync/backups';
+import { loadDevice } from '../support/sync/devices';
 
 async function writeSample({ keyValueStorage, files }) {
   await keyValueStorage.setMany(

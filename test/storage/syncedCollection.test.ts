@@ -1,11 +1,11 @@
-import { loadDevicePair, skipTime } from '../sync/support/devices';
+import { loadDevicePair, skipTime } from '../support/sync/devices';
 import {
   addDrawing,
   addMemo,
   getMemoTitles,
   getTrashTitles,
   STROKE_PATH,
-} from '../sync/support/records';
+} from '../support/sync/records';
 
 let device;
 let memos;

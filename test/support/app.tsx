@@ -108,6 +108,12 @@ export async function pressInModal(name, role = 'button') {
   await finishAnimations();
 }
 
+/** Opens the action sheet of the button named `menuName`, and presses one of its rows. */
+export async function chooseAction(menuName, actionName) {
+  await pressButton(menuName);
+  await pressInModal(actionName);
+}
+
 export function enterText(label, text) {
   return applyChange(() =>
     fireEvent.changeText(screen.getByLabelText(label), text),
@@ -122,8 +128,26 @@ export function setLifecycleState(app, state) {
   return applyChange(() => app.services.lifecycle.setState(state));
 }
 
+export function fireNativeEvent(element, eventName, nativeEvent) {
+  return applyChange(() => fireEvent(element, eventName, { nativeEvent }));
+}
+
 export function runAccessibilityAction(element, actionName) {
-  return applyChange(() =>
-    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
+  return fireNativeEvent(element, 'accessibilityAction', { actionName });
+}
+
+/** Presses twice with no render in between. */
+export function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  return applyChange(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Presses a row or chip, and waits for the modal or screen that it closes or opens. */
+export async function pressText(text) {
+  await finishAnimations();
+  await applyChange(() => fireEvent.press(screen.getByText(text)));
+  await finishAnimations();
 }

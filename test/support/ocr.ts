@@ -1,13 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { EXTRACTION_LATENCY_MS } from '../fakes/localAi';
 import { RECOGNITION_LATENCY_MS } from '../fakes/textRecognizer';
-import {
-  advanceClock,
-  applyChange,
-  finishAnimations,
-  pressButton,
-  renderApp,
-} from './app';
+import { advanceClock, finishAnimations, pressButton, renderApp } from './app';
 
 const PHOTO = { name: 'card.jpg', bytes: new Uint8Array([1]) };
 
@@ -45,13 +38,4 @@ export async function finishExtraction() {
   // The progress sheet closes, and then the proposal sheet opens.
   await finishAnimations();
   await finishAnimations();
-}
-
-/** Presses twice with no render in between. */
-export function doubleTapButton(name) {
-  const button = screen.getByRole('button', { name });
-  return applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   applyChange,
   enterText,
-  finishAnimations,
+  pressText,
   renderApp,
   runAccessibilityAction,
 } from './app';
@@ -37,13 +37,6 @@ export async function pressLabels(...labels) {
   for (const label of labels) {
     await applyChange(() => fireEvent.press(screen.getByLabelText(label)));
   }
-}
-
-/** Presses a row or chip, and waits for the modal or screen that it closes or opens. */
-export async function pressText(text) {
-  await finishAnimations();
-  await applyChange(() => fireEvent.press(screen.getByText(text)));
-  await finishAnimations();
 }
 
 export function getCell(cellRef) {

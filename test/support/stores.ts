@@ -13,3 +13,13 @@ export async function loadStores(memory = createFakeMemory()) {
   );
   return { memory, services, stores };
 }
+
+/** Starts the stores with no UI. Requires fake timers. */
+export async function launchStores(memory = createFakeMemory(), configureApp) {
+  const services = createFakeServices(memory);
+  const app = { memory, services, stores: createStores(services) };
+  configureApp?.(app);
+  await app.stores.startup.startApp();
+  await jest.advanceTimersByTimeAsync(0);
+  return app;
+}

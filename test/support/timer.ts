@@ -1,7 +1,3 @@
-import { createFakeServices } from '../../dev/fakes';
-import { createFakeMemory } from '../../dev/fakes/memory';
-import { createStores } from '../../src/stores';
-
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 
@@ -55,14 +51,4 @@ export function getAlarmTimes({ services }) {
   return services.notifications
     .getNotifications('alarm')
     .map(({ fireAtMs }) => fireAtMs);
-}
-
-/** Starts the stores with no UI. Requires fake timers. */
-export async function launchStores(memory = createFakeMemory(), configureApp) {
-  const services = createFakeServices(memory);
-  const app = { memory, services, stores: createStores(services) };
-  configureApp?.(app);
-  await app.stores.startup.startApp();
-  await jest.advanceTimersByTimeAsync(0);
-  return app;
 }

@@ -1,6 +1,6 @@
 import { mapValues, range } from 'es-toolkit';
-import { loadDevicePair, syncInOrder } from './support/devices';
-import { addMemo } from './support/records';
+import { loadDevicePair, syncInOrder } from '../support/sync/devices';
+import { addMemo } from '../support/sync/records';
 
 async function countCallsOfRun({ cloud, services, stores, runSync }) {
   await stores.database.flushWrites();

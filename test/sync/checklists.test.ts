@@ -1,5 +1,5 @@
-import { loadDevicePair, syncInOrder } from './support/devices';
-import { addChecklist } from './support/records';
+import { loadDevicePair, syncInOrder } from '../support/sync/devices';
+import { addChecklist } from '../support/sync/records';
 
 let deviceA;
 let deviceB;

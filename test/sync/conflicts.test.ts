@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
-import { loadDevicePair, skipTime, syncInOrder } from './support/devices';
-import { addMemo, getMemoTitles, getTrashTitles } from './support/records';
+import { loadDevicePair, skipTime, syncInOrder } from '../support/sync/devices';
+import {
+  addMemo,
+  getMemoTitles,
+  getTrashTitles,
+} from '../support/sync/records';
 
 let deviceA;
 let deviceB;

@@ -4,8 +4,8 @@ import {
   loadDevicePair,
   skipTime,
   syncInOrder,
-} from './support/devices';
-import { addChecklist, addMemo, getMemoTitles } from './support/records';
+} from '../support/sync/devices';
+import { addChecklist, addMemo, getMemoTitles } from '../support/sync/records';
 
 let deviceA;
 let deviceB;

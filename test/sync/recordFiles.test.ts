@@ -1,5 +1,5 @@
-import { loadDevicePair, syncInOrder } from './support/devices';
-import { addDrawing, STROKE_PATH } from './support/records';
+import { loadDevicePair, syncInOrder } from '../support/sync/devices';
+import { addDrawing, STROKE_PATH } from '../support/sync/records';
 
 let deviceA;
 let deviceB;

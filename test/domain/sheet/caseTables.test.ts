@@ -1,6 +1,6 @@
 import edgeCases from '../../fixtures/formula-edge-cases.json';
 import referenceCases from '../../fixtures/formulas.json';
-import { evaluateToText } from './engineSupport';
+import { evaluateToText } from '../../support/sheetEngine';
 
 // The reference engines use binary floating point, so their last digits differ from ours.
 function roundToTenDigits(text) {

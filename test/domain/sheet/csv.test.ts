@@ -3,7 +3,7 @@ import {
   exportCsv,
   importCsv,
 } from '../../../src/domain/sheet';
-import { buildCells, buildEngine } from './engineSupport';
+import { buildCells, buildEngine } from '../../support/sheetEngine';
 
 const BOM = '\ufeff';
 

@@ -1,4 +1,4 @@
-import { buildCells, evaluateToText } from './engineSupport';
+import { buildCells, evaluateToText } from '../../support/sheetEngine';
 
 const CELLS = buildCells([
   ['2027/1/8'],

@@ -5,7 +5,7 @@ import {
   getDisplayText,
 } from '../../../src/domain/sheet';
 import { FUNCTION_DEFINITIONS } from '../../../src/domain/sheet/functions';
-import { buildEngine } from './engineSupport';
+import { buildEngine } from '../../support/sheetEngine';
 
 const ALL_CELL_REFS = range(2600).map(index =>
   formatCellRef({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { FUNCTION_FAMILIES, getDisplayText } from '../../../src/domain/sheet';
-import { buildEngine, evaluateInput } from './engineSupport';
+import { buildEngine, evaluateInput } from '../../support/sheetEngine';
 
 const OPTIONS = { seed: 20270108, numRuns: 300 };
 

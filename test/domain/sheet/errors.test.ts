@@ -5,7 +5,7 @@ import {
   getSheetSizeBytes,
 } from '../../../src/domain/sheet';
 import { formula as strings } from '../../../src/i18n/formula';
-import { evaluateInput, evaluateToText } from './engineSupport';
+import { evaluateInput, evaluateToText } from '../../support/sheetEngine';
 
 const CELLS = {
   A1: '10',

@@ -4,7 +4,7 @@ import {
   getDisplayText,
   parseTypedInput,
 } from '../../../src/domain/sheet';
-import { buildCells, evaluateInput } from './engineSupport';
+import { buildCells, evaluateInput } from '../../support/sheetEngine';
 
 const CELLS = buildCells([
   ['¥500', '2027-01-08', '9:00', '8%', '1,200'],

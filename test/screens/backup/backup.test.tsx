@@ -1,14 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
-  applyChange,
+  doubleTapButton,
   finishAnimations,
   pressButton,
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { chooseFile, saveBackupText } from '../../sync/support/backups';
-import { loadDevice } from '../../sync/support/devices';
-import { addMemo, getMemoTitles } from '../../sync/support/records';
+import { chooseFile, saveBackupText } from '../../support/sync/backups';
+import { loadDevice } from '../../support/sync/devices';
+import { addMemo, getMemoTitles } from '../../support/sync/records';
 
 let services;
 let stores;
@@ -19,11 +19,7 @@ beforeEach(async () => {
 });
 
 test('a double tap on save writes one dated file', async () => {
-  const button = screen.getByRole('button', { name: 'Save a backup' });
-  await applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Save a backup');
   expect(
     services.documentPicker.savedDocuments.map(({ name }) => name),
   ).toEqual(['Fudebako-backup-2027-01-08.json']);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import {
   applyChange,
+  chooseAction,
   enterText,
   finishAnimations,
   pressButton,
@@ -11,12 +12,11 @@ import {
   setLifecycleState,
 } from '../../support/app';
 import {
-  chooseAction,
   getCheckbox,
   getItemTexts,
   getStoredChecklist,
   renderDetail,
-} from './support';
+} from '../../support/checklist';
 
 function pressReturn(label) {
   return applyChange(() =>
@@ -143,7 +143,7 @@ describe('renaming', () => {
 
   test('starts with a tap in edit mode, and Done saves it', async () => {
     await renderDetail();
-    await chooseAction('Rename or delete items');
+    await chooseAction('More', 'Rename or delete items');
     await pressButton('Rename Plan');
     await enterText('Item text', 'Agenda');
     await pressButton('Done');
@@ -171,7 +171,7 @@ test('Undo brings a deleted item back with its tick', async () => {
 describe('with finished items hidden', () => {
   beforeEach(async () => {
     await renderDetail({ items: ['Mail', 'Plan', 'Tea'], doneItems: ['Plan'] });
-    await chooseAction('Hide finished items');
+    await chooseAction('More', 'Hide finished items');
     await finishAnimations();
   });
 
@@ -198,13 +198,13 @@ describe('with finished items hidden', () => {
 
 test('"Untick all" clears every tick', async () => {
   await renderDetail({ doneItems: ['Mail', 'Plan'] });
-  await chooseAction('Untick all');
+  await chooseAction('More', 'Untick all');
   expect(screen.getByText('0/2')).toBeVisible();
 });
 
 test('Undo after "Untick all" restores only the earlier ticks', async () => {
   await renderDetail({ doneItems: ['Mail'] });
-  await chooseAction('Untick all');
+  await chooseAction('More', 'Untick all');
   await pressButton('Undo');
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
     'Mail',
@@ -213,13 +213,13 @@ test('Undo after "Untick all" restores only the earlier ticks', async () => {
 
 test('sharing sends the title and the items with their state', async () => {
   const app = await renderDetail({ doneItems: ['Mail'] });
-  await chooseAction('Share as text');
+  await chooseAction('More', 'Share as text');
   expect(app.services.sharing.sharedTexts).toEqual(['Morning\n☑ Mail\n☐ Plan']);
 });
 
 test('deleting the checklist returns to the list', async () => {
   await renderDetail();
-  await chooseAction('Delete');
+  await chooseAction('More', 'Delete');
   expect(screen.getByText('No checklists yet')).toBeOnTheScreen();
 });
 

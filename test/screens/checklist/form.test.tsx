@@ -1,17 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  chooseAction,
+  doubleTapButton,
   enterText,
   pressButton,
   pressInModal,
   renderApp,
 } from '../../support/app';
 import {
-  chooseAction,
   getCheckbox,
   getStoredChecklist,
   renderDetail,
-} from './support';
+} from '../../support/checklist';
 
 async function openCreateForm() {
   const app = await renderApp({ link: '/checklist' });
@@ -22,7 +23,7 @@ async function openCreateForm() {
 
 async function openEditForm(options) {
   const app = await renderDetail(options);
-  await chooseAction('Title and schedule');
+  await chooseAction('More', 'Title and schedule');
   return app;
 }
 
@@ -47,11 +48,7 @@ describe('creating', () => {
 
   test('saves once on a double tap', async () => {
     const app = await openCreateForm();
-    const button = screen.getByRole('button', { name: 'Create checklist' });
-    await applyChange(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton('Create checklist');
     expect(app.stores.collections.checklists.getRecords()).toHaveLength(1);
   });
 });

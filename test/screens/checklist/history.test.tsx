@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressInModal } from '../../support/app';
-import { renderHistory } from './support';
+import { renderHistory } from '../../support/checklist';
 
 // Today is Friday, January 8, and Wednesday was missed.
 const WEEK = {

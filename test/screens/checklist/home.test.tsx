@@ -8,7 +8,7 @@ import {
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { renderChecklists } from './support';
+import { renderChecklists } from '../../support/checklist';
 
 function getSummaryCell(label) {
   return screen.getByRole('button', { name: label });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { seedChecklist } from '../../fixtures/checklist';
 import {
+  chooseAction,
   pressButton,
   pressControl,
   renderApp,
   runAccessibilityAction,
 } from '../../support/app';
-import { chooseAction, getItemTexts, renderChecklists } from './support';
+import { getItemTexts, renderChecklists } from '../../support/checklist';
 
 const MENU = 'More actions for Morning';
 
@@ -63,7 +64,7 @@ test('a checklist moves within its group', async () => {
 
 test('a duplicate has the same items, unticked', async () => {
   await renderChecklists({ doneItems: ['Mail'] });
-  await chooseAction('Duplicate', MENU);
+  await chooseAction(MENU, 'Duplicate');
   await pressButton(/^Morning copy/);
   expect(getItemTexts()).toEqual(['Mail', 'Plan']);
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
@@ -72,7 +73,7 @@ test('a duplicate has the same items, unticked', async () => {
 test('deleting writes only the checklist', async () => {
   const app = await renderChecklists({ doneItems: ['Mail'] });
   const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
-  await chooseAction('Delete', MENU);
+  await chooseAction(MENU, 'Delete');
   expect(
     setMany.mock.calls.flatMap(([entries]) => Object.keys(entries)),
   ).toEqual([expect.stringMatching(/^checklists\//)]);
@@ -80,7 +81,7 @@ test('deleting writes only the checklist', async () => {
 
 test('Undo brings a deleted checklist back with its ticks', async () => {
   await renderChecklists({ doneItems: ['Mail'] });
-  await chooseAction('Delete', MENU);
+  await chooseAction(MENU, 'Delete');
   expect(screen.getByText('No checklists yet')).toBeVisible();
   await pressButton('Undo');
   expect(screen.getByText(/^1\/2 done/)).toBeVisible();
@@ -88,13 +89,13 @@ test('Undo brings a deleted checklist back with its ticks', async () => {
 
 test('skipping today shows on the card', async () => {
   await renderChecklists();
-  await chooseAction('Skip today', MENU);
+  await chooseAction(MENU, 'Skip today');
   expect(screen.getByText(/^Skipped/)).toBeVisible();
 });
 
 test('a skip can be taken back', async () => {
   await renderChecklists();
-  await chooseAction('Skip today', MENU);
-  await chooseAction('Stop skipping', MENU);
+  await chooseAction(MENU, 'Skip today');
+  await chooseAction(MENU, 'Stop skipping');
   expect(screen.getByText(/^0\/2 done/)).toBeVisible();
 });

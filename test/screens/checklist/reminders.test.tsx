@@ -11,7 +11,7 @@ import {
   getStoredChecklist,
   renderDetail,
   setWallTime,
-} from './support';
+} from '../../support/checklist';
 
 let app;
 

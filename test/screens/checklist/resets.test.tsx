@@ -15,7 +15,7 @@ import {
   renderChecklists,
   renderDetail,
   setWallTime,
-} from './support';
+} from '../../support/checklist';
 
 const ALL_DONE = { doneItems: ['Mail', 'Plan'] };
 

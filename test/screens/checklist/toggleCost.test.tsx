@@ -4,7 +4,7 @@ import { ItemList } from '../../../src/components/checklist/detail/ItemList';
 import { ProgressCard } from '../../../src/components/checklist/detail/ProgressCard';
 import { RecordCard } from '../../../src/components/common/RecordCard';
 import { advanceClock, pressControl } from '../../support/app';
-import { renderDetail } from './support';
+import { renderDetail } from '../../support/checklist';
 
 /** Keeps the real component, and records each of its renders. */
 function mockComponent(path) {

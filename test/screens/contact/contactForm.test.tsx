@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  doubleTapButton,
   enterText,
   finishAnimations,
   pressButton,
@@ -69,11 +70,7 @@ test('a saved contact survives a restart', async () => {
 
 test('a double tap on Save creates one contact', async () => {
   const { contacts } = await renderValidForm();
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  await applyChange(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save');
   expect(contacts.getRecords()).toHaveLength(1);
 });
 

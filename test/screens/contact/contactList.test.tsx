@@ -3,8 +3,10 @@ import { range } from 'es-toolkit';
 import {
   applyChange,
   enterText,
+  fireNativeEvent,
   pressButton,
   pressInModal,
+  runAccessibilityAction,
 } from '../../support/app';
 import { AYA, renderContactList } from '../../support/contact';
 
@@ -81,10 +83,6 @@ describe('the section index', () => {
     return screen.getByRole('adjustable', { name: 'Section index' });
   }
 
-  function fireNativeEvent(element, eventName, nativeEvent) {
-    return applyChange(() => fireEvent(element, eventName, { nativeEvent }));
-  }
-
   async function renderIndex() {
     await renderContactList(CONTACTS);
     await fireNativeEvent(screen.getByTestId('section-index-area'), 'layout', {
@@ -93,7 +91,7 @@ describe('the section index', () => {
   }
 
   function adjustIndex(actionName) {
-    return fireNativeEvent(getIndex(), 'accessibilityAction', { actionName });
+    return runAccessibilityAction(getIndex(), actionName);
   }
 
   /** The sections start at 0, 103, 206 and 309, and the list ends at an offset of 250. */

@@ -24,7 +24,7 @@ import {
   renderEditor,
   renderGallery,
   resizePageView,
-} from './support';
+} from '../../support/drawing';
 
 const AUTOSAVE_MS = 500;
 

@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  chooseAction,
   enterText,
   pressButton,
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { getPage, openEditor, renderGallery } from './support';
-
-async function chooseAction(label) {
-  await pressButton('More actions for Sketch');
-  await pressInModal(label);
-}
+import { getPage, openEditor, renderGallery } from '../../support/drawing';
 
 test('an empty gallery offers a new note', async () => {
   await renderApp({ link: '/drawing' });
@@ -20,7 +16,7 @@ test('an empty gallery offers a new note', async () => {
 
 test('Rename changes the title of the card', async () => {
   await renderGallery();
-  await chooseAction('Rename');
+  await chooseAction('More actions for Sketch', 'Rename');
   await enterText('Name', 'Floor plan');
   await pressInModal('Save');
   expect(
@@ -30,8 +26,8 @@ test('Rename changes the title of the card', async () => {
 
 test('renaming a note that was purged meanwhile says so', async () => {
   const app = await renderGallery();
-  await chooseAction('Duplicate');
-  await chooseAction('Rename');
+  await chooseAction('More actions for Sketch', 'Duplicate');
+  await chooseAction('More actions for Sketch', 'Rename');
   await applyChange(() =>
     app.stores.collections.drawings.purgeRecord('sketch'),
   );
@@ -41,14 +37,14 @@ test('renaming a note that was purged meanwhile says so', async () => {
 
 test('Duplicate creates a note with the same strokes', async () => {
   await renderGallery();
-  await chooseAction('Duplicate');
+  await chooseAction('More actions for Sketch', 'Duplicate');
   await openEditor(/^Sketch copy,/);
   expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
 });
 
 test('Undo restores a deleted note', async () => {
   await renderGallery();
-  await chooseAction('Delete');
+  await chooseAction('More actions for Sketch', 'Delete');
   expect(screen.queryByRole('button', { name: /^Sketch,/ })).toBeNull();
   await pressButton('Undo');
   expect(screen.getByRole('button', { name: /^Sketch,/ })).toBeOnTheScreen();

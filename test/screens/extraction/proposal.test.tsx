@@ -2,16 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { EXTRACTION_LATENCY_MS } from '../../fakes/localAi';
 import {
   advanceClock,
+  doubleTapButton,
   enterText,
   pressButton,
   pressControl,
   pressInModal,
 } from '../../support/app';
-import {
-  doubleTapButton,
-  finishExtraction,
-  renderScanResult,
-} from '../../support/ocr';
+import { finishExtraction, renderScanResult } from '../../support/ocr';
 
 async function extractBusinessCard(configureServices) {
   const app = await renderScanResult(configureServices);

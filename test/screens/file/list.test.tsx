@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
-  applyChange,
+  doubleTapButton,
   pressButton,
   pressInModal,
   renderApp,
@@ -48,11 +48,7 @@ test('cancelling the picker adds nothing', async () => {
 test('a double tap opens one picker', async () => {
   const { services } = await renderApp({ link: '/file' });
   const pickDocument = jest.spyOn(services.documentPicker, 'pickDocument');
-  const button = screen.getByRole('button', { name: 'Open a file' });
-  await applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Open a file');
   expect(pickDocument).toHaveBeenCalledTimes(1);
 });
 

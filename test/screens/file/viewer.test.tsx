@@ -1,6 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { applyChange, finishAnimations, pressButton } from '../../support/app';
+import {
+  finishAnimations,
+  pressButton,
+  runAccessibilityAction,
+} from '../../support/app';
 import { openFile } from '../../support/file';
 
 test.each([
@@ -57,14 +61,9 @@ test('an accessibility action zooms an image', async () => {
     .spyOn(Image, 'getSize')
     .mockImplementation((_, onSize) => onSize(800, 600));
   await openFile('a.png', 'png');
-  await applyChange(() =>
-    fireEvent(
-      screen.getByRole('img', { name: 'a.png, 100%' }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName: 'zoomIn' },
-      },
-    ),
+  await runAccessibilityAction(
+    screen.getByRole('img', { name: 'a.png, 100%' }),
+    'zoomIn',
   );
   expect(screen.getByText('200%')).toBeOnTheScreen();
 });

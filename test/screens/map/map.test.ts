@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { PARIS } from '../../../dev/fakes/location';
-import { applyChange, pressButton, pressInModal } from '../../support/app';
+import {
+  applyChange,
+  doubleTapButton,
+  pressButton,
+  pressInModal,
+} from '../../support/app';
 import {
   CAFE,
   dragMarker,
@@ -110,11 +115,7 @@ test('Undo reverts a move that was confirmed with a double tap', async () => {
   await pressButton('Café');
   await pressInModal('Move');
   await showParis(app);
-  const moveButton = screen.getByRole('button', { name: 'Move here' });
-  await applyChange(() => {
-    fireEvent.press(moveButton);
-    fireEvent.press(moveButton);
-  });
+  await doubleTapButton('Move here');
   await pressButton('Undo');
   expect(app.collection.getRecord('Café').lon).toBe(139.76);
 });

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   applyChange,
+  chooseAction,
+  doubleTapButton,
   enterText,
   finishAnimations,
   pressButton,
@@ -14,11 +16,6 @@ import {
   renderMap,
   SHOP,
 } from '../../support/map';
-
-async function chooseAction(title, actionLabel) {
-  await pressButton(title);
-  await pressInModal(actionLabel);
-}
 
 test('acceptance 11: a note made by a long press opens in the maps app', async () => {
   const { services } = await renderMap([]);
@@ -42,11 +39,7 @@ test('a double tap on Save creates one note', async () => {
   const { collection } = await renderMap([]);
   await longPressMapCenter();
   await enterText('Title', 'Café');
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  await applyChange(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save');
   expect(collection.getRecords()).toHaveLength(1);
 });
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceClock, pressButton } from '../../support/app';
+import { advanceClock, doubleTapButton, pressButton } from '../../support/app';
 import {
-  doubleTapButton,
   finishRecognition,
   renderScannedText,
   renderScanResult,

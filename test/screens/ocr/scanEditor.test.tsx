@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  doubleTapButton,
   enterText,
   finishAnimations,
   pressButton,
@@ -8,11 +9,7 @@ import {
   restartApp,
   rotateDevice,
 } from '../../support/app';
-import {
-  doubleTapButton,
-  finishRecognition,
-  renderScannedText,
-} from '../../support/ocr';
+import { finishRecognition, renderScannedText } from '../../support/ocr';
 
 const DISCARD_TITLE = 'Discard the scanned text?';
 

@@ -7,6 +7,7 @@ import {
   pressControl,
   pressInModal,
   restartApp,
+  runAccessibilityAction,
 } from '../../support/app';
 import { renderPhotoList, setPickedImages } from '../../support/photo';
 
@@ -70,12 +71,9 @@ describe('adding photos', () => {
 describe('editing', () => {
   test('moves a photo with its drag handle', async () => {
     const app = await renderEditList();
-    await applyChange(() =>
-      fireEvent(
-        screen.getByLabelText('Reorder Photo 1'),
-        'accessibilityAction',
-        { nativeEvent: { actionName: 'moveDown' } },
-      ),
+    await runAccessibilityAction(
+      screen.getByLabelText('Reorder Photo 1'),
+      'moveDown',
     );
     expect(getPhotoIds(app)).toEqual(['b', 'a', 'c']);
   });

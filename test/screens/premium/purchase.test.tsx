@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   pressButton,
   renderApp,
   restartApp,
@@ -33,11 +34,7 @@ test('a purchase replaces the upsell with the Sync switch', async () => {
 
 test('a double tap opens one purchase sheet', async () => {
   const purchase = jest.spyOn(await renderUpsell(), 'purchase');
-  const button = screen.getByLabelText('Unlock for ¥600');
-  await applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Unlock for ¥600');
   expect(purchase).toHaveBeenCalledTimes(1);
 });
 

@@ -4,13 +4,13 @@ import {
   advanceClock,
   applyChange,
   enterText,
+  pressText,
   rotateDevice,
 } from '../../support/app';
 import {
   activateCell,
   getCell,
   pressLabels,
-  pressText,
   renderSheetEditor,
   typeDraft,
 } from '../../support/sheetEditor';

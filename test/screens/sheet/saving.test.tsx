@@ -2,6 +2,7 @@ import {
   advanceClock,
   applyChange,
   enterText,
+  pressText,
   restartApp,
   setLifecycleState,
 } from '../../support/app';
@@ -9,7 +10,6 @@ import {
   getCell,
   getSavedSheet,
   pressLabels,
-  pressText,
   renderSheetEditor,
   SHEET_ID,
   typeDraft,

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import {
   enterText,
   finishAnimations,
+  pressText,
   runAccessibilityAction,
 } from '../../support/app';
 import {
@@ -9,7 +10,6 @@ import {
   extendSelection,
   getCell,
   pressLabels,
-  pressText,
   renderSheetEditor,
   typeDraft,
 } from '../../support/sheetEditor';

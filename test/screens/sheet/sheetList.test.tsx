@@ -1,17 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
-  applyChange,
+  chooseAction,
+  doubleTapButton,
   enterText,
   pressButton,
   pressInModal,
   renderApp,
 } from '../../support/app';
 import { getCell, renderSheetList } from '../../support/sheetEditor';
-
-async function chooseAction(name) {
-  await pressButton('More actions for Supplies');
-  await pressInModal(name);
-}
 
 async function importFile(text) {
   const app = await renderApp({ link: '/sheet' });
@@ -30,17 +26,13 @@ test('a new sheet opens under a default name', async () => {
 
 test('a double tap creates one sheet', async () => {
   const app = await renderApp({ link: '/sheet' });
-  const button = screen.getByRole('button', { name: 'New sheet' });
-  await applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('New sheet');
   expect(app.stores.collections.sheets.getRecords()).toHaveLength(1);
 });
 
 test('a sheet is renamed', async () => {
   await renderSheetList();
-  await chooseAction('Rename');
+  await chooseAction('More actions for Supplies', 'Rename');
   await enterText('Name', 'Orders');
   await pressInModal('Save');
   expect(screen.getByText('Orders')).toBeVisible();
@@ -48,20 +40,20 @@ test('a sheet is renamed', async () => {
 
 test('a duplicate has the cells of its original', async () => {
   await renderSheetList({ A1: 'Pen' });
-  await chooseAction('Duplicate');
+  await chooseAction('More actions for Supplies', 'Duplicate');
   await pressButton(/^Supplies copy/);
   expect(getCell('A1')).toHaveTextContent('Pen');
 });
 
 test('deleting the last sheet shows the empty state', async () => {
   await renderSheetList();
-  await chooseAction('Delete');
+  await chooseAction('More actions for Supplies', 'Delete');
   expect(screen.getByText('No sheets yet')).toBeVisible();
 });
 
 test('Undo restores a deleted sheet', async () => {
   await renderSheetList();
-  await chooseAction('Delete');
+  await chooseAction('More actions for Supplies', 'Delete');
   await pressButton('Undo');
   expect(screen.getByText('Supplies')).toBeVisible();
 });
@@ -94,7 +86,7 @@ test.each([
 
 test('an export saves the values under the name of the sheet', async () => {
   const app = await renderSheetList({ A1: 'Pen', B1: '=100*3' });
-  await chooseAction('Export CSV');
+  await chooseAction('More actions for Supplies', 'Export CSV');
   expect(app.services.documentPicker.savedDocuments).toEqual([
     { name: 'Supplies.csv', mimeType: 'text/csv', text: '\ufeffPen,300' },
   ]);
@@ -105,7 +97,7 @@ test('a failed export is reported', async () => {
   jest
     .spyOn(app.services.documentPicker, 'saveDocument')
     .mockRejectedValue(new Error('ENOSPC'));
-  await chooseAction('Export CSV');
+  await chooseAction('More actions for Supplies', 'Export CSV');
   expect(
     screen.getByText('The file could not be saved. Try another place.'),
   ).toBeOnTheScreen();

@@ -10,8 +10,8 @@ import {
   renderApp,
   restartApp,
 } from '../../support/app';
-import { loadDevice } from '../../sync/support/devices';
-import { addMemo } from '../../sync/support/records';
+import { loadDevice } from '../../support/sync/devices';
+import { addMemo } from '../../support/sync/records';
 
 async function renderPremiumApp({
   link = '/settings',

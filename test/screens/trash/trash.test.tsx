@@ -12,7 +12,7 @@ import {
   addMemo,
   getMemoTitles,
   getTrashTitles,
-} from '../../sync/support/records';
+} from '../../support/sync/records';
 
 function renderSettings(elapsedDays = 3) {
   return renderApp({

@@ -9,7 +9,7 @@ import {
   restartApp,
   runAccessibilityAction,
 } from '../../support/app';
-import { finishPageLoad, renderBookmarks } from './support';
+import { finishPageLoad, renderBookmarks } from '../../support/web';
 
 function getHostNames() {
   return screen.queryAllByText(/\.example\./).map(text => text.props.children);

@@ -9,7 +9,7 @@ import {
   pressInModal,
   rotateDevice,
 } from '../../support/app';
-import { finishPageLoad, renderBookmarks } from './support';
+import { finishPageLoad, renderBookmarks } from '../../support/web';
 
 async function openJournal(url = JOURNAL.url) {
   const app = await renderBookmarks([{ ...JOURNAL, url }]);

@@ -1,6 +1,6 @@
-import { openBackupText, saveBackupText } from '../../sync/support/backups';
-import { loadDevicePair } from '../../sync/support/devices';
-import { addDrawing, addMemo, STROKE_PATH } from '../../sync/support/records';
+import { openBackupText, saveBackupText } from '../../support/sync/backups';
+import { loadDevicePair } from '../../support/sync/devices';
+import { addDrawing, addMemo, STROKE_PATH } from '../../support/sync/records';
 
 let device;
 let backupText;

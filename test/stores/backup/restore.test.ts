@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '../../../src/constants/time';
-import { restoreBackupText, saveBackupText } from '../../sync/support/backups';
+import { restoreBackupText, saveBackupText } from '../../support/sync/backups';
 import {
   loadDevicePair,
   skipTime,
   syncInOrder,
-} from '../../sync/support/devices';
+} from '../../support/sync/devices';
 import {
   addChecklist,
   addCompletionLog,
@@ -14,7 +14,7 @@ import {
   getMemoTitles,
   getTrashTitles,
   STROKE_PATH,
-} from '../../sync/support/records';
+} from '../../support/sync/records';
 
 let deviceA;
 let deviceB;

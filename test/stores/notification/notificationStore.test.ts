@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
+import { launchStores } from '../../support/stores';
 import { installFakeTimers, setTimeZone } from '../../support/time';
 import {
   ADD_TEA_TIMER,
   buildAddTimer,
   getAlarmTimes,
   HOUR,
-  launchStores,
   parseTime,
   runSteps,
 } from '../../support/timer';

@@ -1,9 +1,8 @@
 import { range } from 'es-toolkit';
 import { getActivePhotos } from '../../../src/domain/photo/playlist';
 import { seedPhotos, setPickedImages } from '../../support/photo';
-import { loadStores } from '../../support/stores';
+import { launchStores, loadStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
-import { launchStores } from '../../support/timer';
 
 async function openPhotos(memory) {
   const app = await launchStores(memory);

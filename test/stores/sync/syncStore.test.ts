@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { loadDevicePair } from '../../sync/support/devices';
-import { addMemo, getMemoTitles } from '../../sync/support/records';
+import { loadDevicePair } from '../../support/sync/devices';
+import { addMemo, getMemoTitles } from '../../support/sync/records';
 
 let device;
 let otherDevice;

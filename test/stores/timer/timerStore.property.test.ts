@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { getRemainingMs } from '../../../src/domain/timer/countdown';
 import { getElapsedMs } from '../../../src/domain/timer/stopwatch';
+import { launchStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
 import {
   buildAddTimer,
   getAlarmTimes,
   HOUR,
-  launchStores,
   MINUTE,
   runSteps,
 } from '../../support/timer';

@@ -1,10 +1,10 @@
+import { launchStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
 import {
   ADD_TEA_TIMER,
   buildAddTimer,
   buildFocusSettings,
   getAlarmTimes,
-  launchStores,
   MINUTE,
   parseTime,
   runSteps,

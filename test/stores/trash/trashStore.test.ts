@@ -1,13 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
 import { createStores } from '../../../src/stores';
-import { loadDevicePair, skipTime } from '../../sync/support/devices';
+import { loadDevicePair, skipTime } from '../../support/sync/devices';
 import {
   addChecklist,
   addCompletionLog,
   addDeletedMemo,
   getMemoTitles,
   getTrashTitles,
-} from '../../sync/support/records';
+} from '../../support/sync/records';
 
 let device;
 let trash;

@@ -2,7 +2,7 @@ import {
   createSheetEngine,
   formatCellRef,
   formatCellValue,
-} from '../../../src/domain/sheet';
+} from '../../src/domain/sheet';
 
 const NOW_MS = new Date(2027, 0, 8, 9, 30).getTime();
 

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { seedChecklist } from '../../fixtures/checklist';
-import {
-  applyChange,
-  finishAnimations,
-  pressButton,
-  pressInModal,
-  renderApp,
-} from '../../support/app';
+import { seedChecklist } from '../fixtures/checklist';
+import { applyChange, finishAnimations, pressButton, renderApp } from './app';
 
 /** Launches the app with one checklist. `options` are those of `seedChecklist`. */
 export async function renderChecklists({
@@ -38,11 +32,6 @@ export async function renderHistory(options) {
   const app = await renderDetail(options);
   await pressButton('History');
   return app;
-}
-
-export async function chooseAction(label, menuName = 'More') {
-  await pressButton(menuName);
-  await pressInModal(label);
 }
 
 export function getCheckbox(name) {

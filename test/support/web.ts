@@ -1,5 +1,5 @@
-import { JOURNAL, NEWS } from '../../fixtures/web';
-import { advanceClock, renderApp } from '../../support/app';
+import { JOURNAL, NEWS } from '../fixtures/web';
+import { advanceClock, renderApp } from './app';
 
 export async function renderBookmarks(contents = [JOURNAL, NEWS]) {
   const app = await renderApp({

@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { addDrawing } from '../../fixtures/drawing';
+import { addDrawing } from '../fixtures/drawing';
 import {
   applyChange,
   finishAnimations,
+  fireNativeEvent,
   pressButton,
   renderApp,
-} from '../../support/app';
+} from './app';
 
 /** At this size the page has scale 1 and its corner is at (8, 8). */
 const VIEW_SIZE = { width: 616, height: 976 };
@@ -28,11 +29,7 @@ export function getPage() {
 }
 
 export function resizePageView(layout = VIEW_SIZE) {
-  return applyChange(() =>
-    fireEvent(screen.getByTestId('page-view'), 'layout', {
-      nativeEvent: { layout },
-    }),
-  );
+  return fireNativeEvent(screen.getByTestId('page-view'), 'layout', { layout });
 }
 
 export async function openEditor(buttonName = /^Sketch,/) {

@@ -3,7 +3,7 @@ import { createFakeCloudStore } from '../../../dev/fakes/cloudStore';
 import { createFakeMemory } from '../../../dev/fakes/memory';
 import { createStores } from '../../../src/stores';
 import { createSyncEngine } from '../../../src/sync/engine';
-import { installFakeTimers } from '../../support/time';
+import { installFakeTimers } from '../time';
 
 /** A loaded app with no startup task running, which syncs only on `runSync`. */
 export async function loadDevice(
