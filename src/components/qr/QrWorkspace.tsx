@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { findCreatedEntry } from '../../domain/qr/history';
 import { useQrHistory } from '../../hooks/qr/useQrHistory';
 import { useSightings } from '../../hooks/qr/useSightings';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useTextActions } from '../../hooks/useTextActions';
 import {
   DiscardGuard,
@@ -32,8 +33,9 @@ export function QrWorkspace({
   const { haptics } = useServices();
   const { shareText } = useTextActions();
   const { entries, addEntry, deleteEntry, clearHistory } = useQrHistory();
-  const [tab, setTab] = useState<Tab>(initialEntryId ? 'history' : 'scan');
-  const [draftText, setDraftText] = useState('');
+  const [draftText, setDraftText] = useDraftText('qr');
+  const defaultTab = draftText === '' ? 'scan' : 'create';
+  const [tab, setTab] = useState<Tab>(initialEntryId ? 'history' : defaultTab);
   const [openEntry, setOpenEntry] = useState(() =>
     entries.find(entry => entry.id === initialEntryId),
   );

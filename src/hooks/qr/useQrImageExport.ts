@@ -8,6 +8,7 @@ import { TEMPORARY_DIRECTORY } from '../../services/files';
 import { getWriteFailure } from '../../utils/errors';
 import { createFilePath } from '../../utils/filePath';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { usePermission } from '../usePermission';
 
 export type QrImageExport = {
@@ -46,7 +47,7 @@ export function useQrImageExport(
   const services = useServices();
   const { status, requestPermission } = usePermission('photoSaving');
   const svgRef = useRef<Svg>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const { runningTask, runTask } = useExclusiveTask<'save'>();
   const [hasRequested, setHasRequested] = useState(false);
   const [savedContent, setSavedContent] = useState<string>();
 
@@ -55,7 +56,6 @@ export function useQrImageExport(
   }, []);
 
   async function saveImage(): Promise<void> {
-    setIsSaving(true);
     setHasRequested(true);
     try {
       if ((await requestPermission()) === 'granted' && svgRef.current) {
@@ -66,16 +66,14 @@ export function useQrImageExport(
       }
     } catch (error) {
       showErrorToast(t(`qr.image.${getWriteFailure(error)}`));
-    } finally {
-      setIsSaving(false);
     }
   }
 
   return {
-    isSaving,
+    isSaving: runningTask === 'save',
     isSaved: savedContent === content,
     isDenied: hasRequested && (status === 'denied' || status === 'unavailable'),
     setSvg,
-    saveImage,
+    saveImage: () => runTask('save', saveImage),
   };
 }

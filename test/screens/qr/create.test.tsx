@@ -1,12 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Buffer } from 'node:buffer';
 import {
   advanceClock,
+  doubleTapButton,
   enterText,
   pressButton,
   pressControl,
   pressInModal,
   renderApp,
+  restartApp,
 } from '../../support/app';
 import { getHistory } from '../../support/qr';
 
@@ -69,9 +71,13 @@ test('saving and copying the same text records one entry', async () => {
 
 test('a double tap saves one image', async () => {
   const app = await createCode('hello');
-  fireEvent.press(screen.getByRole('button', { name: 'Save to photos' }));
-  await pressButton('Save to photos');
+  await doubleTapButton('Save to photos');
   expect(app.services.photoLibrary.savedImageUris).toHaveLength(1);
+});
+
+test('the tool opens on half-typed text after a kill', async () => {
+  await restartApp(await createCode('Shelf 4'), { link: '/qr' });
+  expect(screen.getByLabelText('Text or link')).toHaveDisplayValue('Shelf 4');
 });
 
 test('blank text cannot be saved', async () => {
