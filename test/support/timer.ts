@@ -1,7 +1,6 @@
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
+import { MINUTE_MS } from '../../src/constants/time';
 
-export const ADD_TEA_TIMER = buildAddTimer('Tea', 3 * MINUTE);
+export const ADD_TEA_TIMER = buildAddTimer('Tea', 3 * MINUTE_MS);
 export const START_FOCUS = { type: 'start', id: 'focus' };
 export const START_STOPWATCH = { type: 'start', id: 'stopwatch' };
 export const ADD_LAP = { type: 'addLap' };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
 import { DURATION_UNITS, formatDuration } from '../../domain/timer/format';
 import { getDurationMs, parseDigits } from '../../domain/timer/input';
+import { padNumber } from '../../utils/text';
 import { Text } from '../common';
 
 type DurationDisplayProps = { digits: string; fontSize: number };
@@ -42,7 +43,7 @@ export function DurationDisplay({
               {...digitProps}
               color={index >= firstTypedIndex ? 'primary' : 'textMuted'}
             >
-              {String(parts[unit]).padStart(2, '0')}
+              {padNumber(parts[unit])}
             </Text>
             <Text
               variant="caption"

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../src/constants/time';
 import {
   formatDuration,
   formatFinishTime,
@@ -5,7 +6,7 @@ import {
   formatOvertime,
   formatRemaining,
 } from '../../../src/domain/timer/format';
-import { HOUR, parseTime } from '../../support/timer';
+import { parseTime } from '../../support/timer';
 
 test.each([
   [0, '00:00'],
@@ -46,5 +47,5 @@ test.each([
   [3, 'Jan 9 1:00'],
 ])('a finish %i hours after 22:00 reads %s', (hours, expected) => {
   const nowMs = parseTime('22:00:00');
-  expect(formatFinishTime(nowMs + hours * HOUR, nowMs)).toBe(expected);
+  expect(formatFinishTime(nowMs + hours * HOUR_MS, nowMs)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import {
   INITIAL_TIMER_STATE,
   transitionState,
@@ -8,8 +9,6 @@ import {
   ADD_TEA_TIMER,
   buildAddTimer,
   buildFocusSettings,
-  HOUR,
-  MINUTE,
   START_FOCUS,
   START_STOPWATCH,
 } from '../../support/timer';
@@ -42,27 +41,27 @@ describe('timer', () => {
   test.each([
     [
       'ends at its deadline',
-      [3 * MINUTE],
+      [3 * MINUTE_MS],
       { status: 'ended', deadlineMs: 180_000 },
     ],
     [
       'cannot be paused at its deadline',
-      [3 * MINUTE, PAUSE],
+      [3 * MINUTE_MS, PAUSE],
       { status: 'ended' },
     ],
     [
       '+1 min moves the deadline',
-      [MINUTE, EXTEND],
+      [MINUTE_MS, EXTEND],
       { status: 'running', deadlineMs: 240_000 },
     ],
     [
       '+1 min keeps it paused',
-      [MINUTE, PAUSE, EXTEND],
+      [MINUTE_MS, PAUSE, EXTEND],
       { status: 'paused', remainingMs: 180_000 },
     ],
     [
       '+1 min in overtime counts from now',
-      [10 * MINUTE, EXTEND],
+      [10 * MINUTE_MS, EXTEND],
       { status: 'running', deadlineMs: 660_000 },
     ],
     [
@@ -91,7 +90,9 @@ describe('timer', () => {
   });
 
   test('an eleventh timer is not added', () => {
-    const steps = [...'abcdefghijk'].map(label => buildAddTimer(label, MINUTE));
+    const steps = [...'abcdefghijk'].map(label =>
+      buildAddTimer(label, MINUTE_MS),
+    );
     expect(applySteps(...steps).timers).toHaveLength(10);
   });
 });
@@ -100,17 +101,17 @@ describe('focus', () => {
   test.each([
     [
       'work is followed by an idle short break',
-      [START_FOCUS, HOUR],
+      [START_FOCUS, HOUR_MS],
       ['shortBreak', 1, 'idle'],
     ],
     [
       'auto-start runs the long break after round 4',
-      [AUTO_START, START_FOCUS, 115 * MINUTE],
+      [AUTO_START, START_FOCUS, 115 * MINUTE_MS],
       ['longBreak', 4, 'running'],
     ],
     [
       'auto-start stops after the long break',
-      [AUTO_START, START_FOCUS, 48 * HOUR],
+      [AUTO_START, START_FOCUS, 48 * HOUR_MS],
       ['work', 1, 'idle'],
     ],
     [
@@ -125,7 +126,7 @@ describe('focus', () => {
     ],
     [
       '+1 min returns to the phase that ended',
-      [START_FOCUS, HOUR, { type: 'extend', id: 'focus' }],
+      [START_FOCUS, HOUR_MS, { type: 'extend', id: 'focus' }],
       ['work', 1, 'running'],
     ],
     [
@@ -148,31 +149,31 @@ describe('focus', () => {
 
   test('the alert of an auto-started phase expires after a minute', () => {
     expect(
-      applySteps(AUTO_START, START_FOCUS, 26 * MINUTE).focus.endedPhase,
+      applySteps(AUTO_START, START_FOCUS, 26 * MINUTE_MS).focus.endedPhase,
     ).toBeUndefined();
   });
 
   test.each([
     [
       'a completed phase at its deadline',
-      [HOUR],
+      [HOUR_MS],
       [{ id: 'focus0', endedAt: 1_500_000, durationMs: 1_500_000 }],
     ],
     [
       'the time worked before a skip',
-      [10 * MINUTE, SKIP],
+      [10 * MINUTE_MS, SKIP],
       [{ id: 'focus0', endedAt: 600_000, durationMs: 600_000 }],
     ],
     ['nothing for a skip within a minute', [59_000, SKIP], []],
-    ['nothing for a break', [SKIP, START_FOCUS, HOUR], []],
+    ['nothing for a break', [SKIP, START_FOCUS, HOUR_MS], []],
     [
       'an extended phase once',
-      [25 * MINUTE, { type: 'extend', id: 'focus' }, HOUR],
+      [25 * MINUTE_MS, { type: 'extend', id: 'focus' }, HOUR_MS],
       [{ id: 'focus0', endedAt: 1_560_000, durationMs: 1_560_000 }],
     ],
     [
       'no paused time',
-      [{ type: 'pause', id: 'focus' }, HOUR, START_FOCUS, HOUR],
+      [{ type: 'pause', id: 'focus' }, HOUR_MS, START_FOCUS, HOUR_MS],
       [{ id: 'focus0', endedAt: 5_100_000, durationMs: 1_500_000 }],
     ],
   ])('the log holds %s', (_content, steps, expected) => {
@@ -185,8 +186,15 @@ describe('stopwatch', () => {
 
   test('does not count the time while stopped', () => {
     expect(
-      applySteps(START_STOPWATCH, 1000, STOP, HOUR, START_STOPWATCH, 500, STOP)
-        .stopwatch.accumulatedMs,
+      applySteps(
+        START_STOPWATCH,
+        1000,
+        STOP,
+        HOUR_MS,
+        START_STOPWATCH,
+        500,
+        STOP,
+      ).stopwatch.accumulatedMs,
     ).toBe(1500);
   });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import {
   enterText,
   pressButton,
@@ -6,13 +7,7 @@ import {
   pressInModal,
   renderApp,
 } from '../../support/app';
-import {
-  HOUR,
-  MINUTE,
-  parseTime,
-  seedSteps,
-  START_FOCUS,
-} from '../../support/timer';
+import { parseTime, seedSteps, START_FOCUS } from '../../support/timer';
 
 function renderFocus(...steps) {
   return renderApp({ link: '/focus', seedData: seedSteps(...steps) });
@@ -24,16 +19,16 @@ async function renderStatistics() {
     link: '/focus',
     seedData: ({ stores }) =>
       stores.collections.focusLog.putRecords([
-        { id: 'today', endedAt, durationMs: 25 * MINUTE },
+        { id: 'today', endedAt, durationMs: 25 * MINUTE_MS },
         {
           id: 'thursday',
-          endedAt: endedAt - 23 * HOUR,
-          durationMs: 50 * MINUTE,
+          endedAt: endedAt - 23 * HOUR_MS,
+          durationMs: 50 * MINUTE_MS,
         },
         {
           id: 'earlier',
-          endedAt: endedAt - 7 * 24 * HOUR,
-          durationMs: 40 * MINUTE,
+          endedAt: endedAt - 7 * 24 * HOUR_MS,
+          durationMs: 40 * MINUTE_MS,
         },
       ]),
   });
@@ -54,13 +49,13 @@ describe('cycle', () => {
   });
 
   test('the alert starts the break', async () => {
-    await renderFocus(START_FOCUS, 25 * MINUTE);
+    await renderFocus(START_FOCUS, 25 * MINUTE_MS);
     await pressButton('Start break');
     expect(screen.getByText('Focus at 10:11')).toBeVisible();
   });
 
   test('Undo restores a cycle that was reset', async () => {
-    await renderFocus(START_FOCUS, 10 * MINUTE);
+    await renderFocus(START_FOCUS, 10 * MINUTE_MS);
     await pressButton('Reset');
     await pressButton('Undo');
     expect(screen.getByRole('timer')).toHaveTextContent('15:00');

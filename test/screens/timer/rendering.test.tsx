@@ -1,12 +1,13 @@
 import * as progressRingModule from '../../../src/components/common/ProgressRing';
 import * as textModule from '../../../src/components/common/Text';
+import { MINUTE_MS } from '../../../src/constants/time';
 import {
   advanceClock,
   pressButton,
   renderApp,
   setLifecycleState,
 } from '../../support/app';
-import { ADD_LAP, buildAddTimer, MINUTE, seedSteps } from '../../support/timer';
+import { ADD_LAP, buildAddTimer, seedSteps } from '../../support/timer';
 
 const Text = jest.spyOn(textModule, 'Text');
 const ProgressRing = jest.spyOn(progressRingModule, 'ProgressRing');
@@ -20,7 +21,7 @@ function renderRunning(link) {
       ADD_LAP,
       2000,
       ADD_LAP,
-      buildAddTimer('Tea', 3 * MINUTE),
+      buildAddTimer('Tea', 3 * MINUTE_MS),
     ),
   });
 }
@@ -72,6 +73,6 @@ test.each([
     app.services.clock,
     'getMonotonicTimeMs',
   );
-  await advanceClock(MINUTE);
+  await advanceClock(MINUTE_MS);
   expect(getMonotonicTimeMs).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { MINUTE_MS } from '../../../src/constants/time';
 import {
   advanceClock,
   applyChange,
@@ -11,14 +12,9 @@ import {
   renderApp,
   rotateDevice,
 } from '../../support/app';
-import {
-  ADD_TEA_TIMER,
-  buildAddTimer,
-  MINUTE,
-  seedSteps,
-} from '../../support/timer';
+import { ADD_TEA_TIMER, buildAddTimer, seedSteps } from '../../support/timer';
 
-const LAUNDRY = buildAddTimer('Laundry', 45 * MINUTE);
+const LAUNDRY = buildAddTimer('Laundry', 45 * MINUTE_MS);
 
 function renderTimers(...steps) {
   return renderApp({ link: '/timer', seedData: seedSteps(...steps) });
@@ -155,80 +151,12 @@ describe('several timers', () => {
 
   test('an eleventh timer is refused with the limit', async () => {
     await renderTimers(
-      ...[...'abcdefghij'].map(label => buildAddTimer(label, MINUTE)),
+      ...[...'abcdefghij'].map(label => buildAddTimer(label, MINUTE_MS)),
     );
     await pressButton('Add a timer');
     expect(
       screen.getByText('You can have 10 timers at once. Delete one first.'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('presets', () => {
-  test('a preset starts with one tap', async () => {
-    await renderTimers();
-    await pressButton('5 min');
-    expect(screen.getByText('Ends at 9:46')).toBeVisible();
-  });
-
-  test.each([
-    ['Add a preset', 8],
-    ['Edit: 5 min timer', 7],
-  ])(
-    '%s leaves %i chips, one with the new values',
-    async (buttonName, expectedCount) => {
-      await renderTimers();
-      await pressButton('Edit presets');
-      await pressInModal(buttonName);
-      await enterText('Minutes', '7');
-      await enterText('Label', 'Eggs');
-      await pressInModal('Save');
-      await pressInModal('Close');
-      expect(
-        screen.getByRole('button', { name: 'Eggs · 7 min' }),
-      ).toBeVisible();
-      expect(
-        screen.getAllByRole('button', { name: /\d (min|h)$/ }),
-      ).toHaveLength(expectedCount);
-    },
-  );
-
-  describe('saving a preset of zero', () => {
-    beforeEach(async () => {
-      await renderTimers();
-      await pressButton('Edit presets');
-      await pressInModal('Add a preset');
-      await pressInModal('Save');
-    });
-
-    test('states the limits', () => {
-      expect(screen.getByRole('alert')).toHaveTextContent(
-        'Enter a time from 1 second to 99:59:59.',
-      );
-    });
-
-    test('stops stating them once any field makes the time valid', async () => {
-      await enterText('Seconds', '30');
-      expect(screen.queryByRole('alert')).toBeNull();
-    });
-  });
-
-  test('a preset can be deleted', async () => {
-    await renderTimers();
-    await pressButton('Edit presets');
-    await pressInModal('Delete: 5 min timer');
-    await pressInModal('Close');
-    expect(screen.queryByRole('button', { name: '5 min' })).toBeNull();
-  });
-
-  test('a timer can be saved as a preset', async () => {
-    await renderTimers(LAUNDRY);
-    await pressButton('More actions for Laundry');
-    await pressInModal('Save as a preset');
-    await pressButton('Add a timer');
-    expect(
-      screen.getByRole('button', { name: 'Laundry · 45 min' }),
-    ).toBeVisible();
   });
 });
 

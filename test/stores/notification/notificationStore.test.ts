@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
+import { HOUR_MS } from '../../../src/constants/time';
 import { launchStores } from '../../support/stores';
 import { installFakeTimers, setTimeZone } from '../../support/time';
 import {
   ADD_TEA_TIMER,
   buildAddTimer,
   getAlarmTimes,
-  HOUR,
   parseTime,
   runSteps,
 } from '../../support/timer';
@@ -19,7 +19,7 @@ function buildReminder(index) {
     kind: 'reminder',
     title: 'Morning desk',
     body: '3 left',
-    fireAtMs: parseTime('10:00:00') + index * HOUR,
+    fireAtMs: parseTime('10:00:00') + index * HOUR_MS,
     url: 'fudebako://checklist',
   };
 }
@@ -77,7 +77,7 @@ test('a pending reminder that leaves the plan is cancelled', async () => {
 describe('a displayed reminder', () => {
   beforeEach(async () => {
     await setReminders([buildReminder(0)]);
-    app.services.clock.skipTime(5 * HOUR);
+    app.services.clock.skipTime(5 * HOUR_MS);
   });
 
   test('stays while it is in the plan', async () => {
@@ -103,7 +103,7 @@ test('the earliest 50 reminders are scheduled', async () => {
 
 test('an alarm displaces a reminder even when it is later', async () => {
   await setReminders(range(80).map(buildReminder));
-  await runSteps(app, buildAddTimer('Dough', 99 * HOUR));
+  await runSteps(app, buildAddTimer('Dough', 99 * HOUR_MS));
   expect([getAlarmTimes(app).length, getReminderIds().length]).toEqual([1, 49]);
 });
 

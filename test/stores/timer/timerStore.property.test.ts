@@ -1,27 +1,29 @@
 import fc from 'fast-check';
+import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { getRemainingMs } from '../../../src/domain/timer/countdown';
 import { getElapsedMs } from '../../../src/domain/timer/stopwatch';
 import { launchStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
-import {
-  buildAddTimer,
-  getAlarmTimes,
-  HOUR,
-  MINUTE,
-  runSteps,
-} from '../../support/timer';
+import { buildAddTimer, getAlarmTimes, runSteps } from '../../support/timer';
 
-const DURATION_MS = 30 * MINUTE;
+const DURATION_MS = 30 * MINUTE_MS;
 
 const stepArbitrary = fc.oneof(
   fc.record({ type: fc.constantFrom('start', 'pause', 'extend') }),
   fc.record({
     type: fc.constantFrom('wait', 'sleep', 'kill', 'reboot'),
-    durationMs: fc.integer({ min: 1, max: 12 * MINUTE }),
+    durationMs: fc.integer({ min: 1, max: 12 * MINUTE_MS }),
   }),
   fc.record({
     type: fc.constant('setClock'),
-    shiftMs: fc.constantFrom(-24 * HOUR, -HOUR, -1000, 1000, HOUR, 24 * HOUR),
+    shiftMs: fc.constantFrom(
+      -24 * HOUR_MS,
+      -HOUR_MS,
+      -1000,
+      1000,
+      HOUR_MS,
+      24 * HOUR_MS,
+    ),
   }),
 );
 
@@ -35,7 +37,7 @@ function advanceModel(model, { type, durationMs = 0 }) {
       pause: false,
       extend: model.isTimerRunning || model.remainingMs === 0,
     }[type] ?? model.isTimerRunning;
-  const addedMs = type === 'extend' ? MINUTE : 0;
+  const addedMs = type === 'extend' ? MINUTE_MS : 0;
   const remainingMs = Math.max(
     model.remainingMs + addedMs - (isTimerRunning ? durationMs : 0),
     0,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../src/constants/time';
 import { launchStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
 import {
@@ -5,7 +6,6 @@ import {
   buildAddTimer,
   buildFocusSettings,
   getAlarmTimes,
-  MINUTE,
   parseTime,
   runSteps,
 } from '../../support/timer';
@@ -37,14 +37,14 @@ describe('storage', () => {
   test('a timer writes once at its start and once at its end', async () => {
     const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
     await runSteps(app, ADD_TEA_TIMER);
-    await jest.advanceTimersByTimeAsync(10 * MINUTE);
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
     expect(setMany).toHaveBeenCalledTimes(2);
   });
 
   test('the end of a work phase and its log entry are one write', async () => {
     await runSteps(app, { type: 'start', id: 'focus' });
     const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
-    await jest.advanceTimersByTimeAsync(25 * MINUTE);
+    await jest.advanceTimersByTimeAsync(25 * MINUTE_MS);
     expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual(
       [['focusLog/focus1799368860000', 'timer']],
     );
@@ -74,7 +74,7 @@ describe('sound', () => {
 
   test('an alert that sounds in the app has no notification', async () => {
     await runSteps(app, ADD_TEA_TIMER);
-    await jest.advanceTimersByTimeAsync(3 * MINUTE);
+    await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
     expect(app.services.notifications.getNotifications()).toEqual([]);
   });
 
@@ -89,13 +89,13 @@ describe('sound', () => {
   test('the app sounds while inactive, when iOS suppresses the notification', async () => {
     await runSteps(app, ADD_TEA_TIMER);
     app.services.lifecycle.setState('inactive');
-    await jest.advanceTimersByTimeAsync(3 * MINUTE);
+    await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
     expect(app.services.alarm.isSounding()).toBe(true);
   });
 
   test('leaving the app stops the sound', async () => {
     await runSteps(app, ADD_TEA_TIMER);
-    await jest.advanceTimersByTimeAsync(3 * MINUTE);
+    await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
     app.services.lifecycle.setState('background');
     expect(app.services.alarm.isSounding()).toBe(false);
   });
@@ -174,7 +174,7 @@ describe('notifications', () => {
 
   test('Start next in the background runs the break', async () => {
     await runSteps(app, { type: 'start', id: 'focus' });
-    await wakeInBackground(26 * MINUTE, {
+    await wakeInBackground(26 * MINUTE_MS, {
       type: 'action',
       action: 'start',
       targetId: 'focus',
