@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { focusSettingsFormSchema } from '../../domain/timer/input';
 import { useTimerState } from '../../hooks/timer/useTimerState';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { FormSheet, RowGroup, SwitchRow, Text } from '../common';
 import { NumberFieldRow } from './NumberFieldRow';
@@ -23,7 +24,7 @@ export function FocusSettingsSheet({
   const { t } = useTranslation();
   const { dispatchAction } = useStores().timer;
   const { isAutoStart, ...numbers } = useTimerState().focus.settings;
-  const form = useForm({
+  const form = useDraftForm('focusSettings', {
     resolver: zodResolver(focusSettingsFormSchema),
     defaultValues: { isAutoStart, ...mapValues(numbers, String) },
   });

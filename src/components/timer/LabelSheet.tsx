@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { labelFormSchema } from '../../domain/timer/input';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { FormSheet, FormTextField } from '../common';
 
 type LabelSheetProps = {
+  /** Undefined for a timer that has not been started. */
+  timerId?: string;
   initialLabel: string;
   /** An empty `label` removes it. */
   onSubmit: (values: { label: string }) => void;
@@ -14,11 +16,12 @@ type LabelSheetProps = {
 };
 
 export function LabelSheet({
+  timerId = 'new',
   initialLabel,
   ...callbacks
 }: LabelSheetProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
+  const form = useDraftForm(`timerLabel/${timerId}`, {
     resolver: zodResolver(labelFormSchema),
     defaultValues: { label: initialLabel },
   });

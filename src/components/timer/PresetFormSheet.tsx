@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { DURATION_UNITS, splitDuration } from '../../domain/timer/format';
 import { presetFormSchema } from '../../domain/timer/input';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import type { Preset } from '../../types/timer';
 import { createId } from '../../utils/id';
@@ -24,7 +25,7 @@ export function PresetFormSheet({
 }: PresetFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const { dispatchAction } = useStores().timer;
-  const form = useForm({
+  const form = useDraftForm(`timerPreset/${preset?.id ?? 'new'}`, {
     resolver: zodResolver(presetFormSchema),
     defaultValues: {
       label: preset?.label ?? '',

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { pickBy } from 'es-toolkit';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
@@ -8,6 +9,7 @@ import {
   parseDigits,
 } from '../../domain/timer/input';
 import { MAX_DURATION_MS } from '../../domain/timer/limits';
+import { useDraft } from '../../hooks/useDraft';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Timer } from '../../types/timer';
 import { createId } from '../../utils/id';
@@ -35,14 +37,19 @@ export function TimerEntry({
   const isLandscape = useIsLandscape();
   // One id per form, so that a double tap starts one timer.
   const [id] = useState(createId);
-  const [digits, setDigits] = useState('');
-  const [label, setLabel] = useState('');
+  const [draft, storeDraft] = useDraft('timerEntry');
+  const [digits, setDigits] = useState(String(draft.digits ?? ''));
+  const [label, setLabel] = useState(String(draft.label ?? ''));
   const [isEditingLabel, setIsEditingLabel] = useState(false);
   const durationMs = getDurationMs(parseDigits(digits));
   const fontSize = isLandscape
     ? Math.min(height / 6.5, 72)
     : Math.min(width / 6, height / 12);
   const keypad = <DurationKeypad onChangeDigits={setDigits} />;
+
+  useEffect(() => {
+    storeDraft(pickBy({ digits, label }, text => text !== ''));
+  }, [digits, label, storeDraft]);
 
   return (
     <ScrollContent contentContainerStyle={styles.panes}>

@@ -77,6 +77,7 @@ export function TimersView(): ReactElement {
       )}
       {renamedTimer && (
         <LabelSheet
+          timerId={renamedTimer.id}
           initialLabel={renamedTimer.label}
           onSubmit={({ label }) =>
             dispatchAction({ type: 'renameTimer', id: renamedTimer.id, label })
