@@ -1,10 +1,13 @@
 import { Platform, Vibration } from 'react-native';
-import Sound from 'react-native-sound';
+import type SoundClass from 'react-native-sound';
 import type { Alarm } from '../services/alarm';
 
 const LOOP_FOREVER = -1;
 
 function startAlarm(): () => void {
+  // Required here, so that launch does not create the native module. Unlike
+  // `import()` it is synchronous, so the alarm starts in the same call.
+  const Sound: typeof SoundClass = require('react-native-sound').default;
   const isIos = Platform.OS === 'ios';
   let isStopped = false;
 

@@ -10,7 +10,7 @@ jest.mock('react-native-sound', () => {
   for (const methodName of ['setNumberOfLoops', 'play', 'stop', 'release']) {
     MockSound.prototype[methodName] = jest.fn().mockReturnThis();
   }
-  return MockSound;
+  return { __esModule: true, default: MockSound };
 });
 
 const { startAlarm } = createNativeAlarm();
@@ -63,10 +63,15 @@ test('only vibrates when the sound fails to load', () => {
   expect(Sound.prototype.play).not.toHaveBeenCalled();
 });
 
-test('stopping releases the sound and cancels the vibration', () => {
+test('stopping releases the sound', () => {
   const stopAlarm = startAlarm();
   finishLoading();
   stopAlarm();
   expect(Sound.prototype.release).toHaveBeenCalledTimes(1);
+});
+
+test('stopping cancels the vibration', () => {
+  const stopAlarm = startAlarm();
+  stopAlarm();
   expect(Vibration.cancel).toHaveBeenCalledTimes(1);
 });
