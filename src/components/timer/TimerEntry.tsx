@@ -1,5 +1,5 @@
 import { pickBy } from 'es-toolkit';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
@@ -11,8 +11,7 @@ import {
 import { MAX_DURATION_MS } from '../../domain/timer/limits';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import type { Timer } from '../../types/timer';
-import { createId } from '../../utils/id';
+import type { Preset } from '../../types/timer';
 import { truncateText } from '../../utils/text';
 import { Button, ScrollContent, Text } from '../common';
 import { DurationDisplay } from './DurationDisplay';
@@ -21,7 +20,7 @@ import { LabelSheet } from './LabelSheet';
 import { PresetChips } from './PresetChips';
 
 type TimerEntryProps = {
-  onStart: (timer: Omit<Timer, 'countdown'>) => void;
+  onStart: (timer: Omit<Preset, 'id'>) => void;
   /** Undefined when there is no timer to go back to. */
   onCancel?: () => void;
 };
@@ -35,8 +34,8 @@ export function TimerEntry({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
-  // One id per form, so that a double tap starts one timer.
-  const [id] = useState(createId);
+  // A second tap can arrive before the keypad has unmounted.
+  const hasStartedRef = useRef(false);
   const [draft, storeDraft] = useDraft('timerEntry');
   const [digits, setDigits] = useState(String(draft.digits ?? ''));
   const [label, setLabel] = useState(String(draft.label ?? ''));
@@ -50,6 +49,13 @@ export function TimerEntry({
   useEffect(() => {
     storeDraft(pickBy({ digits, label }, text => text !== ''));
   }, [digits, label, storeDraft]);
+
+  function startTimer(timer: Omit<Preset, 'id'>): void {
+    if (!hasStartedRef.current) {
+      hasStartedRef.current = true;
+      onStart(timer);
+    }
+  }
 
   return (
     <ScrollContent contentContainerStyle={styles.panes}>
@@ -81,7 +87,7 @@ export function TimerEntry({
         </View>
         <PresetChips
           onSelect={preset =>
-            onStart({ ...preset, id, label: label || preset.label })
+            startTimer({ ...preset, label: label || preset.label })
           }
         />
         {!isLandscape && keypad}
@@ -97,7 +103,7 @@ export function TimerEntry({
             icon="play"
             label={t('timer.start')}
             isDisabled={!isValidDuration(durationMs)}
-            onPress={() => onStart({ id, label, durationMs })}
+            onPress={() => startTimer({ label, durationMs })}
             style={styles.startButton}
           />
         </View>

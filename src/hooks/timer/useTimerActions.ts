@@ -4,13 +4,14 @@ import { STOPWATCH_ID } from '../../domain/timer/actions';
 import { formatTimerName } from '../../domain/timer/format';
 import { MAX_PRESET_COUNT, MAX_TIMER_COUNT } from '../../domain/timer/limits';
 import type { Countdown, Preset, Timer } from '../../types/timer';
+import { createId } from '../../utils/id';
 import { truncateText } from '../../utils/text';
 import { showErrorToast, showUndoToast } from '../../utils/toast';
 
 type TimerActions = {
   /** Pauses the activity when `status` is `running`, and starts it otherwise. */
   toggleActivity: (id: string, status: Countdown['status']) => void;
-  addTimer: (timer: Omit<Timer, 'countdown'>) => void;
+  addTimer: (timer: Omit<Preset, 'id'>) => void;
   deleteTimer: (timer: Timer) => void;
   deletePreset: (preset: Preset) => void;
   /** Runs `addItem` if `list` has room for one more, and shows its limit otherwise. */
@@ -64,7 +65,7 @@ export function useTimerActions(): TimerActions {
       }
     },
     addTimer(timer) {
-      dispatchAction({ type: 'addTimer', ...timer });
+      dispatchAction({ type: 'addTimer', ...timer, id: createId() });
       requestNotifications();
     },
     deleteTimer(timer) {

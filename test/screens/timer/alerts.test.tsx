@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   finishAnimations,
   pressButton,
   pressInModal,
@@ -98,14 +99,24 @@ test('a tap on a notification opens its url', async () => {
 });
 
 describe('permissions', () => {
-  test('opening the timer does not ask', async () => {
+  test('opening the timer requests nothing', async () => {
     const app = await renderApp({ link: '/timer' });
     expect(await app.services.permissions.getStatus('notifications')).toBe(
       'undetermined',
     );
   });
 
-  test('the first start asks', async () => {
+  test('a double tap on the first start requests once', async () => {
+    const { services } = await renderApp({ link: '/timer' });
+    const requestPermission = jest.spyOn(
+      services.permissions,
+      'requestPermission',
+    );
+    await doubleTapButton('5 min');
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('the first start requests the permission', async () => {
     const app = await startTimer();
     expect(await app.services.permissions.getStatus('notifications')).toBe(
       'granted',

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../../src/constants/time';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   enterText,
   finishAnimations,
   pressButton,
@@ -147,6 +148,21 @@ describe('several timers', () => {
     await pressInModal('Delete');
     await pressButton('Undo');
     expect(screen.getByText('Ends at 9:44')).toBeVisible();
+  });
+
+  test('a double tap starts one timer', async () => {
+    const app = await renderTimers();
+    await doubleTapButton('5 min');
+    expect(app.stores.timer.state.getState().timers).toHaveLength(1);
+  });
+
+  test('a double tap that starts the tenth timer shows no error', async () => {
+    await renderTimers(
+      ...[...'abcdefghi'].map(label => buildAddTimer(label, MINUTE_MS)),
+    );
+    await pressButton('Add a timer');
+    await doubleTapButton('5 min');
+    expect(screen.queryByText(/10 timers at once/)).toBeNull();
   });
 
   test('an eleventh timer is refused with the limit', async () => {
