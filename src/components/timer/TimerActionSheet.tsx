@@ -4,6 +4,7 @@ import { useStores } from '../../context/StoresContext';
 import { formatTimerName } from '../../domain/timer/format';
 import { useTimerActions } from '../../hooks/timer/useTimerActions';
 import type { Timer } from '../../types/timer';
+import { createId } from '../../utils/id';
 import { showToast } from '../../utils/toast';
 import { ActionSheet } from '../common';
 
@@ -24,7 +25,10 @@ export function TimerActionSheet({
   const { id, label, durationMs } = timer;
 
   function savePreset(): void {
-    dispatchAction({ type: 'savePreset', preset: { id, label, durationMs } });
+    dispatchAction({
+      type: 'savePreset',
+      preset: { id: createId(), label, durationMs },
+    });
     showToast(t('timer.presets.saved'));
   }
 

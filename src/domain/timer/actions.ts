@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import type {
   ClockReading,
   Focus,
@@ -142,6 +142,15 @@ function upsertItem<T extends Preset>(
   return otherItems.length < maxCount ? [...otherItems, item] : items;
 }
 
+/** Keeps `presets` sorted by `durationMs`, with no two equal in `durationMs` and `label`. */
+function savePreset(presets: Preset[], preset: Preset): Preset[] {
+  const uniquePresets = uniqBy(
+    upsertItem(presets, preset, MAX_PRESET_COUNT),
+    ({ durationMs, label }) => `${durationMs}/${label}`,
+  );
+  return sortBy(uniquePresets, ['durationMs']);
+}
+
 /** The fields that `action` changes. Requires that `state` has been advanced to `state.clock`. */
 export function applyAction(
   state: TimerState,
@@ -169,11 +178,7 @@ export function applyAction(
     case 'restoreTimer':
       return { timers: upsertItem(timers, action.timer, MAX_TIMER_COUNT) };
     case 'savePreset':
-      return {
-        presets: sortBy(upsertItem(presets, action.preset, MAX_PRESET_COUNT), [
-          'durationMs',
-        ]),
-      };
+      return { presets: savePreset(presets, action.preset) };
     case 'removePreset':
       return { presets: removeById(presets, action.id) };
     case 'skipPhase':

@@ -80,3 +80,23 @@ test('a timer can be saved as a preset', async () => {
     screen.getByRole('button', { name: 'Laundry · 45 min' }),
   ).toBeVisible();
 });
+
+test('saving a timer that equals a preset adds no duplicate', async () => {
+  await renderTimers();
+  await pressButton('5 min');
+  await chooseAction('More actions for 5 min timer', 'Save as a preset');
+  await pressButton('Add a timer');
+  expect(screen.getAllByRole('button', { name: '5 min' })).toHaveLength(1);
+});
+
+test('saving a timer again does not overwrite its edited preset', async () => {
+  await renderTimers(buildAddTimer('Laundry', 45 * MINUTE_MS));
+  await chooseAction('More actions for Laundry', 'Save as a preset');
+  await chooseAction('Edit presets', 'Edit: Laundry');
+  await enterText('Label', 'Dryer');
+  await pressInModal('Save');
+  await pressInModal('Close');
+  await chooseAction('More actions for Laundry', 'Save as a preset');
+  await pressButton('Add a timer');
+  expect(screen.getByRole('button', { name: 'Dryer · 45 min' })).toBeVisible();
+});
