@@ -20,7 +20,7 @@ export interface WeatherStore {
   refreshStatus: StoreApi<RefreshStatus>;
   /** Checks the position, and requests the weather when the cache is stale. */
   refreshWeather(): Promise<void>;
-  /** Also requests the `location` permission. */
+  /** Requests the `location` permission, and sets `isEnabled` only if it is granted. */
   enableWeather(): Promise<void>;
   /** Also deletes the cache, which holds a position. */
   disableWeather(): void;
@@ -80,8 +80,11 @@ export function createWeatherStore(
       refreshStatus.setState(await runSerially(runRefresh));
     },
     async enableWeather() {
-      state.updateState({ isEnabled: true, isHintDismissed: true });
-      await permission.requestPermission('location');
+      const status = await permission.requestPermission('location');
+      state.updateState({
+        isEnabled: status === 'granted',
+        isHintDismissed: true,
+      });
     },
     disableWeather: () =>
       state.updateState({ isEnabled: false, cache: undefined }),

@@ -214,6 +214,15 @@ describe('Settings row', () => {
     expect(app.stores.weather.state.getState().cache).toBeUndefined();
   });
 
+  test('after a denial, a grant to another tool sends no position', async () => {
+    const app = await renderApp({ link: '/settings' });
+    app.services.permissions.setPromptAnswer('denied');
+    await pressControl('switch', 'Weather');
+    app.services.permissions.setStatus('location', 'granted');
+    const { services } = await restartApp(app, { link: '/desk' });
+    expect(services.weatherSource.requestedPositions).toEqual([]);
+  });
+
   test('opens the system settings after a denial', async () => {
     const app = await renderApp({ link: '/settings' });
     const openSettings = jest.spyOn(app.services.permissions, 'openSettings');
