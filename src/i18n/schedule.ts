@@ -29,7 +29,7 @@ export const schedule = defineStrings({
     summary: {
       nextEvent: 'Next event',
       show: 'Show',
-      free: 'Free',
+      none: 'None',
     },
     permission: {
       requestTitle: 'See your day at a glance',
@@ -89,7 +89,7 @@ export const schedule = defineStrings({
     summary: {
       nextEvent: '次の予定',
       show: '表示',
-      free: 'フリー',
+      none: 'なし',
     },
     permission: {
       requestTitle: '今日の予定をひと目で',

@@ -12,27 +12,14 @@ export function NextEventSummaryCell(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { event, isLoaded } = useNextEvent(today);
-
-  function getTexts(): { value: string; label: string } {
-    if (event) {
-      const [value] = formatStartParts(event, today);
-      return { value, label: getEventTitle(event) };
-    }
-    if (isLoaded) {
-      return {
-        value: t('schedule.summary.free'),
-        label: t('schedule.noEvents'),
-      };
-    }
-    return {
-      value: t('schedule.summary.show'),
-      label: t('schedule.summary.nextEvent'),
-    };
-  }
+  const emptyValue = t(
+    isLoaded ? 'schedule.summary.none' : 'schedule.summary.show',
+  );
 
   return (
     <StatCell
-      {...getTexts()}
+      value={event ? formatStartParts(event, today)[0] : emptyValue}
+      label={event ? getEventTitle(event) : t('schedule.summary.nextEvent')}
       accent={TOOLS.schedule.accent}
       onPress={() => navigation.navigate('Schedule')}
     />

@@ -163,9 +163,17 @@ describe('menu summary', () => {
     );
   });
 
-  test('says when there are no events', async () => {
-    await renderApp({ configureServices: configureCalendar([]) });
-    expect(screen.getByRole('button', { name: 'No events' })).toBeVisible();
+  test.each([
+    ['the calendar is empty', []],
+    ['the last event is in progress', [LUNCH]],
+  ])('shows no next event when %s', async (_case, events) => {
+    await renderApp({
+      now: '2027-01-08T12:30:00+09:00',
+      configureServices: configureCalendar(events),
+    });
+    expect(
+      screen.getByRole('button', { name: 'Next event' }),
+    ).toHaveTextContent('NoneNext event');
   });
 
   test('leads to the permission request before it is granted', async () => {
