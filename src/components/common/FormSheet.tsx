@@ -5,6 +5,7 @@ import { BottomSheet } from './BottomSheet';
 import type { ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { DiscardDialog } from './DiscardDialog';
+import { DiscardGuard } from './DiscardGuard';
 
 type FormSheetProps = {
   controller: FormSheetController;
@@ -50,6 +51,8 @@ export function FormSheet({
       }
     >
       {children}
+      {/* A link or a notification can remove the screen under the sheet. */}
+      <DiscardGuard hasUnsavedInput={isDirty && modal.isVisible} />
       {isConfirmingDiscard && (
         <DiscardDialog
           onConfirm={modal.closeModal}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  applyChange,
   enterText,
   finishAnimations,
   pressButton,
@@ -56,4 +57,24 @@ test('discarded input does not return', async () => {
 test('a paste too large for one storage key leaves the earlier draft', async () => {
   await reopenBookmarkForm(() => enterText('Name', 'あ'.repeat(700_000)));
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk journal');
+});
+
+describe('a link that arrives over a form with input', () => {
+  beforeEach(async () => {
+    const { services } = await renderApp({ link: '/web' });
+    await openForm('Add bookmark');
+    await enterText('Name', 'Desk journal');
+    await applyChange(() => services.linking.receiveUrl('fudebako://settings'));
+  });
+
+  test('keeps the input when the user declines', async () => {
+    await pressInModal('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk journal');
+  });
+
+  test('opens when the user discards the input', async () => {
+    await pressInModal('Discard');
+    await finishAnimations();
+    expect(screen.getByText('Show seconds')).toBeOnTheScreen();
+  });
 });
