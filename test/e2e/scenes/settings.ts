@@ -10,19 +10,14 @@ export const scenes = {
   },
   licenses: {
     link: '/settings',
+    prepareScene: (page, t) => page.getByText(t('settings.licenses')).tap(),
+  },
+  'license-text': {
+    link: '/settings',
     async prepareScene(page, t) {
       await page.getByText(t('settings.licenses')).tap();
       await page.getByRole('searchbox').fill('decimal');
       await page.getByText('decimal.js').tap();
-    },
-  },
-  'storage-full': {
-    link: '/settings',
-    async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.keyValueStorage.setFault('full'),
-      );
-      await page.getByText(t('settings.showSeconds')).tap();
     },
   },
 };
