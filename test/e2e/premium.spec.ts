@@ -6,15 +6,11 @@ test('dragging a handle reorders the menu', async ({ page }) => {
   await page.getByText('Edit menu').tap();
   await getButton(page, 'Unlock for ¥600').tap();
   await page.getByRole('switch', { name: 'Checklists' }).tap({ trial: true });
-  // A drop in the first moments after the screen opens is lost in the preview.
+  // A drag needs the list's viewable rows. Unlike React Native, react-native-web
+  // reports them only once every running animation has ended.
   await page.waitForTimeout(1000);
   const start = await getCenter(getButton(page, 'Reorder Checklists'));
-  await dragFinger(
-    page,
-    start,
-    { x: start.x, y: start.y + 140 },
-    { restMs: 300 },
-  );
+  await dragFinger(page, start, { x: start.x, y: start.y + 140 });
   await expect(page.getByRole('switch').nth(2)).toHaveAccessibleName(
     'Checklists',
   );
