@@ -146,8 +146,7 @@ export const common = defineStrings({
       newerFormatMessage:
         '新しいバージョンで保存されたデータです。アプリを更新すると、そのまま開けます。',
       notSavedTitle: 'まだ保存されていません。',
-      storageFull:
-        '端末のストレージがいっぱいです。空き容量を増やしてください。',
+      storageFull: '端末の容量が足りません。空きを増やしてください。',
       writeFailed: '端末のストレージに書き込めませんでした。',
       unreadable_other:
         '破損した項目が{{count}}件あり、開けませんでした。データはそのまま残しています。',

@@ -1,4 +1,4 @@
-import { getBurnInOffset } from '../../src/domain/desk';
+import { getBurnInOffset } from '../../src/domain/desk/burnIn';
 import { getNextMidnightMs } from '../../src/domain/time/boundaries';
 import { getFirstWeekday } from '../../src/domain/time/calendar';
 import { setTimeZone } from '../support/time';

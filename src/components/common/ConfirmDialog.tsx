@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useModal } from '../../hooks/useModal';
-import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
@@ -47,17 +47,19 @@ export function ConfirmDialog({
             {message}
           </Text>
           <View style={styles.buttons}>
-            <Button
-              variant="muted"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={modal.closeModal}
-              style={styles.button}
-            />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => modal.closeModalThen(onConfirm)}
-              style={styles.button}
+            <ButtonRow
+              buttons={[
+                {
+                  variant: 'muted',
+                  label: cancelLabel ?? t('common.cancel'),
+                  onPress: modal.closeModal,
+                },
+                {
+                  variant: isDestructive ? 'danger' : 'primary',
+                  label: confirmLabel,
+                  onPress: () => modal.closeModalThen(onConfirm),
+                },
+              ]}
             />
           </View>
         </ScrollView>
@@ -76,11 +78,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   content: { gap: spacing.sm, padding: spacing.xl },
   message: { lineHeight: 23 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.md,
-  },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  buttons: { marginTop: spacing.md },
 }));

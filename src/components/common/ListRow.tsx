@@ -45,7 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 2 },
+  subtitle: { lineHeight: 18 },
   value: { maxWidth: '55%' },
 });

@@ -28,6 +28,7 @@ export function StatCell({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.value}
       >
         {value}
       </Text>
@@ -56,6 +57,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
+  // Japanese text has a taller default line than digits, which would misalign the cells.
+  value: { lineHeight: 26 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   dot: { width: 7, height: 7, borderRadius: radii.round },
   label: { flexShrink: 1 },

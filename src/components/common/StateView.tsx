@@ -66,13 +66,19 @@ export function StateView({
   );
 }
 
-const useStyles = createStylesHook(({ colors, cardShadow }) => ({
+const useStyles = createStylesHook(({ colors, cardShadow, isDark }) => ({
   container: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
   },
-  sideBySide: { flexDirection: 'row', gap: spacing.xxl },
+  sideBySide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.xxl,
+    rowGap: spacing.sm,
+  },
   circle: {
     width: 132,
     height: 132,
@@ -86,7 +92,7 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 22,
-    backgroundColor: colors.surface,
+    backgroundColor: isDark ? colors.border : colors.surface,
     boxShadow: cardShadow,
     transform: [{ rotate: '-6deg' }],
   },

@@ -36,6 +36,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[textStyle, style]}
     />

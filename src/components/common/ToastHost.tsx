@@ -82,6 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   message: { flex: 1, paddingVertical: 14 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '36%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },

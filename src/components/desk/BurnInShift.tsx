@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBurnInOffset } from '../../domain/desk';
+import { getBurnInOffset } from '../../domain/desk/burnIn';
 import { getNextMinuteMs } from '../../domain/time/boundaries';
 import { useNow } from '../../hooks/useNow';
 

@@ -1,5 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type AccessibilityProps,
+} from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -15,6 +19,9 @@ type DeskStatusItemProps = AccessibilityProps & {
   onPress: () => void;
 };
 
+/** In landscape the items share one row, which needs this width for their labels. */
+const MIN_LABELLED_ROW_WIDTH = 640;
+
 /** One tool's entry in the toolbar of the Desk display. */
 export function DeskStatusItem({
   icon,
@@ -22,8 +29,14 @@ export function DeskStatusItem({
   label,
   ...touchableProps
 }: DeskStatusItemProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const hasLabel = width < height || width >= MIN_LABELLED_ROW_WIDTH;
   return (
-    <Touchable {...touchableProps} style={styles.item}>
+    <Touchable
+      accessibilityHint={hasLabel ? undefined : label}
+      {...touchableProps}
+      style={styles.item}
+    >
       {icon}
       <Text
         weight="semibold"
@@ -33,14 +46,16 @@ export function DeskStatusItem({
       >
         {value}
       </Text>
-      <Text
-        color="textMuted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {hasLabel && (
+        <Text
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

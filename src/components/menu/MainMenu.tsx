@@ -17,7 +17,11 @@ export function MainMenu(): ReactElement {
     <View
       style={[
         styles.menu,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
+        {
+          paddingTop: Math.max(top, spacing.sm),
+          paddingLeft: left,
+          paddingRight: right,
+        },
       ]}
     >
       <TopBar>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,10 +24,7 @@ export function ToolGrid(): ReactElement {
   const fittingColumnCount = Math.floor(
     width / (MIN_TILE_WIDTH * Math.max(1, fontScale)),
   );
-  const columnCount = Math.min(
-    Math.max(fittingColumnCount, 2),
-    isTablet ? 4 : 5,
-  );
+  const columnCount = clamp(fittingColumnCount, 2, width > height ? 5 : 3);
   return (
     <View style={styles.grid}>
       {toolIds.map(toolId => (

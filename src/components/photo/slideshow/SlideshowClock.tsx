@@ -5,7 +5,7 @@ import {
   fontSizes,
   spacing,
 } from '../../../constants/theme';
-import { getBurnInOffset } from '../../../domain/desk';
+import { getBurnInOffset } from '../../../domain/desk/burnIn';
 import { getNextMinuteMs } from '../../../domain/time/boundaries';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../utils/formatting';
