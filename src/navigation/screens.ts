@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { RouteParams, ScreenProps } from '../types/navigation';
-import { createLazyScreen } from './createLazyScreen';
+import { createLazyComponent } from '../utils/createLazyComponent';
 
 type Screens = {
   [Name in keyof RouteParams]: ComponentType<ScreenProps<Name>>;
@@ -9,133 +9,133 @@ type Screens = {
 
 export const SCREENS: Screens = {
   Home: HomeScreen,
-  Desk: createLazyScreen(
+  Desk: createLazyComponent(
     async () => (await import('../screens/desk/DeskScreen')).DeskScreen,
   ),
-  Search: createLazyScreen(
+  Search: createLazyComponent(
     async () => (await import('../screens/search/SearchScreen')).SearchScreen,
   ),
-  Settings: createLazyScreen(
+  Settings: createLazyComponent(
     async () =>
       (await import('../screens/settings/SettingsScreen')).SettingsScreen,
   ),
-  Premium: createLazyScreen(
+  Premium: createLazyComponent(
     async () =>
       (await import('../screens/premium/PremiumScreen')).PremiumScreen,
   ),
-  MenuEditor: createLazyScreen(
+  MenuEditor: createLazyComponent(
     async () =>
       (await import('../screens/premium/MenuEditorScreen')).MenuEditorScreen,
   ),
-  Trash: createLazyScreen(
+  Trash: createLazyComponent(
     async () => (await import('../screens/trash/TrashScreen')).TrashScreen,
   ),
-  Backup: createLazyScreen(
+  Backup: createLazyComponent(
     async () => (await import('../screens/backup/BackupScreen')).BackupScreen,
   ),
-  Privacy: createLazyScreen(
+  Privacy: createLazyComponent(
     async () => (await import('../screens/about/PrivacyScreen')).PrivacyScreen,
   ),
-  Licenses: createLazyScreen(
+  Licenses: createLazyComponent(
     async () =>
       (await import('../screens/about/LicensesScreen')).LicensesScreen,
   ),
-  ChecklistList: createLazyScreen(
+  ChecklistList: createLazyComponent(
     async () =>
       (await import('../screens/checklist/ChecklistListScreen'))
         .ChecklistListScreen,
   ),
-  ChecklistDetail: createLazyScreen(
+  ChecklistDetail: createLazyComponent(
     async () =>
       (await import('../screens/checklist/ChecklistDetailScreen'))
         .ChecklistDetailScreen,
   ),
-  ChecklistHistory: createLazyScreen(
+  ChecklistHistory: createLazyComponent(
     async () =>
       (await import('../screens/checklist/ChecklistHistoryScreen'))
         .ChecklistHistoryScreen,
   ),
-  SheetList: createLazyScreen(
+  SheetList: createLazyComponent(
     async () =>
       (await import('../screens/sheet/SheetListScreen')).SheetListScreen,
   ),
-  SheetEditor: createLazyScreen(
+  SheetEditor: createLazyComponent(
     async () =>
       (await import('../screens/sheet/SheetEditorScreen')).SheetEditorScreen,
   ),
-  Timer: createLazyScreen(
+  Timer: createLazyComponent(
     async () => (await import('../screens/timer/TimerScreen')).TimerScreen,
   ),
-  FocusStatistics: createLazyScreen(
+  FocusStatistics: createLazyComponent(
     async () =>
       (await import('../screens/timer/FocusStatisticsScreen'))
         .FocusStatisticsScreen,
   ),
-  MemoList: createLazyScreen(
+  MemoList: createLazyComponent(
     async () => (await import('../screens/memo/MemoListScreen')).MemoListScreen,
   ),
-  MemoEditor: createLazyScreen(
+  MemoEditor: createLazyComponent(
     async () =>
       (await import('../screens/memo/MemoEditorScreen')).MemoEditorScreen,
   ),
-  Schedule: createLazyScreen(
+  Schedule: createLazyComponent(
     async () =>
       (await import('../screens/schedule/ScheduleScreen')).ScheduleScreen,
   ),
-  Calculator: createLazyScreen(
+  Calculator: createLazyComponent(
     async () =>
       (await import('../screens/calculator/CalculatorScreen')).CalculatorScreen,
   ),
-  ContactList: createLazyScreen(
+  ContactList: createLazyComponent(
     async () =>
       (await import('../screens/contact/ContactListScreen')).ContactListScreen,
   ),
-  ContactDetail: createLazyScreen(
+  ContactDetail: createLazyComponent(
     async () =>
       (await import('../screens/contact/ContactDetailScreen'))
         .ContactDetailScreen,
   ),
-  ContactForm: createLazyScreen(
+  ContactForm: createLazyComponent(
     async () =>
       (await import('../screens/contact/ContactFormScreen')).ContactFormScreen,
   ),
-  Ocr: createLazyScreen(
+  Ocr: createLazyComponent(
     async () => (await import('../screens/ocr/OcrScreen')).OcrScreen,
   ),
-  DrawingList: createLazyScreen(
+  DrawingList: createLazyComponent(
     async () =>
       (await import('../screens/drawing/DrawingListScreen')).DrawingListScreen,
   ),
-  DrawingEditor: createLazyScreen(
+  DrawingEditor: createLazyComponent(
     async () =>
       (await import('../screens/drawing/DrawingEditorScreen'))
         .DrawingEditorScreen,
   ),
-  Qr: createLazyScreen(
+  Qr: createLazyComponent(
     async () => (await import('../screens/qr/QrScreen')).QrScreen,
   ),
-  BookmarkList: createLazyScreen(
+  BookmarkList: createLazyComponent(
     async () =>
       (await import('../screens/web/BookmarkListScreen')).BookmarkListScreen,
   ),
-  Browser: createLazyScreen(
+  Browser: createLazyComponent(
     async () => (await import('../screens/web/BrowserScreen')).BrowserScreen,
   ),
-  FileList: createLazyScreen(
+  FileList: createLazyComponent(
     async () => (await import('../screens/file/FileListScreen')).FileListScreen,
   ),
-  FileViewer: createLazyScreen(
+  FileViewer: createLazyComponent(
     async () =>
       (await import('../screens/file/FileViewerScreen')).FileViewerScreen,
   ),
-  MapNotes: createLazyScreen(
+  MapNotes: createLazyComponent(
     async () => (await import('../screens/map/MapNotesScreen')).MapNotesScreen,
   ),
-  PhotoList: createLazyScreen(
+  PhotoList: createLazyComponent(
     async () =>
       (await import('../screens/photo/PhotoListScreen')).PhotoListScreen,
   ),
-  Slideshow: createLazyScreen(
+  Slideshow: createLazyComponent(
     async () =>
       (await import('../screens/photo/SlideshowScreen')).SlideshowScreen,
   ),
