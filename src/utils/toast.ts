@@ -57,3 +57,10 @@ export function hideToast(): void {
   visibleContent = undefined;
   Toast.hide();
 }
+
+/** Hides the visible toast and runs its action. A second call does nothing. */
+export function runToastAction(): void {
+  const action = visibleContent?.action;
+  hideToast();
+  action?.onPress();
+}

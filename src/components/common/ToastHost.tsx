@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { hideToast, transferToast, type ToastContent } from '../../utils/toast';
+import {
+  runToastAction,
+  transferToast,
+  type ToastContent,
+} from '../../utils/toast';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,13 +51,7 @@ function ToastView({ message, isError, action }: ToastContent): ReactElement {
         {message}
       </Text>
       {action && (
-        <Touchable
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
+        <Touchable onPress={runToastAction} style={styles.action}>
           <Text
             variant="label"
             weight="bold"
