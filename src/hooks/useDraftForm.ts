@@ -50,5 +50,13 @@ export function useDraftForm<Values extends FieldValues, Output>(
     [formControl, initialValues, storeDraft],
   );
 
-  return useForm({ formControl, resolver });
+  const form = useForm({ formControl, resolver });
+  const { isSubmitSuccessful } = form.formState;
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      storeDraft({});
+    }
+  }, [isSubmitSuccessful, storeDraft]);
+
+  return form;
 }

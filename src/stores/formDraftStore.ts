@@ -1,6 +1,6 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { z } from 'zod';
-import { startLoading } from '../storage/loader';
+import { DAY_MS } from '../constants/time';
 import { createStoredValue } from '../storage/storedValue';
 import type { StoreContext } from './context';
 
@@ -13,9 +13,12 @@ export type FormDraft = Record<string, unknown>;
  */
 const MAX_JSON_LENGTH = 600_000;
 
+/** A draft is removed after this long, because its form may never open again. */
+const MAX_DRAFT_AGE_MS = 30 * DAY_MS;
+
 const draftsSchema = z.record(
   z.string(),
-  z.record(z.string(), z.unknown()).optional(),
+  z.looseObject({ draftedAt: z.number().optional() }).optional(),
 );
 
 export interface FormDraftStore {
@@ -25,14 +28,23 @@ export interface FormDraftStore {
 }
 
 export function createFormDraftStore({
+  services: { clock },
   database,
   addStartupTask,
 }: StoreContext): FormDraftStore {
   const drafts = createStoredValue(database, 'formDrafts', draftsSchema, {});
-  addStartupTask(() => startLoading([drafts]));
+
+  function removeExpiredDrafts(): void {
+    const cutoffMs = clock.getWallTimeMs() - MAX_DRAFT_AGE_MS;
+    for (const [draftKey, draft] of Object.entries(drafts.getState())) {
+      if (draft?.draftedAt !== undefined && draft.draftedAt < cutoffMs) {
+        drafts.updateState({ [draftKey]: undefined });
+      }
+    }
+  }
 
   function getDraft(draftKey: string): FormDraft {
-    return drafts.getState()[draftKey] ?? {};
+    return omit(drafts.getState()[draftKey] ?? {}, ['draftedAt']);
   }
 
   function setDraft(draftKey: string, draft: FormDraft): void {
@@ -44,12 +56,19 @@ export function createFormDraftStore({
     }
     const nextDrafts = {
       ...drafts.getState(),
-      [draftKey]: isEqual(draft, {}) ? undefined : draft,
+      [draftKey]: isEqual(draft, {})
+        ? undefined
+        : { ...draft, draftedAt: clock.getWallTimeMs() },
     };
     if (JSON.stringify(nextDrafts).length <= MAX_JSON_LENGTH) {
       drafts.updateState(nextDrafts);
     }
   }
+
+  addStartupTask(() => {
+    // After a failed read, forms work without drafts until the next launch.
+    drafts.ensureLoaded().then(removeExpiredDrafts, () => {});
+  });
 
   return { getDraft, setDraft };
 }

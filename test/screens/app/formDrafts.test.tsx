@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../src/constants/time';
 import {
   applyChange,
   enterText,
@@ -18,7 +19,7 @@ async function reopenBookmarkForm(finishEditing) {
   const app = await renderApp({ link: '/web' });
   await openForm('Add bookmark');
   await enterText('Name', 'Desk journal');
-  await finishEditing?.();
+  await finishEditing?.(app);
   await restartApp(app, { link: '/web' });
   await openForm('Add bookmark');
 }
@@ -52,6 +53,24 @@ test('discarded input does not return', async () => {
     await finishAnimations();
   });
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test('saved input does not return after a kill during the closing animation', async () => {
+  await reopenBookmarkForm(async () => {
+    await enterText('Web address', 'example.com');
+    await pressButton('Save');
+  });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test.each([
+  [29, 'Desk journal'],
+  [31, ''],
+])('after %i days the form opens with "%s"', async (dayCount, expectedName) => {
+  await reopenBookmarkForm(app =>
+    app.services.clock.skipTime(dayCount * DAY_MS),
+  );
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
 });
 
 test('a paste too large for one storage key leaves the earlier draft', async () => {
