@@ -131,7 +131,7 @@ export const common = defineStrings({
     },
     deletedRecord: {
       title: 'この項目は削除されました',
-      message: '設定の「最近削除した項目」をご確認ください。',
+      message: '設定の「最近削除した項目」にあります。',
       openTool: '{{tool}}を開く',
     },
     crash: {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { App } from '../../App';
 import { createFakeServices } from '../../dev/fakes';
 import { createFakeMemory } from '../../dev/fakes/memory';
@@ -29,6 +29,7 @@ function setOrientation(orientation) {
 }
 
 async function launchApp(memory, { link, configureServices }) {
+  jest.spyOn(BackHandler, 'addEventListener').mockClear();
   const services = createFakeServices(memory);
   services.linking.setInitialUrl(link && `fudebako://${link}`);
   await configureServices?.(services);
@@ -112,6 +113,12 @@ export async function pressInModal(name, role = 'button') {
 export async function chooseAction(menuName, actionName) {
   await pressButton(menuName);
   await pressInModal(actionName);
+}
+
+/** Presses Android's back. The navigation container is its first listener. */
+export function pressSystemBack() {
+  const [[, listener]] = BackHandler.addEventListener.mock.calls;
+  return applyChange(listener);
 }
 
 export function enterText(label, text) {

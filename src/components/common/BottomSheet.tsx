@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -120,7 +120,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: 20,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
   },
 }));
