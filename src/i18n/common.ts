@@ -149,7 +149,7 @@ export const common = defineStrings({
       storageFull: '端末の容量が足りません。空きを増やしてください。',
       writeFailed: '端末のストレージに書き込めませんでした。',
       unreadable_other:
-        '破損した項目が{{count}}件あり、開けませんでした。データはそのまま残しています。',
+        '破損した{{count}}件の項目を開けません。データは残してあります。',
     },
     dateFormats: {
       time: 'H:mm',

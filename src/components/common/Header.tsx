@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import {
   MIN_TOUCH_SIZE,
   spacing,
 } from '../../constants/theme';
+import { useGoBack } from '../../hooks/useGoBack';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
 
@@ -23,14 +23,14 @@ export function Header({
   actions = [],
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
         <IconButton
           icon="chevron-back"
           label={t('common.back')}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       </View>
       <Text

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DeskDisplay } from '../../components/desk/DeskDisplay';
-import type { ScreenProps } from '../../types/navigation';
+import { useGoBack } from '../../hooks/useGoBack';
 
-export function DeskScreen({ navigation }: ScreenProps<'Desk'>): ReactElement {
-  return <DeskDisplay onOpenMenu={navigation.goBack} />;
+export function DeskScreen(): ReactElement {
+  return <DeskDisplay onOpenMenu={useGoBack()} />;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  doubleTapButton,
   finishAnimations,
   pressButton,
   renderApp,
@@ -12,6 +13,15 @@ test('back from a linked screen leads to the menu', async () => {
   await pressButton('Back');
   await finishAnimations();
   expect(screen.getByRole('button', { name: 'Spreadsheet' })).toBeVisible();
+});
+
+test('a double tap on Back leaves one screen', async () => {
+  await renderApp({ link: '/settings' });
+  await pressButton('Privacy');
+  await finishAnimations();
+  await doubleTapButton('Back');
+  await finishAnimations();
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('a link opens its screen while the app runs', async () => {
