@@ -28,6 +28,7 @@ import {
   createScheduleStore,
   type ScheduleStore,
 } from './schedule/scheduleStore';
+import { createClipStore, type ClipStore } from './sheet/clipStore';
 import { createStartupStore, type StartupStore } from './startupStore';
 import { createSyncStore, type SyncStore } from './sync/syncStore';
 import { createTimerStore, type TimerStore } from './timer/timerStore';
@@ -52,6 +53,7 @@ export interface Stores extends Pick<
   photo: PhotoStore;
   premium: PremiumStore;
   schedule: ScheduleStore;
+  sheetClip: ClipStore;
   startup: StartupStore;
   sync: SyncStore;
   timer: TimerStore;
@@ -111,6 +113,7 @@ export function createStores(services: Services): Stores {
     photo: createPhotoStore(context),
     premium: createPremiumStore(context),
     schedule: createScheduleStore(context, permission),
+    sheetClip: createClipStore(),
     sync: createSyncStore(context),
     trash: createTrashStore(context),
     weather: createWeatherStore(context, permission),

@@ -39,6 +39,11 @@ export async function pressLabels(...labels) {
   }
 }
 
+export async function chooseToolbarAction(toolbarLabel, actionText) {
+  await pressLabels(toolbarLabel);
+  await pressText(actionText);
+}
+
 export function getCell(cellRef) {
   return screen.getByLabelText(new RegExp(`^${cellRef},`));
 }

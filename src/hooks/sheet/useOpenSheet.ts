@@ -5,7 +5,6 @@ import { useStores } from '../../context/StoresContext';
 import { MAX_NESTING_DEPTH } from '../../domain/formula/parser';
 import { isSameContent, pickContent } from '../../domain/sheet/editing/content';
 import { MAX_CELL_LENGTH } from '../../domain/sheet/limits';
-import { getNextMidnightMs } from '../../domain/time/boundaries';
 import {
   createSheetEditor,
   type SheetEditor,
@@ -14,7 +13,7 @@ import type { Sheet } from '../../types/sheet';
 import { combineUnsubscribes } from '../../utils/emitter';
 import { showErrorToast } from '../../utils/toast';
 import { useAutosave } from '../useAutosave';
-import { useNow } from '../useNow';
+import { useToday } from '../useToday';
 
 type OpenSheet = {
   editor: SheetEditor;
@@ -28,9 +27,10 @@ type OpenSheet = {
 export function useOpenSheet(initialSheet: Sheet): OpenSheet {
   const { t } = useTranslation();
   const services = useServices();
-  const { sheets } = useStores().collections;
+  const { collections, sheetClip } = useStores();
+  const { sheets } = collections;
   const [editor] = useState(() =>
-    createSheetEditor(pickContent(initialSheet), services),
+    createSheetEditor(pickContent(initialSheet), sheetClip, services),
   );
   const [name, setName] = useState(initialSheet.name);
   const savedSheetRef = useRef(initialSheet);
@@ -68,8 +68,8 @@ export function useOpenSheet(initialSheet: Sheet): OpenSheet {
     [editor, scheduleSave, t],
   );
 
-  const nowMs = useNow(getNextMidnightMs);
-  useEffect(() => editor.refreshToday(), [editor, nowMs]);
+  const today = useToday();
+  useEffect(() => editor.refreshToday(), [editor, today]);
 
   return { editor, name, renameSheet, saveSheet };
 }

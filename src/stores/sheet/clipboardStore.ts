@@ -9,6 +9,7 @@ import {
   type Clip,
 } from '../../domain/sheet/editing/clipboard';
 import type { Clipboard } from '../../services/clipboard';
+import type { ClipStore } from './clipStore';
 import type { DocumentStore } from './documentStore';
 
 /** The outlined source of the last copy or cut. Any edit clears it, which turns a cut into a copy. */
@@ -25,25 +26,20 @@ const UNMARKED_STATE: ClipboardState = { markedRange: undefined, isCut: false };
 
 export function createClipboardStore(
   { history, selection, getContent, getValue, applyEdit }: DocumentStore,
+  clipStore: ClipStore,
   clipboard: Clipboard,
 ): ClipboardStore {
   const clipboardState = createStore(() => UNMARKED_STATE);
-  let clip: Clip | undefined;
   history.subscribe(() => clipboardState.setState(UNMARKED_STATE));
 
-  function pasteCells(pastedClip: Clip): void {
+  function pasteCells(clip: Clip): void {
     const target = selection.getState();
     if (!clipboardState.getState().isCut) {
-      applyEdit(content => pasteClip(content, target, pastedClip));
-    } else if (
-      applyEdit(content => moveCells(content, target, pastedClip.range))
-    ) {
+      applyEdit(content => pasteClip(content, target, clip));
+    } else if (applyEdit(content => moveCells(content, target, clip.range))) {
       // A further paste copies the cells from where they are now.
-      clip = {
-        ...pastedClip,
-        source: getContent(),
-        range: getMovedRange(target, pastedClip.range),
-      };
+      const range = getMovedRange(target, clip.range);
+      clipStore.setState({ clip: { ...clip, source: getContent(), range } });
     }
   }
 
@@ -51,7 +47,8 @@ export function createClipboardStore(
     clipboardState,
 
     copySelection({ isCut }) {
-      clip = createClip(getContent(), selection.getState(), getValue);
+      const clip = createClip(getContent(), selection.getState(), getValue);
+      clipStore.setState({ clip });
       clipboard.setText(clip.text);
       clipboardState.setState({ markedRange: clip.range, isCut });
     },
@@ -59,6 +56,7 @@ export function createClipboardStore(
     async pasteIntoSelection() {
       // An unreadable clipboard is reported like an empty one.
       const text = await clipboard.getText().catch(() => '');
+      const { clip } = clipStore.getState();
       if (text === clip?.text) {
         pasteCells(clip);
       } else {

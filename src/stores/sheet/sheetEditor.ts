@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { CellRange } from '../../domain/formula/grid';
-import { isSingleCell } from '../../domain/formula/grid';
+import { isSingleCell, type CellRange } from '../../domain/formula/grid';
 import { addTotals, suggestSumRange } from '../../domain/sheet/editing/autoSum';
 import type { SheetContent } from '../../domain/sheet/editing/content';
 import { createDraft } from '../../domain/sheet/editing/draft';
@@ -11,6 +10,7 @@ import { formatRange, getTopLeft } from '../../domain/sheet/editing/ranges';
 import type { FunctionName } from '../../domain/sheet/functions';
 import type { Services } from '../../services';
 import { createClipboardStore, type ClipboardStore } from './clipboardStore';
+import type { ClipStore } from './clipStore';
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import {
   createDraftStore,
@@ -32,6 +32,7 @@ export type SheetEditor = DocumentStore &
 
 export function createSheetEditor(
   content: SheetContent,
+  clipStore: ClipStore,
   {
     clock,
     clipboard,
@@ -105,7 +106,7 @@ export function createSheetEditor(
   return {
     ...documentStore,
     ...draftStore,
-    ...createClipboardStore(documentStore, clipboard),
+    ...createClipboardStore(documentStore, clipStore, clipboard),
     pickRange,
     tapRange,
     chooseFunction,
