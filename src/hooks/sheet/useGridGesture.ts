@@ -5,6 +5,7 @@ import {
   ReduceMotion,
   useSharedValue,
   withDecay,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -18,6 +19,7 @@ import {
 import {
   findResizeDrag,
   getDraggedRange,
+  type ActiveDrag,
   type RangeDrag,
 } from '../../domain/sheet/editing/rangeDrag';
 import {
@@ -25,7 +27,6 @@ import {
   isPickingReference,
 } from '../../stores/sheet/draftStore';
 import type { GridViewport } from './useGridViewport';
-import { useRangeDrag } from './useRangeDrag';
 import { useSelection, useSheetEditor } from './useSheetEditor';
 
 /** How long a finger rests before its drag picks a range. A quicker one scrolls. */
@@ -36,8 +37,10 @@ const REFERENCE_HOLD_MS = 110;
 const AXIS_LOCK_RATIO = 2;
 
 /** Tap to select, swipe to scroll, and drag a handle or hold and drag to pick a range. */
-export function useGridGesture(viewport: GridViewport): ComposedGesture {
-  const { layout, scrollX, scrollY } = viewport;
+export function useGridGesture(
+  { layout, scrollX, scrollY }: GridViewport,
+  drag: SharedValue<ActiveDrag | undefined>,
+): ComposedGesture {
   const { draftState, tapRange } = useSheetEditor();
   const isPicking = useStore(draftState, isPickingReference);
   const selection = useSelection();
@@ -45,7 +48,6 @@ export function useGridGesture(viewport: GridViewport): ComposedGesture {
     draftState,
     useShallow(state => getResizableRange(state, selection)),
   );
-  const drag = useRangeDrag(viewport);
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
   /** Per axis, 1 when the current pan scrolls along it and 0 when it does not. */
   const scrollFactor = useSharedValue<Point>({ x: 0, y: 0 });

@@ -1,4 +1,4 @@
-import { clamp, isEqual } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import {
   useCallback,
   useDeferredValue,
@@ -22,8 +22,6 @@ import {
   getColumnOffsets,
   getMaxScroll,
   getNearestCell,
-  getRevealingScroll,
-  isRangeVisible,
   ROW_HEADER_WIDTH,
   ROW_HEIGHT,
   type GridLayout,
@@ -89,9 +87,9 @@ function useMountedRange(
   );
 }
 
-/** The grid's scroll position lives on the UI thread. It follows the selection. */
+/** The grid's scroll position lives on the UI thread. */
 export function useGridViewport(): GridViewport {
-  const { history, selection } = useSheetEditor();
+  const { history } = useSheetEditor();
   const columnWidths = useStore(history, ({ content }) => content.columnWidths);
   const frozenRowCount = useStore(
     history,
@@ -118,32 +116,12 @@ export function useGridViewport(): GridViewport {
     }),
     [columnOffsets, width, height, frozenRowCount],
   );
+
+  // Every cell renders when `scrollByPages` changes, so it does not depend on `layout`.
   const layoutRef = useRef(layout);
-
   useEffect(() => {
-    const getScroll = (): Point => ({ x: scrollX.get(), y: scrollY.get() });
-
-    function revealSelection(start: Point): void {
-      const target = getRevealingScroll(layout, start, selection.getState());
-      // Setting a value cancels its animation, which would stop a drag's automatic scrolling.
-      if (!isEqual(target, getScroll())) {
-        scrollX.set(target.x);
-        scrollY.set(target.y);
-      }
-    }
-
-    const previousLayout = layoutRef.current;
     layoutRef.current = layout;
-    if (layout.width !== previousLayout.width) {
-      revealSelection({ x: 0, y: 0 });
-    } else if (
-      isRangeVisible(previousLayout, getScroll(), selection.getState())
-    ) {
-      // A user who scrolled away to pick a reference stays there when the editor bar grows.
-      revealSelection(getScroll());
-    }
-    return selection.subscribe(() => revealSelection(getScroll()));
-  }, [layout, selection, scrollX, scrollY]);
+  }, [layout]);
 
   const scrollByPages = useCallback(
     (pages: Point) => {

@@ -21,18 +21,15 @@ import {
 import {
   getAutoScrollDirection,
   getDraggedRange,
-  type RangeDrag,
+  type ActiveDrag,
 } from '../../domain/sheet/editing/rangeDrag';
 import type { GridViewport } from './useGridViewport';
 import { useSheetEditor } from './useSheetEditor';
 
-/** `point` is the finger's position in the grid view. */
-type ActiveDrag = (RangeDrag & { point: Point }) | undefined;
-
 const AUTO_SCROLL_POINTS_PER_MS = 0.45;
 
 function useAutoScroll(
-  drag: SharedValue<ActiveDrag>,
+  drag: SharedValue<ActiveDrag | undefined>,
   layout: GridLayout,
   axis: keyof Point,
   scroll: SharedValue<number>,
@@ -71,10 +68,10 @@ export function useRangeDrag({
   layout,
   scrollX,
   scrollY,
-}: GridViewport): SharedValue<ActiveDrag> {
+}: GridViewport): SharedValue<ActiveDrag | undefined> {
   const { pickRange } = useSheetEditor();
   const { haptics } = useServices();
-  const drag = useSharedValue<ActiveDrag>(undefined);
+  const drag = useSharedValue<ActiveDrag | undefined>(undefined);
   useAutoScroll(drag, layout, 'x', scrollX);
   useAutoScroll(drag, layout, 'y', scrollY);
 

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row' },
   action: {
     flex: 1,
-    height: 54,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

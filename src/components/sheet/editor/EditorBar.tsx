@@ -21,7 +21,7 @@ import { SignatureHint } from './SignatureHint';
 /** The field of the edited cell. Above the system keyboard it also has the keypad's essentials. */
 export function EditorBar(): ReactElement | null {
   const { t } = useTranslation();
-  const { draftState, closeEditor, setInputMode, moveToNextColumn } =
+  const { draftState, selection, closeEditor, setInputMode, moveToNextColumn } =
     useSheetEditor();
   const { draft, inputMode } = useStore(draftState);
   const cellRef = formatRange(useSelection());
@@ -31,6 +31,13 @@ export function EditorBar(): ReactElement | null {
   }
   const usesKeyboard = inputMode === 'keyboard';
   const rowStyle = [styles.row, isLandscape && styles.sharedRow];
+
+  function handleDone(): void {
+    closeEditor();
+    // Selecting the cell again scrolls back to it from a distant reference.
+    selection.setState({});
+  }
+
   return (
     <View style={styles.bar}>
       <SignatureHint draft={draft} />
@@ -55,7 +62,7 @@ export function EditorBar(): ReactElement | null {
             icon="checkmark"
             variant="link"
             label={t('common.done')}
-            onPress={closeEditor}
+            onPress={handleDone}
           />
         </View>
         {usesKeyboard && (

@@ -26,7 +26,7 @@ const DRAFT_EDITS: Record<string, (draft: Draft) => Draft> = {
 };
 
 const TALL_WINDOW_HEIGHT = 750;
-const TALL_KEY_HEIGHT = 48;
+const TALL_KEY_HEIGHT = 46;
 
 function createKeys(characters: string, variant: Key['variant']): Key[] {
   return Array.from(characters, value => ({ value, variant }));

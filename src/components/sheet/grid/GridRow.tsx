@@ -1,9 +1,13 @@
+import { union } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { ROW_HEIGHT } from '../../../domain/sheet/editing/gridGeometry';
 import { listColumnIndexes } from '../../../domain/sheet/editing/ranges';
+import { isFilled } from '../../../domain/sheet/editing/regions';
 import type { AccessibilityPropsGetter } from '../../../hooks/sheet/useGridAccessibility';
+import { useSheetEditor } from '../../../hooks/sheet/useSheetEditor';
 import { GridCell } from './GridCell';
 
 type GridRowProps = {
@@ -23,9 +27,23 @@ export const GridRow = memo(function GridRowView({
   getAccessibilityProps,
 }: GridRowProps): ReactElement {
   const styles = useStyles();
+  // The nearest filled cell to the left stays mounted, because its text can overflow into view.
+  const precedingFilledIndex = useStore(
+    useSheetEditor().history,
+    ({ content }) =>
+      listColumnIndexes({ left: 0, right: left })
+        .filter(columnIndex =>
+          isFilled(content.cells, { rowIndex, columnIndex }),
+        )
+        .pop(),
+  );
+  const columnIndexes = union(
+    [precedingFilledIndex ?? left],
+    listColumnIndexes({ left, right }),
+  );
   return (
     <View style={[styles.row, { top: rowIndex * ROW_HEIGHT }]}>
-      {listColumnIndexes({ left, right }).map(columnIndex => (
+      {columnIndexes.map(columnIndex => (
         <GridCell
           key={columnIndex}
           rowIndex={rowIndex}

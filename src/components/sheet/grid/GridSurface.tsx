@@ -4,6 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { useGridGesture } from '../../../hooks/sheet/useGridGesture';
 import type { GridViewport } from '../../../hooks/sheet/useGridViewport';
+import { useRangeDrag } from '../../../hooks/sheet/useRangeDrag';
+import { useSelectionReveal } from '../../../hooks/sheet/useSelectionReveal';
 
 type GridSurfaceProps = { viewport: GridViewport; children: ReactNode };
 
@@ -13,7 +15,9 @@ export function GridSurface({
   children,
 }: GridSurfaceProps): ReactElement {
   const styles = useStyles();
-  const gesture = useGridGesture(viewport);
+  const drag = useRangeDrag(viewport);
+  const gesture = useGridGesture(viewport, drag);
+  useSelectionReveal(viewport, drag);
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -25,6 +25,9 @@ const MIN_ROUNDED_DIGIT_COUNT = 2;
 /** Text longer than this is wider than any screen. */
 const MAX_MEASURED_LENGTH = 200;
 
+/** More than fits in the measured width, so that longer text ends in an ellipsis. */
+const MAX_DRAWN_LENGTH = 2 * MAX_MEASURED_LENGTH;
+
 export function isFullWidth(character: string): boolean {
   return character > '\u2e7f';
 }
@@ -85,7 +88,7 @@ export function fitCellText(
 ): FittedText {
   if (!isNumberValue(value)) {
     return {
-      text: getDisplayText(value).slice(0, MAX_MEASURED_LENGTH),
+      text: getDisplayText(value).slice(0, MAX_DRAWN_LENGTH),
       fontSize: FONT_SIZE,
     };
   }

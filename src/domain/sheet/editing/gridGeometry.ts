@@ -17,9 +17,6 @@ export const HEADER_INDEX = -1;
 /** Keeps the handle of the last row and column within reach. */
 const END_PADDING = 24;
 
-/** Room for the handle of a revealed cell. */
-const REVEAL_MARGIN = 8;
-
 export type Point = { x: number; y: number };
 
 export type GridLayout = {
@@ -57,15 +54,23 @@ export function getRangeFrame(
   };
 }
 
+/** Rounds a scroll offset up to the top left corner of a cell, so that the headers cut no cell. */
+function alignScroll(columnOffsets: number[], { x, y }: Point): Point {
+  return {
+    x: columnOffsets.slice(0, COLUMN_COUNT).find(offset => offset >= x) ?? x,
+    y: Math.max(0, Math.ceil(y / ROW_HEIGHT)) * ROW_HEIGHT,
+  };
+}
+
 export function getMaxScroll({
   columnOffsets,
   width,
   height,
 }: GridLayout): Point {
-  return {
-    x: Math.max(0, columnOffsets[COLUMN_COUNT] + END_PADDING - width),
-    y: Math.max(0, ROW_COUNT * ROW_HEIGHT + END_PADDING - height),
-  };
+  return alignScroll(columnOffsets, {
+    x: columnOffsets[COLUMN_COUNT] + END_PADDING - width,
+    y: ROW_COUNT * ROW_HEIGHT + END_PADDING - height,
+  });
 }
 
 export function isRangeVisible(
@@ -85,23 +90,28 @@ export function isRangeVisible(
   );
 }
 
-/** The scroll offset nearest to `scroll` at which a whole cell of `range` is visible. */
+/** On each axis, `scroll` if it shows a whole cell of `range`, or else the nearest aligned offset that does. */
 export function getRevealingScroll(
   layout: GridLayout,
   scroll: Point,
   range: CellRange,
 ): Point {
   const { columnOffsets, frozenRowCount, width, height } = layout;
+  const minScroll = {
+    x: columnOffsets[range.left + 1] - width,
+    y: (range.top + 1) * ROW_HEIGHT - height,
+  };
+  const alignedMinScroll = alignScroll(columnOffsets, minScroll);
   const maxScroll = getMaxScroll(layout);
   const isFrozen = range.bottom < frozenRowCount;
   return {
     x: Math.min(
-      Math.max(scroll.x, columnOffsets[range.left + 1] + REVEAL_MARGIN - width),
+      scroll.x < minScroll.x ? alignedMinScroll.x : scroll.x,
       columnOffsets[range.right],
       maxScroll.x,
     ),
     y: Math.min(
-      Math.max(scroll.y, (range.top + 1) * ROW_HEIGHT + REVEAL_MARGIN - height),
+      scroll.y < minScroll.y ? alignedMinScroll.y : scroll.y,
       isFrozen ? scroll.y : (range.bottom - frozenRowCount) * ROW_HEIGHT,
       maxScroll.y,
     ),

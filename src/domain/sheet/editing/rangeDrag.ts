@@ -23,6 +23,9 @@ export type RangeDrag = {
   offset: Point;
 };
 
+/** `point` is the finger's position in the grid view. */
+export type ActiveDrag = RangeDrag & { point: Point };
+
 const HANDLE_TOUCH_RADIUS = 22;
 const HANDLE_INSET = ROW_HEIGHT / 2;
 const AUTO_SCROLL_MARGIN = 16;

@@ -27,9 +27,16 @@ test.each([
   ['B1', { x: 86, y: 380 }],
   ['B:B', { x: 86, y: 380 }],
   ['A2', { x: 0, y: 0 }],
-  ['Z100', { x: 1944, y: 3608 }],
+  ['E16', { x: 172, y: 418 }],
+  ['Z100', { x: 1978, y: 3610 }],
 ])('revealing %s scrolls to %j', (range, expected) => {
   expect(getRevealingScroll(LAYOUT, SCROLL, parseRange(range))).toEqual(
     expected,
   );
+});
+
+test('revealing a wholly visible cell keeps an unaligned scroll offset', () => {
+  expect(
+    getRevealingScroll(LAYOUT, { x: 44, y: 28 }, parseRange('D6')),
+  ).toEqual({ x: 44, y: 28 });
 });
