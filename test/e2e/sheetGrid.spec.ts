@@ -1,12 +1,25 @@
 import { expect, test } from '@playwright/test';
 import { dragFinger, getButton, getCenter } from './support/phone';
-import { VIEWPORTS } from './support/scenes';
-import { getCell, openNewSheet, tapButtons, tapCell } from './support/sheet';
+import { resizeViewport, VIEWPORTS } from './support/scenes';
+import {
+  dragAcrossCells,
+  getCell,
+  openNewSheet,
+  tapButtons,
+  tapCell,
+} from './support/sheet';
 
 test.beforeEach(({ page }) => openNewSheet(page));
 
 function getSelectionName(page) {
   return getButton(page, /selected\. Go to a cell/);
+}
+
+async function goToRange(page, range) {
+  await getSelectionName(page).tap();
+  await page.getByLabel('Cell or range').fill(range);
+  await getButton(page, 'Go').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 function swipeDiagonally(page) {
@@ -76,14 +89,31 @@ test('dragging the edge of a selected header resizes its column', async ({
   await expect(getCell(page, 'A1')).toHaveCSS('width', '280px');
 });
 
+test('a tap on the edge of selected headers resizes no column', async ({
+  page,
+}) => {
+  await tapButtons(page, ['Format', 'Wider', 'Close']);
+  await goToRange(page, 'A:B');
+  const { x, y } = await getCenter(getButton(page, 'Column B'));
+  await dragFinger(page, { x: x + 43, y }, { x: x + 43, y }, { stepCount: 0 });
+  await expect(getCell(page, 'A1')).toHaveCSS('width', '100px');
+});
+
+test('holding a partly visible cell selects only that cell', async ({
+  page,
+}) => {
+  await resizeViewport(page, { width: 360, height: 640 });
+  await dragAcrossCells(page, 'D4', 'D4');
+  await expect(getSelectionName(page)).toHaveText('D4');
+});
+
 for (const sizeName of ['small', 'landscape']) {
   test(`Z100 stays visible while it is edited on a ${sizeName} screen`, async ({
     page,
   }) => {
     await page.setViewportSize(VIEWPORTS[sizeName]);
-    await getSelectionName(page).tap();
-    await page.getByLabel('Cell or range').fill('z100');
-    await tapButtons(page, ['Go', 'Edit Z100', 'MIN']);
+    await goToRange(page, 'z100');
+    await tapButtons(page, ['Edit Z100', 'MIN']);
     await expect(getCell(page, 'Z100')).toBeInViewport({ ratio: 1 });
   });
 }

@@ -65,7 +65,9 @@ export function ColumnResizeHandle({
       ),
     )
     .onEnd(() => {
-      scheduleOnRN(handleResize, offset.get());
+      if (offset.get() !== 0) {
+        scheduleOnRN(handleResize, offset.get());
+      }
       offset.set(0);
     });
 
