@@ -1,13 +1,23 @@
 import { expect } from '@playwright/test';
-import { dragFinger, getButton, getCenter, openApp } from './phone';
+import { dragFinger, getButton, openApp } from './phone';
+
+const TOUCH_INSET = 14;
 
 /** Cells are labelled with their reference and what they show, as in "A3, 10". */
 export function getCell(page, cellRef) {
   return page.getByLabel(new RegExp(`^${cellRef}[,、]`));
 }
 
+/** Near the left edge, because at a large font scale the centre of a visible cell can be off screen. */
+async function getTouchPoint(page, cellRef) {
+  const cell = getCell(page, cellRef);
+  await expect(cell).toBeInViewport();
+  const { x, y, height } = await cell.boundingBox();
+  return { x: x + TOUCH_INSET, y: y + height / 2 };
+}
+
 export async function tapCell(page, cellRef) {
-  const { x, y } = await getCenter(getCell(page, cellRef));
+  const { x, y } = await getTouchPoint(page, cellRef);
   await page.touchscreen.tap(x, y);
 }
 
@@ -20,8 +30,8 @@ export async function tapButtons(page, names) {
 
 /** Rests a finger on one cell, then drags it to another. */
 export async function dragAcrossCells(page, fromCellRef, toCellRef) {
-  const from = await getCenter(getCell(page, fromCellRef));
-  const to = await getCenter(getCell(page, toCellRef));
+  const from = await getTouchPoint(page, fromCellRef);
+  const to = await getTouchPoint(page, toCellRef);
   await dragFinger(page, from, to, { holdMs: 600, restMs: 300, stepCount: 4 });
 }
 
