@@ -49,7 +49,7 @@ export function SortSheet({ onClosed }: SortSheetProps): ReactElement {
       : t('sheet.grid.column', { name: getColumnName(index) });
   }
 
-  function handleSort(isDescending: boolean): void {
+  function applySort(isDescending: boolean): void {
     applyEdit(content =>
       sortRows(
         content,
@@ -58,7 +58,6 @@ export function SortSheet({ onClosed }: SortSheetProps): ReactElement {
         getValue,
       ),
     );
-    modal.closeModal();
   }
 
   return (
@@ -89,7 +88,7 @@ export function SortSheet({ onClosed }: SortSheetProps): ReactElement {
             titleColor="primary"
             leading={<Icon name={icon} color="primary" />}
             trailing={null}
-            onPress={() => handleSort(isDescending)}
+            onPress={() => modal.closeModalThen(() => applySort(isDescending))}
           />
         ))}
       </RowGroup>

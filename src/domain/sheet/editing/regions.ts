@@ -3,6 +3,7 @@ import type { Cells } from '../../../types/sheet';
 import {
   createRange,
   formatCellRef,
+  isInGrid,
   parseCellRef,
   type CellPosition,
   type CellRange,
@@ -16,10 +17,10 @@ export function isFilled(cells: Cells, position: CellPosition): boolean {
 
 /** The number of rows up to the last one with input. */
 export function countUsedRows(cells: Cells): number {
-  return Object.keys(cells).reduce(
-    (count, cellRef) => Math.max(count, parseCellRef(cellRef).rowIndex + 1),
-    0,
-  );
+  return Object.keys(cells)
+    .map(parseCellRef)
+    .filter(isInGrid)
+    .reduce((count, { rowIndex }) => Math.max(count, rowIndex + 1), 0);
 }
 
 /** The smallest range with all the input of `range`, or undefined when it is empty. */
@@ -77,7 +78,8 @@ function isTotalCell(cells: Cells, position: CellPosition): boolean {
 
 /** The block of adjacent input around `position`, down to its row of totals, which is excluded. */
 export function findTable(cells: Cells, position: CellPosition): CellRange {
-  const block = expandRange(cells, createRange(position));
+  const expanded = expandRange(cells, createRange(position));
+  const block = trimRange(cells, expanded) ?? expanded;
   const total = listPositions({ ...block, top: block.top + 1 }).find(
     candidate => isTotalCell(cells, candidate),
   );

@@ -29,6 +29,12 @@ test('one cell charts its table without the row of totals', () => {
   });
 });
 
+test('an empty cell to the left of a table charts it with its labels', () => {
+  expect(
+    buildChart({ B1: 'Pen', C1: '3', B2: 'Ink', C2: '2' }, 'A1').labels,
+  ).toEqual(['Pen', 'Ink']);
+});
+
 test('one row of numbers is one series', () => {
   expect(
     buildChart(

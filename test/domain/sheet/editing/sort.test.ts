@@ -72,6 +72,7 @@ test('a header stays on top', () => {
 
 test.each([
   ['B2', 'A1:B3'],
+  ['C2', 'A1:B3'],
   ['B:B', 'A1:B3'],
   ['B2:B3', 'A2:B3'],
   ['A2:C9', 'A2:B4'],
