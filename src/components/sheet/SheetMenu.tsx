@@ -18,6 +18,9 @@ type SheetMenuProps = {
   onClosed: () => void;
 };
 
+/** Leaves room for an ellipsis and the suffix of a copy. */
+const MAX_COPIED_NAME_LENGTH = MAX_TITLE_LENGTH - 10;
+
 export function SheetMenu({
   sheet,
   onRename,
@@ -31,10 +34,9 @@ export function SheetMenu({
   const [renamedSheet, setRenamedSheet] = useState<Sheet>();
 
   function duplicateSheet(original: Sheet): void {
-    const name = t('sheet.list.copyName', { name: original.name }).slice(
-      0,
-      MAX_TITLE_LENGTH,
-    );
+    const name = t('sheet.list.copyName', {
+      name: truncateText(original.name, MAX_COPIED_NAME_LENGTH),
+    });
     sheets.createRecord({ ...pickContent(original), name });
     showToast(t('sheet.list.duplicated', { name: truncateText(name) }));
   }

@@ -3,6 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { exportCsv } from '../../domain/sheet/csv/exportCsv';
 import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import type { Sheet } from '../../types/sheet';
+import { getWriteFailure } from '../../utils/errors';
 import { showErrorToast, showToast } from '../../utils/toast';
 
 /** A file name holds 255 bytes, and a code point takes up to four. */
@@ -24,8 +25,12 @@ export function useCsvExport(): (sheet: Sheet) => Promise<void> {
       if (result === 'saved') {
         showToast(t('sheet.csv.exported'));
       }
-    } catch {
-      showErrorToast(t('sheet.csv.exportFailed'));
+    } catch (error) {
+      showErrorToast(
+        getWriteFailure(error) === 'storageFull'
+          ? t('common.storage.storageFull')
+          : t('sheet.csv.exportFailed'),
+      );
     }
   };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useServices } from '../../context/ServicesContext';
@@ -15,7 +14,10 @@ import { GRID_RANGE } from '../../domain/sheet/editing/ranges';
 import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import { MAX_SHEET_SIZE_BYTES } from '../../domain/sheet/limits';
 import { TEMPORARY_DIRECTORY } from '../../services/files';
+import { getWriteFailure } from '../../utils/errors';
+import { truncateText } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 type CsvImport = { isImporting: boolean; startImport: () => Promise<void> };
 
@@ -24,7 +26,7 @@ export function useCsvImport(
 ): CsvImport {
   const { t } = useTranslation();
   const { clock, documentPicker, files } = useServices();
-  const [isImporting, setIsImporting] = useState(false);
+  const { runningTask, runTask } = useExclusiveTask<'import'>();
 
   async function readContent(path: string): Promise<SheetContent> {
     const bytes = await files
@@ -52,25 +54,27 @@ export function useCsvImport(
     }
     if (result.status === 'picked') {
       const { name, path } = result.document;
-      const baseName = name.replace(/\.\w+$/, '').slice(0, MAX_TITLE_LENGTH);
+      const baseName = truncateText(
+        name.replace(/\.\w+$/, ''),
+        MAX_TITLE_LENGTH - 1,
+      );
       onImported(baseName || t('common.untitled'), await readContent(path));
     }
   }
 
-  async function startImport(): Promise<void> {
-    setIsImporting(true);
-    try {
-      await importPickedFile();
-    } catch (error) {
-      showErrorToast(
-        error instanceof CsvImportError
-          ? explainCsvRefusal(error)
-          : t('sheet.csv.readFailed'),
-      );
-    } finally {
-      setIsImporting(false);
+  function showFailure(error: unknown): void {
+    if (error instanceof CsvImportError) {
+      showErrorToast(explainCsvRefusal(error));
+    } else if (getWriteFailure(error) === 'storageFull') {
+      showErrorToast(t('common.storage.storageFull'));
+    } else {
+      showErrorToast(t('sheet.csv.readFailed'));
     }
   }
 
-  return { isImporting, startImport };
+  return {
+    isImporting: runningTask === 'import',
+    startImport: () =>
+      runTask('import', () => importPickedFile().catch(showFailure)),
+  };
 }

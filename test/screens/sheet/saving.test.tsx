@@ -44,7 +44,22 @@ test('a half-typed cell is saved on leaving', async () => {
   expect(getSavedSheet(app).cells).toEqual({ A1: '12' });
 });
 
-test('looking at a cell writes nothing', async () => {
+test.each(['writeError', 'full'])(
+  'an edit made during the storage fault %s is saved after it',
+  async fault => {
+    const app = await renderSheetEditor();
+    app.services.keyValueStorage.setFault(fault);
+    await pressLabels('Edit A1', '7', 'Done');
+    await advanceClock(500);
+    app.services.keyValueStorage.setFault('none');
+    await advanceClock(3000);
+    await restartApp(app, { link: '/sheet' });
+    await pressText('Supplies');
+    expect(getCell('A1')).toHaveTextContent('7');
+  },
+);
+
+test('opening a cell without typing writes nothing', async () => {
   const app = await renderSheetEditor({ A1: '1' });
   const setMany = jest.spyOn(app.services.keyValueStorage, 'setMany');
   await pressLabels('Edit A1', 'Enter', 'Back');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  applyChange,
   chooseAction,
   doubleTapButton,
   enterText,
@@ -7,13 +8,18 @@ import {
   pressInModal,
   renderApp,
 } from '../../support/app';
-import { getCell, renderSheetList } from '../../support/sheetEditor';
+import { getCell, renderSheetList, SHEET_ID } from '../../support/sheetEditor';
 
-async function importFile(text) {
+async function renderWithFile(text) {
   const app = await renderApp({ link: '/sheet' });
   app.services.documentPicker.setFileChooser(async () => [
     { name: 'Prices.csv', bytes: new TextEncoder().encode(text) },
   ]);
+  return app;
+}
+
+async function importFile(text) {
+  const app = await renderWithFile(text);
   await pressButton('Import CSV');
   return app;
 }
@@ -30,6 +36,11 @@ test('a double tap creates one sheet', async () => {
   expect(app.stores.collections.sheets.getRecords()).toHaveLength(1);
 });
 
+test('the row count ignores a stored key that is not a cell', async () => {
+  await renderSheetList({ A3: 'Pen', '': 'corrupt' });
+  expect(screen.getByText(/^3 rows/)).toBeVisible();
+});
+
 test('a sheet is renamed', async () => {
   await renderSheetList();
   await chooseAction('More actions for Supplies', 'Rename');
@@ -43,6 +54,16 @@ test('a duplicate has the cells of its original', async () => {
   await chooseAction('More actions for Supplies', 'Duplicate');
   await pressButton(/^Supplies copy/);
   expect(getCell('A1')).toHaveTextContent('Pen');
+});
+
+test('a duplicate keeps a name of 150 emoji whole', async () => {
+  const name = '🍵'.repeat(150);
+  const app = await renderSheetList();
+  await applyChange(() =>
+    app.stores.collections.sheets.updateRecord(SHEET_ID, { name }),
+  );
+  await chooseAction(/^More actions for/, 'Duplicate');
+  expect(screen.getByText(`${name} copy`)).toBeVisible();
 });
 
 test('deleting the last sheet shows the empty state', async () => {
@@ -73,6 +94,26 @@ test('an import leaves no temporary file', async () => {
   expect(await app.services.files.listFiles('temporary')).toEqual([]);
 });
 
+test('a double tap on Import CSV opens one picker', async () => {
+  const app = await renderWithFile('Pen,300');
+  const pickDocument = jest.spyOn(app.services.documentPicker, 'pickDocument');
+  await doubleTapButton('Import CSV');
+  expect(pickDocument).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['full', 'This phone’s storage is full. Free up some space.'],
+  ['readError', 'The file could not be read. Try again.'],
+])(
+  'an import during the storage fault %s shows "%s"',
+  async (fault, message) => {
+    const app = await renderWithFile('Pen,300');
+    app.services.files.setFault(fault);
+    await pressButton('Import CSV');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  },
+);
+
 test.each([
   [/2 × 101/, 'a,b\n'.repeat(101)],
   [/holds 1.2 MB/, 'a'.repeat(1_200_000)],
@@ -92,13 +133,14 @@ test('an export saves the values under the name of the sheet', async () => {
   ]);
 });
 
-test('a failed export is reported', async () => {
+test.each([
+  ['ENOSPC', 'This phone’s storage is full. Free up some space.'],
+  ['EACCES', 'The file could not be saved. Try another place.'],
+])('an export that fails with %s shows "%s"', async (errorCode, message) => {
   const app = await renderSheetList({ A1: 'Pen' });
   jest
     .spyOn(app.services.documentPicker, 'saveDocument')
-    .mockRejectedValue(new Error('ENOSPC'));
+    .mockRejectedValue(new Error(errorCode));
   await chooseAction('More actions for Supplies', 'Export CSV');
-  expect(
-    screen.getByText('The file could not be saved. Try another place.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
 });
