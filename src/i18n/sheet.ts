@@ -111,7 +111,7 @@ export const sheet = defineStrings({
       line: 'Line',
       pie: 'Pie',
       series: 'Values',
-      noNumbers: 'Select some cells with numbers to draw a chart.',
+      noNumbers: 'Select some numbers to draw a chart.',
       noSlices: 'A pie chart needs numbers above zero, and none below.',
     },
     refusals: {
@@ -135,7 +135,7 @@ export const sheet = defineStrings({
   ja: {
     list: {
       emptyTitle: 'シートはまだありません',
-      emptyMessage: '割り勘、勤務時間、価格表などを計算できます。',
+      emptyMessage: '割り勘や勤務時間を計算できます。',
       create: '新しいシート',
       defaultName: 'シート{{number}}',
       copyName: '{{name}}のコピー',
@@ -160,7 +160,7 @@ export const sheet = defineStrings({
       goTo: 'セルへ移動',
       goToField: 'セルまたは範囲',
       goToSubmit: '移動',
-      goToInvalid: 'A1〜Z100のセルか、B2:D9のような範囲を入力してください。',
+      goToInvalid: 'A1〜Z100のセルか範囲を入力してください。',
       edit: '{{cellRef}}を編集',
       showCell: '{{cellRef}}へ移動',
       sum: '合計',
@@ -182,7 +182,7 @@ export const sheet = defineStrings({
     },
     actions: {
       cut: '切り取り',
-      cutDone: '移動先を選んで「貼り付け」をタップしてください。',
+      cutDone: '移動先を選んで貼り付けてください。',
       paste: '貼り付け',
       clear: '消去',
       autoSum: 'オートSUM',
@@ -237,16 +237,16 @@ export const sheet = defineStrings({
       line: '折れ線',
       pie: '円',
       series: '値',
-      noNumbers: 'グラフにする数値のセルを選択してください。',
+      noNumbers: '数値のあるセルを選択してください。',
       noSlices: '円グラフには正の数値が必要です。負の数値は使えません。',
     },
     refusals: {
       tooLong: 'セルに入力できるのは{{maxLength, number}}文字までです。',
       tooDeep: '数式の入れ子は{{maxDepth}}段までです。',
       sheetTooLarge: 'シートの上限は1 MBです。不要なセルを消去してください。',
-      insertOutsideGrid: '100行目またはZ列からはみ出すため、挿入できません。',
-      pasteOutsideGrid: 'ここには収まりません。シートはZ100までです。',
-      nothingToPaste: '貼り付ける内容がありません。先にコピーしてください。',
+      insertOutsideGrid: '挿入すると100行目かZ列を超えます。',
+      pasteOutsideGrid: 'Z100を超えるため貼り付けできません。',
+      nothingToPaste: '貼り付ける内容を先にコピーしてください。',
       nothingToSum: '直後に空白セルがある数値を選択してください。',
     },
     csv: {
@@ -254,7 +254,8 @@ export const sheet = defineStrings({
       importing: '読み込み中…',
       export: 'CSVを書き出す',
       exported: 'CSVファイルを保存しました',
-      exportFailed: '保存できませんでした。別の場所をお試しください。',
+      exportFailed:
+        'ファイルを保存できませんでした。別の保存先をお試しください。',
       readFailed: 'ファイルを読み込めませんでした。もう一度お試しください。',
     },
   },

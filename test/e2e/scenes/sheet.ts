@@ -29,14 +29,11 @@ function createToolbarScene(cellRef, labelKey) {
   });
 }
 
-function createChartScene(kind) {
-  return createEditorScene(
-    kind === 'pie' ? SUPPLIES : BUDGET,
-    async (page, t) => {
-      await getButton(page, t('sheet.chart.title')).tap();
-      await page.getByRole('tab', { name: t(`sheet.chart.${kind}`) }).tap();
-    },
-  );
+function createChartScene(sheetName, kind) {
+  return createEditorScene(sheetName, async (page, t) => {
+    await getButton(page, t('sheet.chart.title')).tap();
+    await page.getByRole('tab', { name: t(`sheet.chart.${kind}`) }).tap();
+  });
 }
 
 async function editCell(page, t, cellRef) {
@@ -44,9 +41,17 @@ async function editCell(page, t, cellRef) {
   await getButton(page, t('sheet.selection.edit', { cellRef })).tap();
 }
 
+async function openFunctionList(page, t) {
+  await editCell(page, t, 'C7');
+  await getButton(page, t('sheet.editor.functions')).tap();
+}
+
 export const scenes = {
   empty: { link: '/sheet' },
   list: { link: '/sheet', sample: '1' },
+  menu: createEditorScene(SUPPLIES, (page, t) =>
+    getButton(page, t('common.more')).tap(),
+  ),
   new: {
     link: '/sheet',
     prepareScene: (page, t) => getButton(page, t('sheet.list.create')).tap(),
@@ -62,11 +67,20 @@ export const scenes = {
     await getButton(page, t('sheet.editor.showKeyboard')).tap();
     await page.keyboard.type('=D7+ro');
   }),
-  functions: createEditorScene(SUPPLIES, async (page, t) => {
-    await editCell(page, t, 'C7');
-    await getButton(page, t('sheet.editor.functions')).tap();
+  functions: createEditorScene(SUPPLIES, openFunctionList),
+  'functions-no-results': createEditorScene(SUPPLIES, async (page, t) => {
+    await openFunctionList(page, t);
+    await page.getByLabel(t('sheet.editor.searchFunctions')).fill('cosine');
   }),
   range: createEditorScene(SUPPLIES, page => dragAcrossCells(page, 'D2', 'D5')),
+  'copied-column': createEditorScene(SUPPLIES, (page, t) =>
+    tapButtons(page, [
+      t('sheet.grid.column', { name: 'A' }),
+      t('common.copy'),
+      t('sheet.grid.column', { name: 'C' }),
+    ]),
+  ),
+  refusal: createToolbarScene('B13', 'sheet.actions.paste'),
   error: createEditorScene(SUPPLIES, async (page, t) => {
     await editCell(page, t, 'B10');
     await tapButtons(page, [
@@ -86,8 +100,9 @@ export const scenes = {
   fill: createToolbarScene('B8', 'sheet.actions.fill'),
   format: createToolbarScene('D2', 'sheet.format.title'),
   sort: createToolbarScene('D2', 'sheet.actions.sort'),
-  'chart-bar': createChartScene('bar'),
-  'chart-line': createChartScene('line'),
-  'chart-pie': createChartScene('pie'),
+  'chart-bar': createChartScene(BUDGET, 'bar'),
+  'chart-line': createChartScene(BUDGET, 'line'),
+  'chart-pie': createChartScene(SUPPLIES, 'pie'),
+  'chart-pie-negative': createChartScene(BUDGET, 'pie'),
   'chart-empty': createToolbarScene('B13', 'sheet.chart.title'),
 };

@@ -69,8 +69,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   statistic: {
     height: 32,
     justifyContent: 'center',
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
 }));

@@ -12,9 +12,9 @@ import { i18n } from '../../../i18n';
 import {
   BottomSheet,
   ListRow,
+  NoResultsView,
   SearchBar,
   SectionTitle,
-  Text,
 } from '../../common';
 
 type FunctionListSheetProps = {
@@ -54,31 +54,32 @@ export function FunctionListSheet({
           onChangeQuery={setQuery}
         />
       </View>
-      <SectionList
-        sections={sections}
-        keyExtractor={name => name}
-        keyboardShouldPersistTaps="handled"
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => (
-          <View style={styles.sectionTitle}>
-            <SectionTitle title={section.title} />
-          </View>
-        )}
-        renderItem={({ item: name }) => (
-          <ListRow
-            title={formatSignature(name)}
-            subtitle={t(`formula.descriptions.${name}`)}
-            trailing={null}
-            onPress={() => modal.closeModalThen(() => onChoose(name))}
+      <View style={styles.results}>
+        {sections.length === 0 ? (
+          <NoResultsView query={query} />
+        ) : (
+          <SectionList
+            sections={sections}
+            keyExtractor={name => name}
+            keyboardShouldPersistTaps="handled"
+            stickySectionHeadersEnabled={false}
+            renderSectionHeader={({ section }) => (
+              <View style={styles.sectionTitle}>
+                <SectionTitle title={section.title} />
+              </View>
+            )}
+            renderItem={({ item: name }) => (
+              <ListRow
+                title={formatSignature(name)}
+                subtitle={t(`formula.descriptions.${name}`)}
+                trailing={null}
+                onPress={() => modal.closeModalThen(() => onChoose(name))}
+              />
+            )}
+            style={styles.list}
           />
         )}
-        ListEmptyComponent={
-          <Text color="textMuted" align="center" style={styles.noResults}>
-            {t('common.noResultsMessage', { query })}
-          </Text>
-        }
-        style={styles.list}
-      />
+      </View>
     </BottomSheet>
   );
 }
@@ -86,6 +87,6 @@ export function FunctionListSheet({
 const styles = StyleSheet.create({
   search: { paddingHorizontal: 20, paddingVertical: spacing.xs },
   sectionTitle: { paddingHorizontal: spacing.md },
-  list: { height: 480, paddingHorizontal: spacing.xs },
-  noResults: { padding: spacing.xl },
+  results: { height: 480, flexShrink: 1 },
+  list: { paddingLeft: spacing.xs },
 });
