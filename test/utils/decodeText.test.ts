@@ -29,9 +29,40 @@ test('decodeText returns undefined for a PNG image', () => {
   expect(decodeHex('89504e470d0a1a0a0000000d49484452')).toBeUndefined();
 });
 
-test('decodeText reads CP932 that follows 300,000 ASCII bytes', () => {
-  const text = decodeHex(
-    `${'61620a'.repeat(100_000)}956996bc2c836d815b83678740`,
+test.each([300_000, 3_000_000])(
+  'decodeText reads CP932 that follows %d ASCII bytes',
+  byteCount => {
+    const text = decodeHex(
+      `${'61620a'.repeat(byteCount / 3)}956996bc2c836d815b83678740`,
+    );
+    expect(text.slice(-10)).toBe('ab\n品名,ノート①');
+  },
+);
+
+test('decodeText reads UTF-16 without a BOM that starts with 2 MB of Latin letters', () => {
+  const bytes = Buffer.from(
+    'ab\n'.repeat(350_000) + '名前,ノート\n'.repeat(100_000),
+    'utf16le',
   );
-  expect(text.slice(-10)).toBe('ab\n品名,ノート①');
+  expect(decodeText(Uint8Array.from(bytes)).slice(-7)).toBe('名前,ノート\n');
+});
+
+test.each([
+  ['UTF-8', 'e59381e5908d2ce3838ee383bce383880a'],
+  ['CP932', '0a956996bc2c836d815b8367'],
+])('decodeText reads %s whose sample ends inside a character', (_, hex) => {
+  expect(decodeHex(hex.repeat(100_000)).trim().slice(-6)).toBe('品名,ノート');
+});
+
+test('preloadDetector leaves no model to unpack for the first file', () => {
+  jest.isolateModules(() => {
+    const freshModule = require('../../src/utils/decodeText');
+    freshModule.preloadDetector();
+    // jschardet unpacks each model from base64.
+    const createBuffer = jest.spyOn(Buffer, 'from');
+
+    freshModule.decodeText(Uint8Array.of(0x70, 0x65, 0x6e));
+
+    expect(createBuffer).toHaveBeenCalledTimes(0);
+  });
 });
