@@ -29,7 +29,7 @@ const COLUMN = '\\$?[A-Za-z]{1,3}';
 const ROW = '\\$?\\d+';
 const CELL = COLUMN + ROW;
 const COLON = ' *: *';
-const REFERENCE = `${CELL}(?:${COLON}${CELL})?|${COLUMN}${COLON}${COLUMN}|${ROW}:${ROW}`;
+const REFERENCE = `${CELL}(?:${COLON}${CELL})?|${COLUMN}${COLON}${COLUMN}|\\$\\d+:${ROW}`;
 
 /** For a token that starts with a digit or a point. The lookahead leaves `1:5` to the next rule. */
 const NUMERIC_RULES: TokenRule[] = [
@@ -73,7 +73,10 @@ function readMatch(
   return pattern.exec(source)?.[0].toUpperCase();
 }
 
-/** The text of the half-width reference token that begins at `start`, if there is one. */
+/**
+ * The text of the half-width reference token that begins at `start`, if there is one.
+ * It excludes a token that starts with a digit, which may be a time such as `1:05`.
+ */
 export function readReference(
   source: string,
   start: number,

@@ -19,6 +19,7 @@ describe('tokenizeFormula', () => {
     ['1.5e-3', 'number', '1.5E-3'],
     ['a:c', 'reference', 'A:C'],
     ['2:3', 'reference', '2:3'],
+    ['$2:3', 'reference', '$2:3'],
     ['LOG10(', 'name', 'LOG10'],
     ['<>', 'symbol', '<>'],
     ['#REF', 'error', '#REF'],

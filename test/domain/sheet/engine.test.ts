@@ -87,6 +87,7 @@ test.each([
   ['=A2:A3+1', '#VALUE'],
   ['=A200+1', '#REF'],
   ['=A2+1+', '#ERROR'],
+  ['=9:05+1', '#ERROR'],
 ])('%s below a similar formula is %s', (formula, expected) => {
   const engine = buildEngine({ A1: '10', A2: '20', B1: '=A1+1', B2: formula });
 
