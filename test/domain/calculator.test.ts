@@ -76,6 +76,15 @@ test.each([
   expect(pressKeys(keys).failure).toBe(expectedFailure);
 });
 
+test.each([
+  ['123456789012345', '123456789012345'],
+  ['(−1234', '-1234'],
+  ['−(−5', '5'],
+  ['2÷3=', '0.666666666667'],
+])('%s is copied as %s', (keys, expectedText) => {
+  expect(pressKeys(keys).clipboardText).toBe(expectedText);
+});
+
 test('no key sequence throws', () => {
   fc.assert(
     fc.property(

@@ -3,35 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
-import { useStores } from '../../context/StoresContext';
 import { formatResult } from '../../domain/calculator/numbers';
 import { useModal } from '../../hooks/useModal';
 import type { CalcEntry } from '../../types/calculator';
 import { formatDate } from '../../utils/formatting';
-import { showUndoToast } from '../../utils/toast';
 import { BottomSheet, Button, Card, StateView, Text } from '../common';
 
 type HistorySheetProps = {
   entries: readonly CalcEntry[];
   onRecall: (entry: CalcEntry) => void;
+  onClear: () => void;
   onClosed: () => void;
 };
 
 export function HistorySheet({
   entries,
   onRecall,
+  onClear,
   onClosed,
 }: HistorySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { calcEntries } = useStores().collections;
   const modal = useModal(onClosed);
-
-  function handleClear(): void {
-    calcEntries.removeRecords(entries.map(({ id }) => id));
-    showUndoToast(t('calculator.historyCleared'), () =>
-      calcEntries.putRecords(entries),
-    );
-  }
 
   function renderEntry(entry: CalcEntry): ReactElement {
     return (
@@ -81,7 +73,7 @@ export function HistorySheet({
             variant="muted"
             icon="trash-outline"
             label={t('calculator.clearHistory')}
-            onPress={() => modal.closeModalThen(handleClear)}
+            onPress={() => modal.closeModalThen(onClear)}
           />
         )
       }

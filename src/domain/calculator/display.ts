@@ -31,7 +31,10 @@ export function getDisplayContent({
       : { expression, value: '', failure: outcome.failure };
   }
   if (!hasOperation(tokens)) {
-    const clipboardText = expression.replace(/[(),]/g, '').replace('−', '-');
+    const clipboardText = expression
+      .replace(/[(),]/g, '')
+      .replaceAll('−−', '')
+      .replace('−', '-');
     return { expression: '', value: expression || '0', clipboardText };
   }
   const liveOutcome = evaluateTokens(completeTokens(tokens));

@@ -1,13 +1,23 @@
 import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
 import { groupThousands } from '../formula/decimal';
 import { formatResult } from './numbers';
 
-export type InputToken = {
+export const inputTokenSchema = z.object({
   /** `digits` is a typed number, `result` a recalled one, and `sign` a unary minus. */
-  type:
-    'digits' | 'result' | 'operator' | 'sign' | 'percent' | 'open' | 'close';
-  text: string;
-};
+  type: z.enum([
+    'digits',
+    'result',
+    'operator',
+    'sign',
+    'percent',
+    'open',
+    'close',
+  ]),
+  text: z.string(),
+});
+
+export type InputToken = z.infer<typeof inputTokenSchema>;
 
 export type InputTokens = readonly InputToken[];
 

@@ -13,17 +13,20 @@ import {
 } from '../../domain/calculator/editing';
 import {
   applyKey,
-  EMPTY_STATE,
   recallResult,
   type CalculatorKey,
   type CalculatorState,
 } from '../../domain/calculator/state';
+import { inputTokenSchema } from '../../domain/calculator/tokens';
 import { addHistoryEntry, sortNewestFirst } from '../../storage/history';
 import type { CalcEntry } from '../../types/calculator';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showUndoToast } from '../../utils/toast';
+import { useDraft } from '../useDraft';
 import { useRecords } from '../useRecords';
 
 const MAX_ENTRY_COUNT = 200;
+
+const draftTokensSchema = inputTokenSchema.array().catch([]);
 
 type Calculator = {
   content: DisplayContent;
@@ -33,6 +36,7 @@ type Calculator = {
   earlierEntries: CalcEntry[];
   pressKey: (key: CalculatorKey) => void;
   recallEntry: (entry: CalcEntry) => void;
+  clearHistory: () => void;
 };
 
 /** The history must have loaded. The display starts on the entry with `initialEntryId`. */
@@ -40,12 +44,15 @@ export function useCalculator(initialEntryId = ''): Calculator {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { calcEntries } = useStores().collections;
+  const [restoredDraft, storeDraft] = useDraft('calculator');
   // A store keeps pressKey stable, so that a key press does not render the keypad.
   const [store] = useState(() =>
-    createStore<CalculatorState>(() => ({
-      ...EMPTY_STATE,
-      outcome: calcEntries.getRecord(initialEntryId),
-    })),
+    createStore<CalculatorState>(() => {
+      const entry = calcEntries.getRecord(initialEntryId);
+      return entry
+        ? { tokens: [], outcome: entry }
+        : { tokens: draftTokensSchema.parse(restoredDraft.tokens) };
+    }),
   );
   const state = useStore(store);
   const records = useRecords(calcEntries);
@@ -53,34 +60,41 @@ export function useCalculator(initialEntryId = ''): Calculator {
 
   const commitState = useCallback(
     ({ tokens, outcome }: CalculatorState) => {
-      const exceededLimit = findExceededLimit(tokens);
-      if (
-        exceededLimit &&
-        tokens.length >= store.getState().tokens.length &&
-        !outcome
-      ) {
+      const previousState = store.getState();
+      // Equals can close parentheses past the limit, and backspace must then still work.
+      const isInsertion =
+        !outcome && tokens.length >= previousState.tokens.length;
+      const exceededLimit = isInsertion && findExceededLimit(tokens);
+      if (exceededLimit) {
         showErrorToast(
           t(`calculator.${exceededLimit}`, { digitCount: MAX_DIGIT_COUNT }),
         );
-      } else if (
-        outcome &&
-        'result' in outcome &&
-        outcome !== store.getState().outcome
-      ) {
-        const options = {
-          nowMs: clock.getWallTimeMs(),
-          maxCount: MAX_ENTRY_COUNT,
-        };
-        store.setState({
-          tokens,
-          outcome: addHistoryEntry(calcEntries, outcome, options),
-        });
-      } else {
-        store.setState({ tokens, outcome });
+        return;
       }
+      const hasResult = outcome && 'result' in outcome;
+      store.setState({
+        tokens,
+        outcome:
+          hasResult && outcome !== previousState.outcome
+            ? addHistoryEntry(calcEntries, outcome, {
+                nowMs: clock.getWallTimeMs(),
+                maxCount: MAX_ENTRY_COUNT,
+              })
+            : outcome,
+      });
+      storeDraft(hasResult ? {} : { tokens });
     },
-    [calcEntries, clock, store, t],
+    [calcEntries, clock, store, storeDraft, t],
   );
+
+  function clearHistory(): void {
+    calcEntries.removeRecords(entries.map(({ id }) => id));
+    showUndoToast(t('calculator.historyCleared'), () =>
+      calcEntries.putRecords(
+        entries.slice(0, MAX_ENTRY_COUNT - calcEntries.getRecords().length),
+      ),
+    );
+  }
 
   return {
     content: getDisplayContent(state),
@@ -90,6 +104,8 @@ export function useCalculator(initialEntryId = ''): Calculator {
       key => commitState(applyKey(store.getState(), key)),
       [commitState, store],
     ),
-    recallEntry: ({ result }) => commitState(recallResult(state, result)),
+    recallEntry: ({ result }) =>
+      commitState(recallResult(store.getState(), result)),
+    clearHistory,
   };
 }

@@ -33,8 +33,14 @@ function Calculator({ initialEntryId }: CalculatorProps): ReactElement {
   const { copyText } = useTextActions();
   const contentStyle = useContentStyle();
   const isLandscape = useIsLandscape();
-  const { content, entries, earlierEntries, pressKey, recallEntry } =
-    useCalculator(initialEntryId);
+  const {
+    content,
+    entries,
+    earlierEntries,
+    pressKey,
+    recallEntry,
+    clearHistory,
+  } = useCalculator(initialEntryId);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const { clipboardText = '' } = content;
   return (
@@ -75,6 +81,7 @@ function Calculator({ initialEntryId }: CalculatorProps): ReactElement {
         <HistorySheet
           entries={entries}
           onRecall={recallEntry}
+          onClear={clearHistory}
           onClosed={() => setIsHistoryOpen(false)}
         />
       )}

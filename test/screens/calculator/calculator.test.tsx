@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceClock,
+  doubleTapButton,
   pressButton,
   pressInModal,
   renderApp,
@@ -76,6 +78,37 @@ test('a result recalled after a restart has its full precision', async () => {
   expect(screen.getByRole('status')).toHaveTextContent('1');
 });
 
+test('a double tap on Equals adds one history entry', async () => {
+  const app = await renderApp({ link });
+  await pressKeys('1+1');
+  await doubleTapButton('Equals');
+  expect(getExpressions(app)).toEqual(['1 + 1']);
+});
+
+test('an unfinished calculation survives a kill', async () => {
+  const app = await renderApp({ link });
+  await pressKeys('12+3');
+  await restartApp(app, { link });
+  await pressKeys('0=');
+  expect(screen.getByRole('status')).toHaveTextContent('42');
+});
+
+test('a finished calculation is not restored after a kill', async () => {
+  const app = await renderApp({ link });
+  await pressKeys('12+3=');
+  await restartApp(app, { link });
+  expect(screen.getByRole('status')).toHaveTextContent('0');
+});
+
+test('a result calculated while storage is full is saved once there is space', async () => {
+  const app = await renderApp({ link });
+  app.services.keyValueStorage.setFault('full');
+  await pressKeys('1+1=');
+  app.services.keyValueStorage.setFault('none');
+  await advanceClock(3000);
+  expect(getExpressions(await restartApp(app, { link }))).toEqual(['1 + 1']);
+});
+
 test('the 201st entry replaces the oldest', async () => {
   const app = await renderApp({ link, seedData: seedEntries(200) });
   await pressKeys('2×2=');
@@ -96,6 +129,15 @@ test('Undo restores a cleared history', async () => {
   await pressInModal('Clear history');
   await pressButton('Undo');
   expect(getExpressions(app)).toEqual(['0 + 40']);
+});
+
+test('Undo after a new calculation keeps the history at 200 entries', async () => {
+  const app = await renderApp({ link, seedData: seedEntries(200) });
+  await pressButton('History');
+  await pressInModal('Clear history');
+  await pressKeys('2×2=');
+  await pressButton('Undo');
+  expect(getExpressions(app)).toHaveLength(200);
 });
 
 test('Copy gives a number that other apps read', async () => {
