@@ -11,6 +11,9 @@ type CalculatorDisplayProps = { content: DisplayContent };
 const MAX_FONT_SIZE = 60;
 const DIGIT_WIDTH_EM = 0.64;
 
+/** A longer expression would wrap on a small phone, so it has a smaller font. */
+const MAX_SHORT_EXPRESSION_LENGTH = 22;
+
 export function CalculatorDisplay({
   content: { expression, value, failure },
 }: CalculatorDisplayProps): ReactElement {
@@ -32,7 +35,11 @@ export function CalculatorDisplay({
         style={styles.expression}
       >
         <Text
-          variant="display"
+          variant={
+            expression.length > MAX_SHORT_EXPRESSION_LENGTH
+              ? 'title'
+              : 'display'
+          }
           color="textMuted"
           align="right"
           isTabular
