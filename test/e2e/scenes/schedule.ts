@@ -22,6 +22,15 @@ export const scenes = {
       await requestPermission(page, t);
     },
   },
+  unavailable: {
+    ...SCHEDULE,
+    prepareScene: page =>
+      page.evaluate(() => {
+        const { services, stores } = window.preview;
+        services.permissions.setStatus('calendar', 'unavailable');
+        return stores.permission.refreshStatus('calendar');
+      }),
+  },
   empty: { ...SCHEDULE, prepareScene: requestPermission },
   'read-error': {
     ...SCHEDULE,
@@ -41,6 +50,13 @@ export const scenes = {
   event: {
     ...SAMPLE_SCHEDULE,
     prepareScene: page => getButton(page, /13:00/).click(),
+  },
+  'event-overnight': {
+    ...SAMPLE_SCHEDULE,
+    async prepareScene(page) {
+      await page.getByRole('radio').nth(14).click();
+      await getButton(page, /22:40/).click();
+    },
   },
   'desk-six-weeks': {
     link: '/desk',

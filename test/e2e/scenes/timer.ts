@@ -69,6 +69,19 @@ export const scenes = {
     sample: '1',
     prepareScene: (page, t) => tapButtons(page, t('timer.presets.manage')),
   },
+  'presets-empty': {
+    link: '/timer',
+    async prepareScene(page, t) {
+      await runSteps(
+        page,
+        ...[1, 3, 5, 10, 15, 30, 60].map(minutes => ({
+          type: 'removePreset',
+          id: `default${minutes}`,
+        })),
+      );
+      await tapButtons(page, t('timer.presets.manage'));
+    },
+  },
   'preset-error': {
     link: '/timer',
     prepareScene: (page, t) =>
@@ -80,6 +93,10 @@ export const scenes = {
       ),
   },
   single: { link: '/timer', prepareScene: page => runSteps(page, TEA, 48) },
+  'single-reset': {
+    link: '/timer',
+    prepareScene: page => runSteps(page, TEA, { type: 'reset', id: TEA.id }),
+  },
   'single-denied': {
     link: '/timer',
     async prepareScene(page) {
@@ -123,6 +140,17 @@ export const scenes = {
     sample: '1',
     prepareScene: page => runSteps(page, START_FOCUS),
   },
+  'focus-break-inexact': {
+    link: '/focus',
+    async prepareScene(page) {
+      await page.evaluate(() =>
+        window.preview.services.notifications.setAlarmAccess({
+          exactTiming: false,
+        }),
+      );
+      await runSteps(page, START_FOCUS, 1500, START_FOCUS, 70);
+    },
+  },
   'focus-alert': {
     link: '/focus',
     prepareScene: page => runSteps(page, START_FOCUS, 1504),
@@ -139,6 +167,16 @@ export const scenes = {
   'statistics-empty': {
     link: '/focus',
     prepareScene: (page, t) => tapButtons(page, t('timer.statistics.title')),
+  },
+  'statistics-empty-week': {
+    link: '/focus',
+    async prepareScene(page, t) {
+      await runSteps(page, START_FOCUS, 7 * 24 * 3600, {
+        type: 'dismiss',
+        id: 'focus',
+      });
+      await tapButtons(page, t('timer.statistics.title'));
+    },
   },
   'stopwatch-idle': { link: '/stopwatch' },
   'stopwatch-laps': {
