@@ -39,7 +39,7 @@ export const schedule = defineStrings({
       deniedMessage:
         'Allow access to see your events here and on the desk display.',
       unavailableTitle: 'No calendar available',
-      unavailableMessage: 'This device has no calendar that apps can read.',
+      unavailableMessage: 'This device has no calendar to read.',
     },
     holidays: {
       newYear: 'New Year’s Day',
@@ -95,11 +95,10 @@ export const schedule = defineStrings({
       requestTitle: '今日の予定をひと目で',
       requestMessage:
         '端末のカレンダーの予定を表示します。予定を変更したり、外部に送信したりすることはありません。',
-      deniedTitle: 'カレンダーへのアクセスがオフです',
-      deniedMessage:
-        'アクセスを許可すると、この画面とデスク表示で予定を確認できます。',
+      deniedTitle: 'カレンダーの権限がオフです',
+      deniedMessage: '許可すると、この画面とデスク表示で予定を確認できます。',
       unavailableTitle: 'カレンダーを利用できません',
-      unavailableMessage: 'この端末には、読み込めるカレンダーがありません。',
+      unavailableMessage: '読み込めるカレンダーがありません。',
     },
     holidays: {
       newYear: '元日',

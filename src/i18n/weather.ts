@@ -7,7 +7,7 @@ export const weather = defineStrings({
     provider: 'Open-Meteo',
     credit: 'Weather data by Open-Meteo.com',
     offHint: 'In Japan only. Uses your location',
-    deniedHint: 'Location access is off. Open Settings to allow it',
+    deniedHint: 'Location access is off. Allow it in your phone’s settings',
     unavailableHint: 'This device cannot find its location',
     hint: {
       label: 'Show weather',
@@ -42,13 +42,13 @@ export const weather = defineStrings({
     provider: 'Open-Meteo',
     credit: '天気データ提供：Open-Meteo.com',
     offHint: '日本国内のみ。位置情報を使用します',
-    deniedHint: '位置情報がオフです。設定を開いて許可してください',
+    deniedHint: '位置情報がオフです。端末の設定で許可してください',
     unavailableHint: 'この端末では位置情報を利用できません',
     hint: {
       label: '天気を表示',
       title: '天気を表示しますか？',
       message:
-        '日本国内にいるとき、約1km単位に丸めた現在地をOpen-Meteoに送信して天気を取得します。設定でいつでも変更できます。',
+        '日本国内にいるとき、約1km単位に丸めた現在地をOpen-Meteoに送信して天気を取得します。設定で変更できます。',
       decline: '今はしない',
     },
     statuses: {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { EventProgress } from '../../domain/schedule/agenda';
 import type { CalendarEvent } from '../../types/schedule';
@@ -21,6 +21,8 @@ type EventRowProps = {
   onPress: (event: CalendarEvent) => void;
 };
 
+const TIME_COLUMN_WIDTH = 48;
+
 export const EventRow = memo(function EventRowView({
   event,
   date,
@@ -31,15 +33,30 @@ export const EventRow = memo(function EventRowView({
   const styles = useStyles();
   const [primaryTime, secondaryTime] = formatTimeLines(event, date);
   const subtitle = formatEventSubtitle(event, date);
+  const timeScale = Math.min(
+    useWindowDimensions().fontScale,
+    COMPACT_FONT_SCALE,
+  );
   const color = progress === 'ended' ? 'textMuted' : 'text';
   return (
     <Card variant="flush" onPress={() => onPress(event)} style={styles.card}>
-      <View style={styles.times}>
-        <Text variant="label" weight="semibold" color={color} isTabular>
+      <View style={[styles.times, { minWidth: TIME_COLUMN_WIDTH * timeScale }]}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color={color}
+          isTabular
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {primaryTime}
         </Text>
         {secondaryTime ? (
-          <Text variant="caption" color="textMuted" isTabular>
+          <Text
+            variant="caption"
+            color="textMuted"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {secondaryTime}
           </Text>
         ) : null}
@@ -60,7 +77,12 @@ export const EventRow = memo(function EventRowView({
       </View>
       {progress === 'ongoing' && (
         <View style={styles.badge}>
-          <Text variant="caption" weight="semibold" color="primary">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {t('schedule.now')}
           </Text>
         </View>
@@ -79,7 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  times: { alignItems: 'flex-end', gap: 3, minWidth: 46 },
+  times: { alignItems: 'flex-end', gap: 3 },
   colorBar: { alignSelf: 'stretch', width: 4, borderRadius: radii.round },
   texts: { flex: 1, gap: 2 },
   badge: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   fontSizes,
@@ -30,10 +30,16 @@ type AlertCardProps = {
 type OvertimeProps = { deadlineMs: number; fontSize: number };
 
 const SIZES = {
-  compact: { iconSize: 30, fontSize: fontSizes.display },
-  regular: { iconSize: 30, fontSize: 52 },
-  full: { iconSize: 52, fontSize: 68 },
-};
+  compact: {
+    iconSize: 30,
+    titleVariant: 'heading',
+    fontSize: fontSizes.display,
+  },
+  regular: { iconSize: 30, titleVariant: 'heading', fontSize: 52 },
+  full: { iconSize: 52, titleVariant: 'heading', fontSize: 68 },
+  fullOnTablet: { iconSize: 96, titleVariant: 'display', fontSize: 120 },
+} as const;
+const MIN_TABLET_SIZE = 600;
 
 export function AlertCard({
   alert,
@@ -44,7 +50,10 @@ export function AlertCard({
   const styles = useStyles();
   const { dispatchAction } = useStores().timer;
   const { targetId: id, title, deadlineMs, idlePhaseKind } = alert;
-  const { iconSize, fontSize } = SIZES[size];
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const { iconSize, titleVariant, fontSize } =
+    SIZES[size === 'full' && isTablet ? 'fullOnTablet' : size];
   const isCompact = size === 'compact';
   const fullStyle = useIsLandscape()
     ? styles.landscapeCard
@@ -56,7 +65,7 @@ export function AlertCard({
         <View style={isCompact ? styles.compactTexts : styles.texts}>
           <Text
             role="heading"
-            variant="heading"
+            variant={titleVariant}
             weight="semibold"
             color="onAlarmSurface"
             align={isCompact ? 'left' : 'center'}

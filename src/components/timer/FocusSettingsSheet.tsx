@@ -8,20 +8,24 @@ import { focusSettingsFormSchema } from '../../domain/timer/input';
 import { useTimerState } from '../../hooks/timer/useTimerState';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { FormSheet, RowGroup, SwitchRow, Text } from '../common';
-import { NumberFieldRow } from './NumberFieldRow';
+import { NumberFieldGrid } from './NumberFieldGrid';
 
 type FocusSettingsSheetProps = { onClosed: () => void };
 
-const FIELD_ROWS = [
-  ['workMinutes', 'roundCount'],
-  ['shortBreakMinutes', 'longBreakMinutes'],
+const FIELD_NAMES = [
+  'workMinutes',
+  'roundCount',
+  'shortBreakMinutes',
+  'longBreakMinutes',
 ] as const;
 
 export function FocusSettingsSheet({
   onClosed,
 }: FocusSettingsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
   const { dispatchAction } = useStores().timer;
   const { isAutoStart, ...numbers } = useTimerState().focus.settings;
   const form = useDraftForm('focusSettings', {
@@ -39,16 +43,14 @@ export function FocusSettingsSheet({
   });
   return (
     <FormSheet controller={controller} title={t('timer.focus.settings')}>
-      {FIELD_ROWS.map(names => (
-        <NumberFieldRow
-          key={names[0]}
-          control={form.control}
-          fields={names.map(name => ({
-            name,
-            label: t(`timer.focus.${name}`),
-          }))}
-        />
-      ))}
+      <NumberFieldGrid
+        control={form.control}
+        maxColumnCount={isLandscape ? 4 : 2}
+        fields={FIELD_NAMES.map(name => ({
+          name,
+          label: t(`timer.focus.${name}`),
+        }))}
+      />
       <Text variant="caption" color="textMuted">
         {t('timer.focus.settingsHint')}
       </Text>

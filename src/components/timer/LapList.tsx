@@ -113,7 +113,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginLeft: spacing.lg,
     paddingRight: spacing.lg,
   },
-  lapRow: { minHeight: 50, borderTopWidth: 1, borderTopColor: colors.border },
+  lapRow: { minHeight: 44, borderTopWidth: 1, borderTopColor: colors.border },
   lapCell: {
     flex: 1,
     flexDirection: 'row',

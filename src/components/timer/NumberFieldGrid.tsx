@@ -23,14 +23,13 @@ export function NumberFieldGrid<Values extends FieldValues, Output>({
     1,
     maxColumnCount,
   );
+  // A row totals 99%, so that a rounding error cannot wrap its last field.
+  const width = `${99 / columnCount}%` as const;
 
   return (
     <View style={styles.grid}>
       {fields.map(field => (
-        <View
-          key={field.name}
-          style={[styles.field, { width: `${Math.floor(100 / columnCount)}%` }]}
-        >
+        <View key={field.name} style={[styles.field, { width }]}>
           <FormTextField
             {...field}
             control={control}

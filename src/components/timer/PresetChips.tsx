@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatDuration } from '../../domain/timer/format';
 import { useTimerState } from '../../hooks/timer/useTimerState';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Preset } from '../../types/timer';
 import { truncateText } from '../../utils/text';
 import { Chip } from '../common';
@@ -20,12 +21,14 @@ function formatPreset({ label, durationMs }: Preset): string {
 
 export function PresetChips({ onSelect }: PresetChipsProps): ReactElement {
   const { presets } = useTimerState();
+  // In portrait the chips scroll through the screen's margins.
+  const inset = useIsLandscape() ? 0 : spacing.lg;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
+      style={[styles.list, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
     >
       {presets.map(preset => (
         <Chip
@@ -39,11 +42,6 @@ export function PresetChips({ onSelect }: PresetChipsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: {
-    flexGrow: 0,
-    flexShrink: 0,
-    alignSelf: 'stretch',
-    marginHorizontal: -spacing.lg,
-  },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  list: { flexGrow: 0, flexShrink: 0, alignSelf: 'stretch' },
+  content: { gap: spacing.sm },
 });

@@ -11,7 +11,7 @@ import { useFormSheet } from '../../hooks/useFormSheet';
 import type { Preset } from '../../types/timer';
 import { createId } from '../../utils/id';
 import { FormSheet, FormTextField, Text } from '../common';
-import { NumberFieldRow } from './NumberFieldRow';
+import { NumberFieldGrid } from './NumberFieldGrid';
 
 type PresetFormSheetProps = {
   /** Undefined adds a preset. */
@@ -49,8 +49,9 @@ export function PresetFormSheet({
       controller={controller}
       title={t(preset ? 'timer.presets.edit' : 'timer.presets.add')}
     >
-      <NumberFieldRow
+      <NumberFieldGrid
         control={form.control}
+        maxColumnCount={DURATION_UNITS.length}
         fields={DURATION_UNITS.map(name => ({
           name,
           label: t(`timer.fields.${name}`),

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { COMPACT_FONT_SCALE } from '../../constants/theme';
 import { HOUR_MS } from '../../constants/time';
 import { TOOLS } from '../../constants/tools';
-import { useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { formatWholeMinutes } from '../../domain/timer/format';
 import type { FocusPeriod, FocusWeek } from '../../domain/timer/statistics';
 import { applyOpacity } from '../../utils/color';
@@ -12,6 +12,7 @@ import { Text } from '../common';
 
 type WeekChartProps = { week: FocusWeek; height: number };
 
+const BAR_RADIUS = 7;
 const MIN_BAR_HEIGHT = 4;
 
 /** The lowest top of the scale, so that one short session does not fill the chart. */
@@ -21,18 +22,15 @@ export function WeekChart({
   week: { days, today },
   height,
 }: WeekChartProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const scaleMs = Math.max(MIN_SCALE_MS, ...days.map(day => day.totalMs));
 
   function renderDay(day: FocusPeriod): ReactElement {
     const isToday = day.startMs === today.startMs;
-    const barStyle = {
-      height: Math.max((day.totalMs / scaleMs) * height, MIN_BAR_HEIGHT),
-      backgroundColor:
-        day.totalMs > 0
-          ? applyOpacity(TOOLS.timer.accent, isToday ? 1 : 0.45)
-          : colors.border,
-    };
+    const barHeight = Math.max(
+      (day.totalMs / scaleMs) * height,
+      MIN_BAR_HEIGHT,
+    );
     return (
       <View
         key={day.startMs}
@@ -42,7 +40,15 @@ export function WeekChart({
         style={styles.day}
       >
         <View style={[styles.track, { height }]}>
-          <View style={[styles.bar, barStyle]} />
+          {day.totalMs > 0 && (
+            <View
+              style={[
+                styles.bar,
+                isToday && styles.todayBar,
+                { height: barHeight },
+              ]}
+            />
+          )}
         </View>
         <Text
           variant="caption"
@@ -61,9 +67,20 @@ export function WeekChart({
   return <View style={styles.chart}>{days.map(renderDay)}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   chart: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: 6 },
-  track: { width: '62%', maxWidth: 44, justifyContent: 'flex-end' },
-  bar: { borderRadius: 7 },
-});
+  track: {
+    width: '62%',
+    maxWidth: 44,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: BAR_RADIUS,
+    backgroundColor: isDark ? colors.surfaceMuted : colors.background,
+  },
+  bar: {
+    borderRadius: BAR_RADIUS,
+    backgroundColor: applyOpacity(TOOLS.timer.accent, isDark ? 0.68 : 0.5),
+  },
+  todayBar: { backgroundColor: TOOLS.timer.accent },
+}));

@@ -85,5 +85,8 @@ export function formatFinishTime(timeMs: number, nowMs: number): string {
   const time = formatDate(timeMs, 'time');
   return getLocalDate(timeMs) === getLocalDate(nowMs)
     ? time
-    : `${formatDate(timeMs, 'shortMonthDay')} ${time}`;
+    : i18n.t('timer.timeWithDate', {
+        time,
+        date: formatDate(timeMs, 'shortMonthDay'),
+      });
 }

@@ -44,7 +44,7 @@ test.each([
 
 test.each([
   [1, '23:00'],
-  [3, 'Jan 9 1:00'],
+  [3, '1:00, Jan 9'],
 ])('a finish %i hours after 22:00 reads %s', (hours, expected) => {
   const nowMs = parseTime('22:00:00');
   expect(formatFinishTime(nowMs + hours * HOUR_MS, nowMs)).toBe(expected);
