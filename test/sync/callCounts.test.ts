@@ -1,6 +1,6 @@
-import { mapValues, range } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { loadDevicePair, syncInOrder } from '../support/sync/devices';
-import { addMemo } from '../support/sync/records';
+import { addMemos } from '../support/sync/records';
 
 async function countCallsOfRun({ cloud, services, stores, runSync }) {
   await stores.database.flushWrites();
@@ -24,7 +24,7 @@ describe('with 5,000 synced records', () => {
 
   beforeAll(async () => {
     [deviceA, deviceB] = await loadDevicePair();
-    memos = range(5000).map(index => addMemo(deviceA, `Memo ${index}`));
+    memos = addMemos(deviceA, 5000);
   });
 
   beforeEach(() => syncInOrder(deviceA, deviceB));
@@ -65,7 +65,7 @@ describe('with 5,000 synced records', () => {
 
 test('four calls run in parallel', async () => {
   const [device] = await loadDevicePair();
-  range(20).forEach(index => addMemo(device, `Memo ${index}`));
+  addMemos(device, 20);
   jest.spyOn(device.cloud, 'write').mockReturnValue(new Promise(() => {}));
   void device.runSync();
   await jest.advanceTimersByTimeAsync(1000);

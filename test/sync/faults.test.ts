@@ -1,11 +1,15 @@
-import { range } from 'es-toolkit';
 import {
   loadDevice,
   loadDevicePair,
   skipTime,
   syncInOrder,
 } from '../support/sync/devices';
-import { addChecklist, addMemo, getMemoTitles } from '../support/sync/records';
+import {
+  addChecklist,
+  addMemo,
+  addMemos,
+  getMemoTitles,
+} from '../support/sync/records';
 
 let deviceA;
 let deviceB;
@@ -20,13 +24,12 @@ async function runSyncFor(device, durationMs) {
   return run;
 }
 
-test.each([
+describe.each([
   [0, 50],
   [5, 45],
-])(
-  'a listing of %i of 50 memos deletes none and uploads %i again',
-  async (listedCount, expectedWriteCount) => {
-    range(50).forEach(index => addMemo(deviceA, `Memo ${index}`));
+])('a listing of %i of 50 memos', (listedCount, expectedWriteCount) => {
+  beforeEach(async () => {
+    addMemos(deviceA, 50);
     await deviceA.runSync();
     const names = await deviceA.cloud.list();
     jest
@@ -34,10 +37,16 @@ test.each([
       .mockResolvedValue(names.slice(0, listedCount));
     jest.spyOn(deviceA.cloud, 'write');
     await deviceA.runSync();
+  });
+
+  test('deletes none', () => {
     expect(deviceA.memos.getRecords()).toHaveLength(50);
+  });
+
+  test(`uploads ${expectedWriteCount} again`, () => {
     expect(deviceA.cloud.write).toHaveBeenCalledTimes(expectedWriteCount);
-  },
-);
+  });
+});
 
 describe.each([
   ['truncated', json => json.slice(0, 40), 'damaged'],
@@ -78,15 +87,25 @@ describe.each([
   });
 });
 
-test('a file that is listed twice is read once', async () => {
-  addMemo(deviceA, 'Only');
-  await deviceA.runSync();
-  const [name] = await deviceA.cloud.list();
-  jest.spyOn(deviceB.cloud, 'list').mockResolvedValue([name, name]);
-  jest.spyOn(deviceB.cloud, 'read');
-  await deviceB.runSync();
-  expect(deviceB.cloud.read).toHaveBeenCalledTimes(1);
-  expect(await deviceA.cloud.list()).toEqual([name]);
+describe('a file that is listed twice', () => {
+  let name;
+
+  beforeEach(async () => {
+    addMemo(deviceA, 'Only');
+    await deviceA.runSync();
+    [name] = await deviceA.cloud.list();
+    jest.spyOn(deviceB.cloud, 'list').mockResolvedValue([name, name]);
+    jest.spyOn(deviceB.cloud, 'read');
+    await deviceB.runSync();
+  });
+
+  test('is read once', () => {
+    expect(deviceB.cloud.read).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays in the cloud', async () => {
+    expect(await deviceA.cloud.list()).toEqual([name]);
+  });
 });
 
 test.each([
@@ -109,7 +128,7 @@ test('a call fails as slow after 10 seconds', async () => {
   expect((await runSyncFor(deviceA, 10_000)).failure).toBe('slow');
 });
 
-test('a write that times out and lands after its successor is removed by the next run', async () => {
+test('a write that times out and completes after its successor is removed by the next run', async () => {
   const memo = addMemo(deviceA, 'Late');
   const write = jest
     .spyOn(deviceA.cloud, 'write')
@@ -123,7 +142,7 @@ test('a write that times out and lands after its successor is removed by the nex
   expect(await deviceB.cloud.list()).toHaveLength(1);
 });
 
-test('a read that always outlasts the timeout is used by the next run', async () => {
+test('a read that always exceeds the timeout is used by the next run', async () => {
   addMemo(deviceA, 'Large');
   await deviceA.runSync();
   deviceB.cloud.setFault('slow');

@@ -1,7 +1,6 @@
-import { range } from 'es-toolkit';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { loadDevicePair } from '../../support/sync/devices';
-import { addMemo, getMemoTitles } from '../../support/sync/records';
+import { addMemo, addMemos, getMemoTitles } from '../../support/sync/records';
 
 let device;
 let otherDevice;
@@ -110,7 +109,7 @@ describe('after launch', () => {
   });
 
   test('turning sync off during a run starts no further upload', async () => {
-    range(20).forEach(index => addMemo(device, `Memo ${index}`));
+    addMemos(device, 20);
     device.cloud.setLatency(1000);
     void device.stores.sync.requestSync();
     await jest.advanceTimersByTimeAsync(1500);

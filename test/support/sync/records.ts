@@ -1,7 +1,12 @@
+import { range } from 'es-toolkit';
 import { DEFAULT_CHECKLIST_SETTINGS } from '../../../src/types/checklist';
 
 export function addMemo({ memos }, title, body = '') {
   return memos.createRecord({ title, body, createdAt: 0 });
+}
+
+export function addMemos(collections, memoCount) {
+  return range(memoCount).map(index => addMemo(collections, `Memo ${index}`));
 }
 
 export function addDeletedMemo({ memos }, title, body = '') {

@@ -142,7 +142,7 @@ async function corruptReply({ device, pickItem, takeItem }) {
   }
 }
 
-function landLateCall({ world, takeItem }) {
+function completeLateCall({ world, takeItem }) {
   return takeItem(world.lateCalls)?.performCall();
 }
 
@@ -162,5 +162,5 @@ export const WEIGHTED_ACTIONS = [
   [exchangeBackup, 1],
   [skewClock, 1],
   [killApp, 1],
-  [landLateCall, 1],
+  [completeLateCall, 1],
 ].flatMap(([action, weight]) => Array(weight).fill(action));
