@@ -50,7 +50,7 @@ export const trash = defineStrings({
     purge: '完全に削除',
     purgeTitle: '「{{title}}」を完全に削除しますか？',
     purgeAll: 'すべて削除',
-    purgeAllTitle_other: '{{count, number}}件すべてを完全に削除しますか？',
+    purgeAllTitle_other: '{{count, number}}件を完全に削除しますか？',
     purgeMessage:
       'この操作は取り消せません。同期しているすべての端末から削除されます。',
   },

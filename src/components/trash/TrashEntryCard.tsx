@@ -1,20 +1,20 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRemainingDays } from '../../domain/trash/retention';
 import type { TrashEntry } from '../../storage/trash';
 import { IconBadge, RecordCard } from '../common';
 import { describeEntry } from './describeEntry';
 
-type TrashEntryCardProps = {
-  entry: TrashEntry;
+/** Takes the fields of the entry, because each listing creates new entry objects. */
+type TrashEntryCardProps = TrashEntry & {
   nowMs: number;
-  onPress: () => void;
+  onSelect: (entry: TrashEntry) => void;
 };
 
-export function TrashEntryCard({
-  entry,
+export const TrashEntryCard = memo(function TrashEntryCardView({
   nowMs,
-  onPress,
+  onSelect,
+  ...entry
 }: TrashEntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { icon, accent, kind, title, isReplacedVersion } = describeEntry(entry);
@@ -26,8 +26,8 @@ export function TrashEntryCard({
       leading={<IconBadge icon={icon} accent={accent} />}
       title={title}
       subtitle={`${isReplacedVersion ? t('trash.replacedVersion') : kind} · ${daysLeft}`}
-      onPress={onPress}
-      onShowActions={onPress}
+      onPress={() => onSelect(entry)}
+      onShowActions={() => onSelect(entry)}
     />
   );
-}
+});

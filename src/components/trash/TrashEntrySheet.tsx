@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getTrashedAt } from '../../domain/trash/retention';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useModal } from '../../hooks/useModal';
 import type { TrashEntry } from '../../storage/trash';
 import { formatDate } from '../../utils/formatting';
-import { BottomSheet, Button, Card, IconBadge, Text } from '../common';
+import { BottomSheet, ButtonRow, Card, IconBadge, Text } from '../common';
 import { describeEntry } from './describeEntry';
 
 type TrashEntrySheetProps = {
@@ -25,26 +24,25 @@ export function TrashEntrySheet({
 }: TrashEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const modal = useModal(onClosed);
-  const isLandscape = useIsLandscape();
   const { icon, accent, kind, title, preview, isReplacedVersion } =
     describeEntry(entry);
   const dateTime = formatDate(getTrashedAt(entry.tombstone), 'dateTime');
   const footer = (
-    <View style={[styles.buttons, isLandscape && styles.buttonRow]}>
-      <Button
-        icon="arrow-undo"
-        label={t(isReplacedVersion ? 'trash.restoreAsCopy' : 'trash.restore')}
-        onPress={() => modal.closeModalThen(onRestore)}
-        style={styles.button}
-      />
-      <Button
-        variant="muted"
-        icon="trash-outline"
-        label={t('trash.purge')}
-        onPress={() => modal.closeModalThen(onPurge)}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          variant: 'muted',
+          icon: 'trash-outline',
+          label: t('trash.purge'),
+          onPress: () => modal.closeModalThen(onPurge),
+        },
+        {
+          icon: 'arrow-undo',
+          label: t(isReplacedVersion ? 'trash.restoreAsCopy' : 'trash.restore'),
+          onPress: () => modal.closeModalThen(onRestore),
+        },
+      ]}
+    />
   );
   return (
     <BottomSheet modal={modal} title={title} footer={footer}>
@@ -79,7 +77,4 @@ const styles = StyleSheet.create({
   origin: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   originTexts: { flex: 1, gap: 2 },
   preview: { padding: spacing.lg, lineHeight: 23 },
-  buttons: { gap: spacing.sm },
-  buttonRow: { flexDirection: 'row-reverse' },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

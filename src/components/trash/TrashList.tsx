@@ -45,11 +45,7 @@ export function TrashList({ entries, onSelect }: TrashListProps): ReactElement {
         </Text>
       }
       renderItem={({ item }) => (
-        <TrashEntryCard
-          entry={item}
-          nowMs={nowMs}
-          onPress={() => onSelect(item)}
-        />
+        <TrashEntryCard {...item} nowMs={nowMs} onSelect={onSelect} />
       )}
     />
   );

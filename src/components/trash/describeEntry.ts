@@ -8,6 +8,8 @@ import { truncateText } from '../../utils/text';
 /** A body can hold a megabyte, which a text view would take seconds to lay out. */
 const MAX_PREVIEW_LENGTH = 5000;
 
+const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
 type EntryDescription = {
   icon: IconName;
   accent: string;
@@ -17,6 +19,12 @@ type EntryDescription = {
   isReplacedVersion: boolean;
 };
 
+function truncateBody(body: string): string {
+  return body.length > MAX_PREVIEW_LENGTH
+    ? `${body.slice(0, MAX_PREVIEW_LENGTH).replace(SPLIT_SURROGATE_PATTERN, '')}…`
+    : body;
+}
+
 export function describeEntry({
   collection: { definition },
   tombstone,
@@ -24,11 +32,7 @@ export function describeEntry({
   const { icon, accent } = TOOLS[definition.toolId];
   const { title = '', body = '' } =
     definition.summarizeRecord?.(tombstone) ?? {};
-  const preview = (
-    body.length > MAX_PREVIEW_LENGTH
-      ? `${body.slice(0, MAX_PREVIEW_LENGTH)}…`
-      : body
-  ).trim();
+  const preview = truncateBody(body.trim());
   return {
     icon,
     accent,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ConfirmDialog,
@@ -10,7 +10,7 @@ import { describeEntry } from '../../components/trash/describeEntry';
 import { TrashEntrySheet } from '../../components/trash/TrashEntrySheet';
 import { TrashList } from '../../components/trash/TrashList';
 import { useStores } from '../../context/StoresContext';
-import { useRecords } from '../../hooks/useRecords';
+import { useFocusedSnapshot } from '../../hooks/useFocusedSnapshot';
 import type { TrashEntry } from '../../storage/trash';
 import { truncateText } from '../../utils/text';
 import { showErrorToast, showToast } from '../../utils/toast';
@@ -24,9 +24,11 @@ function getShortTitle(entry: TrashEntry): string {
 function LoadedTrash(): ReactElement {
   const { t } = useTranslation();
   const { trash } = useStores();
-  const entries = useRecords(trash);
+  const entries = useFocusedSnapshot(trash.subscribe, trash.getRecords);
   const [selectedEntry, setSelectedEntry] = useState<TrashEntry>();
   const [purgeRequest, setPurgeRequest] = useState<PurgeRequest>();
+
+  useLayoutEffect(() => trash.purgeExpiredEntries(), [trash]);
 
   function handleRestore(entry: TrashEntry): void {
     if (trash.restoreEntry(entry)) {

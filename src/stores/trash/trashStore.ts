@@ -11,7 +11,10 @@ const PURGE_DELAY_MS = 30 * SECOND_MS;
 export interface TrashStore extends Pick<Trash, 'sources' | 'restoreEntry'> {
   /** The same array is returned until a collection changes. */
   getRecords(): readonly TrashEntry[];
-  subscribe: Subscribe<readonly string[]>;
+  /** Undefined until every source has loaded. It starts no load. */
+  countEntries(): number | undefined;
+  /** Fires when a record or the load status of `sources` changes. */
+  subscribe: Subscribe<unknown>;
   /** Skips an entry that has changed since it was listed. */
   purgeEntries(entries: readonly TrashEntry[]): void;
   purgeExpiredEntries(): void;
@@ -32,10 +35,18 @@ export function createTrashStore({
   let purgeTimeout: ReturnType<typeof setTimeout> | undefined;
 
   const subscribe: TrashStore['subscribe'] = listener =>
-    combineUnsubscribes(...sources.map(source => source.subscribe(listener)));
+    combineUnsubscribes(
+      ...sources.map(source => source.subscribe(listener)),
+      ...sources.map(source => source.subscribeToLoadStatus(listener)),
+    );
   subscribe(() => {
     snapshot = undefined;
   });
+
+  function getRecords(): readonly TrashEntry[] {
+    snapshot ??= listEntries();
+    return snapshot;
+  }
 
   function purgeExpiredEntries(): void {
     const nowMs = clock.getWallTimeMs();
@@ -70,7 +81,11 @@ export function createTrashStore({
     subscribe,
     restoreEntry,
     purgeExpiredEntries,
-    getRecords: () => (snapshot ??= listEntries()),
+    getRecords,
+    countEntries: () =>
+      sources.every(source => source.getLoadStatus() === 'ready')
+        ? getRecords().length
+        : undefined,
     purgeEntries(entries) {
       const tombstones = new Set(entries.map(entry => entry.tombstone));
       purgeTombstones(tombstone => tombstones.has(tombstone));

@@ -1,7 +1,9 @@
 import { getButton } from '../support/phone';
 
-function openTrash(page, t) {
-  return page.getByText(t('trash.title')).tap();
+async function openTrash(page, t) {
+  await page.getByText(t('trash.title')).tap();
+  // A tap during the screen transition can miss its row.
+  await page.getByText(t('backup.rowHint')).waitFor({ state: 'hidden' });
 }
 
 /** Deletes one sample record of each tool, and makes a replaced version of a memo. */
@@ -21,17 +23,24 @@ async function openFilledTrash(page, t) {
   await openTrash(page, t);
 }
 
-async function openReplacedVersion(page, t) {
-  await openFilledTrash(page, t);
-  await page.getByText(`${t('trash.replacedVersion')} ·`).tap();
-}
-
 const SAMPLE_OPTIONS = { link: '/settings', sample: 1 };
+
+function createEntryScene(kindKey) {
+  return {
+    ...SAMPLE_OPTIONS,
+    async prepareScene(page, t) {
+      await openFilledTrash(page, t);
+      await page.getByText(`${t(kindKey)} ·`).tap();
+      await getButton(page, t('trash.purge')).waitFor();
+    },
+  };
+}
 
 export const scenes = {
   empty: { link: '/settings', prepareScene: openTrash },
   list: { ...SAMPLE_OPTIONS, prepareScene: openFilledTrash },
-  entry: { ...SAMPLE_OPTIONS, prepareScene: openReplacedVersion },
+  entry: createEntryScene('tools.contact'),
+  'replaced-version': createEntryScene('trash.replacedVersion'),
   'delete-all': {
     ...SAMPLE_OPTIONS,
     async prepareScene(page, t) {

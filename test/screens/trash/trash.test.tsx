@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../src/constants/time';
 import {
+  advanceClock,
   applyChange,
+  doubleTapButton,
   finishAnimations,
   pressButton,
   pressInModal,
   renderApp,
+  restartApp,
 } from '../../support/app';
 import {
   addDeletedMemo,
@@ -27,22 +30,37 @@ function renderSettings(elapsedDays = 3) {
   });
 }
 
-async function renderTrash() {
-  const app = await renderSettings();
+async function renderTrash(elapsedDays) {
+  const app = await renderSettings(elapsedDays);
   await pressButton('Recently deleted');
   return app;
 }
+
+test('opening Settings does not load the memos', async () => {
+  const { stores } = await renderSettings();
+  expect(stores.collections.memos.getLoadStatus()).toBe('idle');
+});
+
+test('Settings shows the retention period until the collections have loaded', async () => {
+  await renderSettings();
+  expect(screen.getByText('Kept for 30 days')).toBeOnTheScreen();
+});
 
 test.each([
   [29, '2 items'],
   [30, '1 item'],
 ])(
-  '%i days after a deletion Settings counts %s',
+  '%i days after a deletion Settings counts %s once the scheduled purge has run',
   async (elapsedDays, expectedText) => {
     await renderSettings(elapsedDays);
+    await advanceClock(30_000);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('opening the list purges an expired entry', async () => {
+  expect(getTrashTitles(await renderTrash(30))).toEqual(['Old agenda']);
+});
 
 test.each(['Memos · 27 days left', 'Replaced version · 30 days left'])(
   'the list shows "%s"',
@@ -72,7 +90,39 @@ test.each([
   },
 );
 
-test('restoring an entry that sync has purged says so', async () => {
+test('a shortened preview does not split an emoji', async () => {
+  const { stores } = await renderTrash();
+  await applyChange(() =>
+    addDeletedMemo(stores.collections, 'Emoji', `a${'😀'.repeat(5000)}`),
+  );
+  await pressButton('Emoji');
+  await finishAnimations();
+  expect(screen.getByText(/😀…$/)).toBeOnTheScreen();
+});
+
+test('a double tap restores one copy', async () => {
+  const { stores } = await renderTrash();
+  await pressButton('Old agenda');
+  await finishAnimations();
+  await doubleTapButton('Restore as a copy');
+  await finishAnimations();
+  expect(getMemoTitles(stores.collections)).toEqual([
+    'New agenda',
+    'Old agenda',
+  ]);
+});
+
+test('a replaced version is still listed after a kill before its copy was stored', async () => {
+  const app = await renderTrash();
+  app.services.keyValueStorage.setFault('full');
+  await pressButton('Old agenda');
+  await pressInModal('Restore as a copy');
+  await restartApp(app, { link: '/settings' });
+  await pressButton('Recently deleted');
+  expect(screen.getByText('Old agenda')).toBeOnTheScreen();
+});
+
+test('restoring an entry that sync has purged shows an error', async () => {
   const { stores } = await renderTrash();
   await pressButton('Gift ideas');
   await applyChange(() => stores.trash.purgeEntries(stores.trash.getRecords()));
