@@ -4,9 +4,11 @@ import { TOOL_IDS } from '../../../src/constants/tools';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   pressButton,
   pressControl,
   renderApp,
+  restartApp,
   runAccessibilityAction,
 } from '../../support/app';
 
@@ -21,8 +23,9 @@ function renderWithLayout(layout, link) {
 }
 
 async function renderMenuEditor(layout = {}) {
-  await renderWithLayout(layout, '/settings');
+  const app = await renderWithLayout(layout, '/settings');
   await pressButton('Edit menu');
+  return app;
 }
 
 async function returnToMenu() {
@@ -60,24 +63,53 @@ test('the last visible tool cannot be hidden', async () => {
   await renderMenuEditor({ hiddenTools: without(TOOL_IDS, 'web') });
   await pressControl('switch', 'Web');
   expect(screen.getByLabelText('Web')).toBeChecked();
+});
+
+test('an attempt to hide the last visible tool shows the reason', async () => {
+  await renderMenuEditor({ hiddenTools: without(TOOL_IDS, 'web') });
+  await pressControl('switch', 'Web');
   expect(
     screen.getByText('Keep at least one tool on the menu.'),
   ).toBeOnTheScreen();
 });
 
-test('Restore defaults shows every tool in the default order', async () => {
-  await renderMenuEditor({ menuOrder: ['sheet'], hiddenTools: ['web'] });
-  await pressButton('Restore defaults');
-  expect(screen.getByText('14 of 14 tools shown')).toBeOnTheScreen();
-  expect(getFirstTitle()).toHaveTextContent('Checklists');
+describe('Restore defaults', () => {
+  beforeEach(async () => {
+    await renderMenuEditor({ menuOrder: ['sheet'], hiddenTools: ['web'] });
+    await pressButton('Restore defaults');
+  });
+
+  test('shows every tool', () => {
+    expect(screen.getByText('14 of 14 tools shown')).toBeOnTheScreen();
+  });
+
+  test('resets the order', () => {
+    expect(getFirstTitle()).toHaveTextContent('Checklists');
+  });
+
+  test('followed by Undo hides the tool again', async () => {
+    await pressButton('Undo');
+    expect(screen.getByLabelText('Web')).not.toBeChecked();
+  });
+
+  test('followed by Undo restores the order', async () => {
+    await pressButton('Undo');
+    expect(getFirstTitle()).toHaveTextContent('Spreadsheet');
+  });
 });
 
-test('Undo brings back the layout that Restore defaults replaced', async () => {
-  await renderMenuEditor({ menuOrder: ['sheet'], hiddenTools: ['web'] });
-  await pressButton('Restore defaults');
+test('Undo brings back the layout after a double tap on Restore defaults', async () => {
+  await renderMenuEditor({ hiddenTools: ['web'] });
+  await doubleTapButton('Restore defaults');
   await pressButton('Undo');
   expect(screen.getByLabelText('Web')).not.toBeChecked();
-  expect(getFirstTitle()).toHaveTextContent('Spreadsheet');
+});
+
+test('a hidden tool stays hidden after a kill', async () => {
+  const app = await renderMenuEditor();
+  await pressControl('switch', 'Web');
+  const { stores } = await restartApp(app);
+  expect(stores.settings.getState().hiddenTools).toEqual(['web']);
 });
 
 test('a refund shows hidden tiles again', async () => {
