@@ -29,23 +29,22 @@ export const premium = defineStrings({
     terms: 'Pay once and keep it. No subscription.',
     unlockFor: 'Unlock for {{price}}',
     unlock: 'Unlock Premium',
-    restore: 'Restore purchase',
+    restore: 'Restore',
+    restorePurchase: 'Restore purchase',
     loadingPrice: 'Getting the price…',
     pendingTitle: 'Payment pending.',
-    pendingMessage: 'Premium unlocks by itself once {{store}} confirms it.',
+    pendingMessage: 'Premium unlocks once {{store}} confirms it.',
     refundTitle: 'Premium has ended.',
     refundMessage:
       'The purchase was refunded or is no longer on this account. Sync is off, and your data is still here.',
-    restored: 'Your purchase is restored',
     results: {
-      owned: 'Premium is unlocked',
+      owned: 'Your purchase is restored',
       notOwned:
         'Nothing to restore. Check that {{store}} is using the account that bought Premium.',
       pending: 'Your payment is waiting to be confirmed',
       revoked: 'This purchase was refunded, so it cannot be restored.',
       cancelled: 'Cancelled. You have not been charged.',
-      unreachable:
-        'Could not reach {{store}}. Check your connection and try again.',
+      unreachable: 'Could not reach {{store}}. Check your connection.',
       unavailable:
         'Premium cannot be bought from {{store}} on this phone. Check your account and purchase restrictions.',
       failed: 'Something went wrong with {{store}}. Try again in a moment.',
@@ -53,7 +52,7 @@ export const premium = defineStrings({
     menuEditor: {
       title: 'Edit menu',
       description: 'Reorder or hide tools',
-      hint: 'Drag a handle to reorder. A hidden tool keeps its data.',
+      hint: 'Drag to reorder. A hidden tool keeps its data.',
       visibleCount: '{{visibleCount}} of {{totalCount}} tools shown',
       lastTool: 'Keep at least one tool on the menu.',
       restoreDefaults: 'Restore defaults',
@@ -71,37 +70,36 @@ export const premium = defineStrings({
     benefits: {
       sync: {
         title: '{{devices}}で同期',
-        message: 'メモもリストも表も、新しい端末へ。',
+        message: 'メモも表も、新しい端末へ。',
       },
       menu: {
         title: 'メニューを自由に編集',
-        message: 'よく使う順に並べ、不要なものは非表示に。',
+        message: '使うツールだけを好きな順に。',
       },
       privacy: {
         title: 'プライバシーはそのまま',
-        message: '同期先はご自身の{{provider}}だけです。',
+        message: 'ご自身の{{provider}}に保存。',
       },
     },
-    terms: '買い切りです。月額料金はかかりません。',
+    terms: '買い切り・月額料金なし',
     unlockFor: '{{price}}で購入',
     unlock: 'プレミアムを購入',
     restore: '購入を復元',
+    restorePurchase: '購入を復元',
     loadingPrice: '価格を確認中…',
     pendingTitle: 'お支払いの確認待ちです。',
     pendingMessage: '{{store}}で確認されると、自動で有効になります。',
     refundTitle: 'プレミアムが終了しました。',
     refundMessage:
       '返金されたか、このアカウントに購入履歴がありません。同期はオフになりましたが、データは残っています。',
-    restored: '購入を復元しました',
     results: {
-      owned: 'プレミアムが有効になりました',
+      owned: '購入を復元しました',
       notOwned:
         '復元できる購入がありません。購入時のアカウントで{{store}}を使用しているかご確認ください。',
       pending: 'お支払いの確認を待っています',
       revoked: 'この購入は返金済みのため、復元できません。',
       cancelled: 'キャンセルしました。料金はかかりません。',
-      unreachable:
-        '{{store}}に接続できません。通信環境を確認して、もう一度お試しください。',
+      unreachable: '{{store}}に接続できません。\n通信環境をご確認ください。',
       unavailable:
         'この端末では{{store}}から購入できません。アカウントと購入制限の設定をご確認ください。',
       failed: '{{store}}で問題が発生しました。しばらくしてからお試しください。',
@@ -109,7 +107,7 @@ export const premium = defineStrings({
     menuEditor: {
       title: 'メニューを編集',
       description: 'ツールの並べ替えと非表示',
-      hint: 'ハンドルをドラッグして並べ替えます。非表示にしてもデータは残ります。',
+      hint: 'ドラッグで移動。隠してもデータは残ります。',
       visibleCount: '{{totalCount}}個中{{visibleCount}}個を表示',
       lastTool: 'ツールは1つ以上表示してください。',
       restoreDefaults: '初期設定に戻す',

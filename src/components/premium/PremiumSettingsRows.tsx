@@ -30,7 +30,7 @@ export function PremiumSettingsRows(): ReactElement {
       )}
       <ListRow
         leading={<IconBadge icon="sparkles" accent={accents.amber} />}
-        title={t('premium.restore')}
+        title={t('premium.restorePurchase')}
         aria-busy={isRestoring}
         trailing={
           isRestoring ? (

@@ -6,7 +6,7 @@ import { useAppStoreName } from '../../hooks/premium/useAppStoreName';
 import { useBillingActions } from '../../hooks/premium/useBillingActions';
 import { usePrice } from '../../hooks/premium/usePrice';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { BottomBar, Button, Text, type ButtonProps } from '../common';
+import { BottomBar, ButtonRow, Text, type ButtonProps } from '../common';
 
 export function PurchaseBar(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +15,7 @@ export function PurchaseBar(): ReactElement {
   const { price, loadPrice } = usePrice();
   const { runningAction, purchasePremium, restorePurchase } =
     useBillingActions();
+  const isDisabled = runningAction !== undefined;
   const noteStyle = isLandscape ? styles.inlineNote : styles.stackedNote;
 
   function getPrimaryAction(): ButtonProps {
@@ -48,29 +49,29 @@ export function PurchaseBar(): ReactElement {
             {t('premium.terms')}
           </Text>
         )}
-        <Button
-          {...getPrimaryAction()}
-          isDisabled={runningAction !== undefined}
-        />
-        <Button
-          variant="link"
-          label={t('premium.restore')}
-          isBusy={runningAction === 'restorePurchase'}
-          isDisabled={runningAction !== undefined}
-          onPress={restorePurchase}
-        />
+        <View style={isLandscape && styles.inlineButtons}>
+          <ButtonRow
+            buttons={[
+              {
+                variant: 'tinted',
+                label: t('premium.restore'),
+                isBusy: runningAction === 'restorePurchase',
+                isDisabled,
+                onPress: restorePurchase,
+              },
+              { ...getPrimaryAction(), isDisabled },
+            ]}
+          />
+        </View>
       </View>
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  inlineNote: { flex: 1 },
-  stackedNote: {
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-    textAlign: 'center',
-  },
+  content: { flex: 1, gap: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  inlineNote: { flex: 2 },
+  inlineButtons: { flex: 3 },
+  stackedNote: { paddingTop: spacing.xs, textAlign: 'center' },
 });

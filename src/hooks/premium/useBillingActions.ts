@@ -19,10 +19,12 @@ export function useBillingActions(): BillingActions {
   const { runningTask, runTask } = useExclusiveTask<BillingAction>();
 
   function showResult(action: BillingAction, result: BillingResult): void {
+    // The store's sheet has confirmed a purchase, and the unlocked screen replaces the upsell.
+    if (action === 'purchasePremium' && result === 'owned') {
+      return;
+    }
     const message = t(`premium.results.${result}`, { store: appStoreName });
-    if (result === 'owned') {
-      showToast(action === 'restorePurchase' ? t('premium.restored') : message);
-    } else if (result === 'pending' || result === 'cancelled') {
+    if (result === 'owned' || result === 'pending' || result === 'cancelled') {
       showToast(message);
     } else {
       showErrorToast(message);

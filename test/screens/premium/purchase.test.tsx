@@ -38,18 +38,23 @@ test('a double tap opens one purchase sheet', async () => {
   expect(purchase).toHaveBeenCalledTimes(1);
 });
 
-test.each([
+describe.each([
   ['cancelled', 'Cancelled. You have not been charged.'],
   ['pending', 'Payment pending.'],
-])(
-  'a %s purchase stays on the upsell and says "%s"',
-  async (purchaseOutcome, expectedText) => {
+])('a %s purchase', (purchaseOutcome, expectedText) => {
+  beforeEach(async () => {
     await renderUpsell({ purchaseOutcome });
     await pressButton('Unlock for ¥600');
+  });
+
+  test(`shows "${expectedText}"`, () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('leaves the purchase button enabled', () => {
     expect(screen.getByLabelText('Unlock for ¥600')).toBeEnabled();
-  },
-);
+  });
+});
 
 test.each([
   ['unreachable', /^Could not reach Google Play/],
@@ -88,7 +93,7 @@ test('Try again loads the price once the store is reachable', async () => {
 test('Restore on the upsell unlocks an earlier purchase', async () => {
   const billing = await renderUpsell();
   billing.setEntitlement('owned');
-  await pressButton('Restore purchase');
+  await pressButton('Restore');
   expect(screen.getByText('Premium is yours')).toBeOnTheScreen();
 });
 
