@@ -4,7 +4,7 @@ export const sync = defineStrings({
   en: {
     title: 'Sync',
     providers: { iCloud: 'iCloud', googleDrive: 'Google Drive' },
-    description: 'Across your devices, through your own {{provider}}',
+    description: 'Through your own {{provider}}',
     syncNow: 'Sync now',
     syncing: 'Syncing…',
     progress: 'Syncing {{doneCount, number}} of {{totalCount, number}}',
@@ -47,7 +47,7 @@ export const sync = defineStrings({
   ja: {
     title: '同期',
     providers: { iCloud: 'iCloud', googleDrive: 'Googleドライブ' },
-    description: 'ご自身の{{provider}}で端末間を同期',
+    description: '{{provider}}を使用',
     syncNow: '今すぐ同期',
     syncing: '同期中…',
     progress: '同期中（{{doneCount, number}}／{{totalCount, number}}件）',
@@ -56,14 +56,12 @@ export const sync = defineStrings({
     syncedOn: '最終同期：{{dateTime}}',
     skipped: {
       unavailable_other: '{{count, number}}件のダウンロードを待っています',
-      damaged_other:
-        '{{count, number}}件は読み込めないため、そのまま残しています',
-      newerFormat_other:
-        '残り{{count, number}}件の同期にはアプリの更新が必要です',
+      damaged_other: '読み込めない{{count, number}}件は残してあります',
+      newerFormat_other: '残り{{count, number}}件はアプリの更新が必要です',
     },
     failures: {
-      signedOut: '{{provider}}にサインインしていません。',
-      full: '{{provider}}の容量がいっぱいです。',
+      signedOut: '{{provider}}に未接続です。',
+      full: '{{provider}}の容量が一杯です。',
       unreachable: '{{provider}}に接続できません。',
       slow: '{{provider}}の応答が遅れています。',
       accountChanged: '{{provider}}のアカウントが変わりました。',
@@ -71,16 +69,16 @@ export const sync = defineStrings({
     },
     savedLocally: '変更は端末に保存済みです。',
     turnOnICloud: 'サインインしてiCloud Driveをオンにしてください。',
-    paused: '同期を一時停止しています。',
+    paused: '同期は一時停止中です。',
     checkStorage: '端末のストレージがいっぱいか、使用できません。',
     signIn: 'サインイン',
     signInFailed:
       'サインインできませんでした。接続を確認して、もう一度お試しください。',
     review: '確認',
     accountDialog: {
-      title: 'このアカウントと同期しますか？',
+      title: '同期を再開しますか？',
       message:
-        '前回は別の{{provider}}アカウントと同期していました。続けると、この端末のデータを現在のアカウントにアップロードし、そこにあるデータと統合します。',
+        '{{provider}}のアカウントが前回と異なります。再開すると、この端末のデータを現在のアカウントにアップロードして統合します。',
       confirm: 'アップロードして統合',
       cancel: 'あとで',
     },

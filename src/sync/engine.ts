@@ -10,7 +10,7 @@ import type { SyncRun } from './syncRun';
 import { addTimeouts } from './timeouts';
 import { removeSupersededFiles, uploadChanges } from './upload';
 
-type SyncFailure = CloudFailure | 'accountChanged' | 'deviceStorage';
+export type SyncFailure = CloudFailure | 'accountChanged' | 'deviceStorage';
 
 export type SyncProgress = { doneCount: number; totalCount: number };
 

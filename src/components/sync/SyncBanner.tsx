@@ -3,21 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '../../context/StoresContext';
 import { useCloudProvider } from '../../hooks/sync/useCloudProvider';
+import type { SyncFailure } from '../../sync/engine';
 import { Banner, ConfirmDialog, TopBar } from '../common';
+
+type FailureBannerProps = { failure: SyncFailure };
 
 type Remedy = Pick<ComponentProps<typeof Banner>, 'message' | 'action'>;
 
 /** Reports why the last sync run failed, until one succeeds. */
 export function SyncBanner(): ReactElement | null {
+  const { sync } = useStores();
+  const failure = useStore(sync.state, state => state.lastResult?.failure);
+  // The key closes the account dialog when another failure replaces `accountChanged`.
+  return failure ? <FailureBanner key={failure} failure={failure} /> : null;
+}
+
+function FailureBanner({ failure }: FailureBannerProps): ReactElement {
   const { t } = useTranslation();
   const { sync } = useStores();
   const { providerName, hasInAppSignIn, signIn } = useCloudProvider();
-  const failure = useStore(sync.state, state => state.lastResult?.failure);
   const [isRetrying, setIsRetrying] = useState(false);
   const [isReviewingAccount, setIsReviewingAccount] = useState(false);
-  if (!failure) {
-    return null;
-  }
 
   async function handleRetry(): Promise<void> {
     setIsRetrying(true);

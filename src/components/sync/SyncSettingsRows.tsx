@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accents } from '../../constants/theme';
 import { useStores } from '../../context/StoresContext';
-import { getNextMidnightMs } from '../../domain/time/boundaries';
 import { getLocalDate } from '../../domain/time/calendar';
 import { useCloudProvider } from '../../hooks/sync/useCloudProvider';
-import { useNow } from '../../hooks/useNow';
 import { useSetting } from '../../hooks/useSetting';
+import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../utils/formatting';
 import { IconBadge, ListRow, SwitchRow } from '../common';
 import { SyncNowRow } from './SyncNowRow';
@@ -20,7 +19,7 @@ export function SyncSettingsRows(): ReactElement {
   const isPremium = useSetting('premium');
   const isEnabled = useSetting('syncEnabled');
   const lastSyncAt = useSetting('lastSyncAt');
-  const nowMs = useNow(getNextMidnightMs);
+  const today = useToday();
 
   function getSubtitle(): string {
     if (!isPremium || !isEnabled) {
@@ -29,7 +28,7 @@ export function SyncSettingsRows(): ReactElement {
     if (lastSyncAt === undefined) {
       return t('sync.neverSynced');
     }
-    return getLocalDate(lastSyncAt) === getLocalDate(nowMs)
+    return getLocalDate(lastSyncAt) === today
       ? t('sync.syncedToday', { time: formatDate(lastSyncAt, 'time') })
       : t('sync.syncedOn', { dateTime: formatDate(lastSyncAt, 'dateTime') });
   }

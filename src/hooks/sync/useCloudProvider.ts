@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { showErrorToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 type CloudProvider = {
   providerName: string;
@@ -14,10 +15,13 @@ export function useCloudProvider(): CloudProvider {
   const { t } = useTranslation();
   const { sync } = useStores();
   const { provider } = useServices().cloudStore;
+  const { runTask } = useExclusiveTask();
   return {
     providerName: t(`sync.providers.${provider}`),
     hasInAppSignIn: provider === 'googleDrive',
     signIn: () =>
-      sync.signIn().catch(() => showErrorToast(t('sync.signInFailed'))),
+      runTask('signIn', () =>
+        sync.signIn().catch(() => showErrorToast(t('sync.signInFailed'))),
+      ),
   };
 }

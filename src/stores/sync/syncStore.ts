@@ -16,6 +16,13 @@ import type { StoreContext } from '../context';
 /** How long iCloud gets to download the files that it has only listed. */
 const UNAVAILABLE_RETRY_MS = 15 * SECOND_MS;
 
+/** Cleared by the first transferred record, because the rest of the run can take minutes. */
+const ACCESS_FAILURES: SyncResult['failure'][] = [
+  'signedOut',
+  'accountChanged',
+  'unreachable',
+];
+
 type SyncState = {
   isRunning: boolean;
   /** Of the current run, once it has transferred a record. */
@@ -50,6 +57,15 @@ export function createSyncStore({
   /** Defined while sync is active. */
   let abortController: AbortController | undefined;
 
+  function handleProgress(progress: SyncProgress): void {
+    state.setState(({ lastResult }) => ({
+      progress,
+      lastResult: ACCESS_FAILURES.includes(lastResult?.failure)
+        ? undefined
+        : lastResult,
+    }));
+  }
+
   async function runSync(): Promise<void> {
     queuedRun = undefined;
     if (!abortController) {
@@ -58,10 +74,7 @@ export function createSyncStore({
     const { signal } = abortController;
     const startedAt = clock.getWallTimeMs();
     state.setState({ isRunning: true });
-    const result = await engine.runSync({
-      signal,
-      onProgress: progress => state.setState({ progress }),
-    });
+    const result = await engine.runSync({ signal, onProgress: handleProgress });
     state.setState(
       { isRunning: false, lastResult: signal.aborted ? undefined : result },
       true,

@@ -45,6 +45,29 @@ export const scenes = {
       await page.getByRole('progressbar').scrollIntoViewIfNeeded();
     },
   },
+  'skipped-file': {
+    link: '/settings',
+    async prepareScene(page, t) {
+      await page.evaluate(() =>
+        window.preview.services.cloudStore.write(
+          'memos.first.1.other.json',
+          '{',
+        ),
+      );
+      await syncWithFault(page, 'none');
+      await page.getByText(t('sync.skipped.damaged', { count: 1 })).waitFor();
+    },
+  },
+  'device-storage': {
+    link: '/settings',
+    async prepareScene(page, t) {
+      await page.evaluate(() =>
+        window.preview.services.keyValueStorage.setFault('full'),
+      );
+      await syncWithFault(page, 'none');
+      await getButton(page, t('common.retry')).waitFor();
+    },
+  },
   full: createBannerScene('/settings', 'full'),
   unreachable: createBannerScene('/settings', 'unreachable'),
   'signed-out': createBannerScene('/', 'signedOut'),

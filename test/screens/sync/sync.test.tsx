@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   enterText,
+  finishAnimations,
   pressButton,
   pressControl,
   pressInModal,
@@ -11,7 +12,7 @@ import {
   restartApp,
 } from '../../support/app';
 import { loadDevice } from '../../support/sync/devices';
-import { addMemo } from '../../support/sync/records';
+import { addMemo, addMemos } from '../../support/sync/records';
 
 async function renderPremiumApp({
   link = '/settings',
@@ -37,7 +38,7 @@ async function renderPremiumApp({
 test('the Sync row leads to the upsell without premium', async () => {
   await renderApp({ link: '/settings' });
   await pressButton('Sync');
-  expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
+  expect(screen.getByText('Unlock for ¥600')).toBeOnTheScreen();
 });
 
 test('turning sync on shows the time of the run', async () => {
@@ -65,9 +66,7 @@ test('a run on an earlier day shows its date', async () => {
 
 test('a long run shows its progress', async () => {
   const { services, stores } = await renderPremiumApp();
-  await applyChange(() =>
-    range(20).forEach(index => addMemo(stores.collections, `Memo ${index}`)),
-  );
+  await applyChange(() => addMemos(stores.collections, 20));
   services.cloudStore.setLatency(500);
   // The debounce, the listing and two rounds of four writes.
   await advanceClock(3500);
@@ -117,7 +116,26 @@ test('turning sync off removes the banner', async () => {
   expect(screen.queryByText('Google Drive is full.')).toBeNull();
 });
 
-test('a failed sign-in says so', async () => {
+test('a double tap opens one sign-in', async () => {
+  const { services } = await renderPremiumApp({ fault: 'signedOut' });
+  const signIn = jest.spyOn(services.cloudStore, 'signIn');
+  await doubleTapButton('Sign in');
+  expect(signIn).toHaveBeenCalledTimes(1);
+});
+
+test('the first upload after a sign-in removes the banner', async () => {
+  const { services, stores } = await renderPremiumApp({ fault: 'signedOut' });
+  await applyChange(() => addMemos(stores.collections, 20));
+  services.cloudStore.setLatency(500);
+  await services.cloudStore.signIn();
+  // The debounce, the listing and one round of four writes.
+  await advanceClock(3000);
+  expect(
+    screen.queryByText('Not signed in to Google Drive.'),
+  ).not.toBeOnTheScreen();
+});
+
+test('a failed sign-in shows an error', async () => {
   const { services } = await renderPremiumApp({ fault: 'signedOut' });
   services.cloudStore.setFault('unreachable');
   await pressButton('Sign in');
@@ -139,6 +157,19 @@ test.each([
     expect(await services.cloudStore.list()).toHaveLength(expectedFileCount);
   },
 );
+
+test('the account dialog does not return with a later failure', async () => {
+  const { services, stores } = await renderPremiumApp();
+  services.cloudStore.setAccountId('work');
+  await applyChange(stores.sync.requestSync);
+  await pressButton('Review');
+  services.cloudStore.setAccountId('personal');
+  await applyChange(stores.sync.requestSync);
+  services.cloudStore.setFault('unreachable');
+  await applyChange(stores.sync.requestSync);
+  await finishAnimations();
+  expect(screen.queryByText('Sync with this account?')).not.toBeOnTheScreen();
+});
 
 describe('a download while the memo editor is focused', () => {
   let app;
