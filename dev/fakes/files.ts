@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Files } from '../../src/services/files';
 import {
   assertReadable,
@@ -36,7 +36,7 @@ export function createFakeFiles({ files }: FakeMemory): FakeFiles {
     setFault(nextFault) {
       fault = nextFault;
     },
-    readText: async path => utf8toString(await readBytes(path)),
+    readText: async path => utf8toStringLoose(await readBytes(path)),
     writeText: (path, text) => writeBytes(path, utf8fromStringLoose(text)),
     writeBase64: (path, base64) => writeBytes(path, fromBase64(base64)),
     async removeFile(path) {

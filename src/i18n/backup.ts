@@ -14,7 +14,7 @@ export const backup = defineStrings({
     focusLog: 'Focus log',
     included: 'Included',
     exclusions:
-      'Photos, viewed files, running timers, and calculator and QR history stay on this phone. Anyone who has the file can read it.',
+      'Photos, viewed files, timers, and calculator and QR history stay on this phone. Anyone who has the file can read it.',
     saved: 'Backup saved',
     savedWithout_one: 'Backup saved without {{count}} damaged item.',
     savedWithout_other: 'Backup saved without {{count}} damaged items.',
@@ -41,8 +41,6 @@ export const backup = defineStrings({
     problems: {
       foreign: '“{{name}}” is not a Fudebako backup.',
       damaged: '“{{name}}” is damaged or incomplete. Try another copy of it.',
-      unreadable:
-        '“{{name}}” could not be read. It is damaged, or is not a Fudebako backup.',
       newerFormat:
         '“{{name}}” was saved by a newer version. Update Fudebako, then try again.',
       tooLarge:
@@ -62,7 +60,7 @@ export const backup = defineStrings({
     focusLog: '集中の記録',
     included: '含む',
     exclusions:
-      '写真、閲覧したファイル、動作中のタイマー、電卓とQRコードの履歴は含まれません。ファイルは暗号化されないため、保管場所にご注意ください。',
+      '写真、閲覧したファイル、タイマー、電卓とQRコードの履歴は含まれません。ファイルは暗号化されないため、保管場所にご注意ください。',
     saved: 'バックアップを保存しました',
     savedWithout_other: '破損した{{count}}件を除いて保存しました。',
     tooLargeToSave:
@@ -87,8 +85,6 @@ export const backup = defineStrings({
       foreign: '「{{name}}」は、ふでばこのバックアップではありません。',
       damaged:
         '「{{name}}」は破損しているか、途中で切れています。別のコピーをお試しください。',
-      unreadable:
-        '「{{name}}」を読み込めません。破損しているか、ふでばこのバックアップではありません。',
       newerFormat:
         '「{{name}}」は新しいバージョンで保存されています。アプリを更新してからお試しください。',
       tooLarge: '「{{name}}」はバックアップの上限（{{limit}}）を超えています。',

@@ -37,7 +37,7 @@ export type OpenedBackup = {
 export type RefusedBackup = {
   status: 'refused';
   name: string;
-  problem: BackupProblem | 'tooLarge' | 'unreadable';
+  problem: BackupProblem | 'tooLarge';
 };
 
 type OpenResult = OpenedBackup | RefusedBackup | { status: 'cancelled' };
@@ -95,12 +95,10 @@ export function createBackupStore(context: StoreContext): BackupStore {
       return { status: 'refused', name: pick.name, problem: 'tooLarge' };
     }
     const { name, path } = pick.document;
-    const result = await files.readText(path).then(
-      text => parseBackup(text, definitions),
-      // readText also rejects for a file that is not UTF-8, such as a photo.
-      () => 'unreadable' as const,
-    );
-    await files.removeFile(path);
+    const text = await files
+      .readText(path)
+      .finally(() => files.removeFile(path));
+    const result = parseBackup(text, definitions);
     return typeof result === 'string'
       ? { status: 'refused', name, problem: result }
       : {

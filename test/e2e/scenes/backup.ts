@@ -1,5 +1,15 @@
 import { getButton } from '../support/phone';
 
+const NEWER_BACKUP = {
+  format: 'fudebako-backup',
+  formatVersion: 1,
+  createdAt: Date.parse('2027-01-07T18:30:00+09:00'),
+  settings: {},
+  focusLog: [],
+  collections: { recipes: [{}, {}] },
+  files: {},
+};
+
 function openBackupScreen(page, t) {
   return page.getByText(t('backup.rowHint')).tap();
 }
@@ -25,6 +35,14 @@ export const scenes = {
         return window.preview.services.documentPicker.savedDocuments[0];
       });
       await chooseFile(page, t, name, text);
+      await page.getByText(t('backup.previewTitle')).waitFor();
+    },
+  },
+  'unknown-records': {
+    link: '/settings',
+    async prepareScene(page, t) {
+      await openBackupScreen(page, t);
+      await chooseFile(page, t, 'backup.json', JSON.stringify(NEWER_BACKUP));
       await page.getByText(t('backup.previewTitle')).waitFor();
     },
   },

@@ -44,6 +44,13 @@ test('a save on a full phone names the cause', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a file that cannot be read is not reported as damaged', async () => {
+  chooseFile(services, '{}');
+  services.files.setFault('readError');
+  await pressButton('Restore from a file');
+  expect(screen.getByText(/^The file could not be opened/)).toBeOnTheScreen();
+});
+
 test.each([
   ['“notes.txt” is not a Fudebako backup.', 'milk, eggs'],
   [

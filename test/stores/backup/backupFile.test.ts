@@ -16,7 +16,7 @@ test.each([
   ['an empty file', 'foreign', () => ''],
   ['plain text', 'foreign', () => 'milk, eggs'],
   ['the JSON of another app', 'foreign', () => '{"formatVersion":1}'],
-  ['a JPEG', 'unreadable', () => Uint8Array.of(0xff, 0xd8, 0xff)],
+  ['a JPEG', 'foreign', () => Uint8Array.of(0xff, 0xd8, 0xff)],
   ['a file over 200 MB', 'tooLarge', () => new Uint8Array(200_000_001)],
   ['a truncated backup', 'damaged', text => text.slice(0, -20)],
   [
