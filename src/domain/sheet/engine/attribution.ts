@@ -12,11 +12,8 @@ import type { EvaluationContext } from './context';
 export function isUnattributedError(
   operand: Operand,
 ): operand is CellError & { cellRef: undefined } {
-  return (
-    typeof operand === 'object' &&
-    operand?.kind === 'error' &&
-    operand.cellRef === undefined
-  );
+  const error = operand as CellError | null;
+  return error?.kind === 'error' && error.cellRef === undefined;
 }
 
 function getReferencedCell(

@@ -135,10 +135,19 @@ export function collectDependents(
   graph: DependencyGraph,
   roots: Cell[],
 ): Cell[] {
-  const found = new Set(roots);
-  const addCell = (cell: Cell): unknown => found.add(cell);
+  const cells: Cell[] = [];
+  // On Hermes, flags are faster than a Set.
+  const collectedFlags = new Uint8Array(COLUMN_COUNT * ROW_COUNT);
   // A range is dropped once it matches, so that the other cells of its column skip it.
   const unmatchedRanges = graph.map(column => column.rangeDependents);
+
+  function addCell(cell: Cell): void {
+    const flagIndex = cell.columnIndex * ROW_COUNT + cell.rowIndex;
+    if (!collectedFlags[flagIndex]) {
+      collectedFlags[flagIndex] = 1;
+      cells.push(cell);
+    }
+  }
 
   function addRangeDependents({ rowIndex, columnIndex }: Cell): void {
     const [matched, unmatched] = partition(
@@ -149,15 +158,16 @@ export function collectDependents(
     unmatchedRanges[columnIndex] = unmatched;
   }
 
-  const cells: Cell[] = [];
-  // Set.forEach also visits the cells that are added meanwhile.
-  found.forEach(cell => {
-    cells.push(cell);
-    cell.dependents.forEach(addCell);
+  roots.forEach(addCell);
+  // The loop also visits the cells that it appends.
+  for (const cell of cells) {
+    for (const dependent of cell.dependents) {
+      addCell(dependent);
+    }
     if (unmatchedRanges[cell.columnIndex].length > 0) {
       addRangeDependents(cell);
     }
-  });
+  }
   return cells;
 }
 

@@ -1,5 +1,5 @@
 import type { AstNode, CallNode, OperationNode } from '../../formula/ast';
-import { Decimal, ONE } from '../../formula/decimal';
+import { ONE, parseDecimal, type Decimal } from '../../formula/decimal';
 import {
   formatCellRef,
   isSingleCell,
@@ -28,6 +28,8 @@ import type { Formula } from './content';
 import { addElementCount, type EvaluationContext } from './context';
 import { callElementwise, callFunction } from './functionCall';
 import { applyOperator } from './operators';
+
+const MINUS_ONE = ONE.negated();
 
 const LITERAL_ERRORS: Record<string, CellError> = {
   '#DIV/0': new CellError('divisionByZero'),
@@ -153,13 +155,13 @@ function evaluateNode(node: AstNode, context: EvaluationContext): Operand {
     case 'sign':
       return evaluateScaled(
         node.operand,
-        node.isNegative ? ONE.negated() : ONE,
+        node.isNegative ? MINUS_ONE : ONE,
         context,
       );
     case 'percent':
       return evaluateScaled(
         node.operand,
-        new Decimal(`1e-${2 * node.signCount}`),
+        parseDecimal(`1e-${2 * node.signCount}`),
         context,
       );
     case 'array':

@@ -17,15 +17,12 @@ function convertArguments(
   definition: FunctionDefinition,
   operands: Operand[],
 ): unknown[] {
-  const args: unknown[] = [];
-  for (const operand of operands) {
-    const parameter = getParameter(definition, args.length);
-    args.push(
-      parameter.kind === 'scalar'
-        ? parameter.convert(getElement(operand, 0, 0))
-        : parameter.convert(operand),
-    );
-  }
+  const args = operands.map((operand, index) => {
+    const parameter = getParameter(definition, index);
+    return parameter.kind === 'scalar'
+      ? parameter.convert(getElement(operand, 0, 0))
+      : parameter.convert(operand);
+  });
   while (args.length < definition.parameters.length) {
     args.push(definition.parameters[args.length].defaultValue);
   }

@@ -66,15 +66,15 @@ export function evaluateStaleCells(
   staleCells: Cell[],
   graph: DependencyGraph,
   context: EvaluationContext,
-): Cell[] {
-  const changedCells: Cell[] = [];
+): CellRef[] {
+  const changedRefs: CellRef[] = [];
   const blockers: Blockers = new Map();
   const stack: Cell[] = [];
 
   function assignValue(cell: Cell, value: CellValue): void {
     if (!areValuesIdentical(cell.value, value)) {
       cell.value = value;
-      changedCells.push(cell);
+      changedRefs.push(cell.cellRef);
     }
   }
 
@@ -104,5 +104,5 @@ export function evaluateStaleCells(
 
   staleCells.forEach(resolveCell);
   assignCycleErrors(blockers, assignValue);
-  return changedCells;
+  return changedRefs;
 }

@@ -80,7 +80,7 @@ export function createSheetEngine(
       : listCells(graph).filter(cell => cell.formula?.template.readsToday);
   }
 
-  function recalculateCells(staleCells: Cell[]): Cell[] {
+  function recalculateCells(staleCells: Cell[]): CellRef[] {
     staleCells.forEach(cell => markStale(graph, cell));
     graph.forEach((column, columnIndex) => {
       if (column.unresolvedCount > 0) {
@@ -92,9 +92,7 @@ export function createSheetEngine(
 
   function setCells(changes: Cells): CellRef[] {
     const roots = [...applyInputs(changes), ...updateToday()];
-    return recalculateCells(collectDependents(graph, roots)).map(
-      cell => cell.cellRef,
-    );
+    return recalculateCells(collectDependents(graph, roots));
   }
 
   function getValue(cellRef: CellRef): CellValue {

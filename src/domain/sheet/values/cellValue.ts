@@ -30,11 +30,11 @@ export type NumberValue = {
 export type CellValue = NumberValue | string | boolean | CellError | null;
 
 export function isNumberValue(value: CellValue): value is NumberValue {
-  return typeof value === 'object' && value?.kind === 'number';
+  return (value as NumberValue | null)?.kind === 'number';
 }
 
 export function isCellError(value: CellValue): value is CellError {
-  return typeof value === 'object' && value?.kind === 'error';
+  return (value as CellError | null)?.kind === 'error';
 }
 
 /** Throws #NUM when `number` is NaN or too large. */

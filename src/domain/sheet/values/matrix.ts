@@ -17,7 +17,7 @@ export type Matrix = MatrixSize & {
 export type Operand = CellValue | Matrix;
 
 export function isMatrix(operand: Operand): operand is Matrix {
-  return typeof operand === 'object' && operand?.kind === 'matrix';
+  return (operand as Matrix | null)?.kind === 'matrix';
 }
 
 export function createMatrix(
