@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK } from '../../constants/time';
@@ -8,14 +8,15 @@ import { getMonth } from '../../domain/schedule/dates';
 import { useAgenda } from '../../hooks/schedule/useAgenda';
 import { useToday } from '../../hooks/useToday';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { createLazyComponent } from '../../utils/createLazyComponent';
 import { formatDate } from '../../utils/formatting';
 import { Touchable } from '../common';
 import { MonthTitle } from './MonthTitle';
 
 // Loaded on first use, so that the menu does not wait for react-native-calendars.
-const MonthCalendar = lazy(async () => ({
-  default: (await import('./MonthCalendar')).MonthCalendar,
-}));
+const MonthCalendar = createLazyComponent(
+  async () => (await import('./MonthCalendar')).MonthCalendar,
+);
 
 const INITIAL_SIZE = { width: 270, height: 280 };
 
@@ -41,17 +42,15 @@ export function DeskCalendar(): ReactElement {
       onLayout={handleLayout}
       style={styles.calendar}
     >
-      <Suspense>
-        <View style={[styles.title, titleLayout]}>
-          <MonthTitle month={month} fontSize={titleFontSize} />
-        </View>
-        <MonthCalendar
-          month={month}
-          today={today}
-          eventsByDate={eventsByDate}
-          maxSize={{ width, height: height - titleLayout.height }}
-        />
-      </Suspense>
+      <View style={[styles.title, titleLayout]}>
+        <MonthTitle month={month} fontSize={titleFontSize} />
+      </View>
+      <MonthCalendar
+        month={month}
+        today={today}
+        eventsByDate={eventsByDate}
+        maxSize={{ width, height: height - titleLayout.height }}
+      />
     </Touchable>
   );
 }

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useStores } from '../../context/StoresContext';
 import { useTimerActions } from '../../hooks/timer/useTimerActions';
 import { useTimerState } from '../../hooks/timer/useTimerState';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Timer } from '../../types/timer';
-import { isSystemBack } from '../../utils/systemBack';
 import { AlertView } from './AlertView';
 import { LabelSheet } from './LabelSheet';
 import { SingleTimerView } from './SingleTimerView';
@@ -14,7 +13,6 @@ import { TimerList } from './TimerList';
 
 /** The keypad for a new timer, the large ring for a single timer, or the list of several. */
 export function TimersView(): ReactElement {
-  const navigation = useNavigation();
   const { dispatchAction } = useStores().timer;
   const { timers } = useTimerState();
   const { addTimer, runWithinLimit } = useTimerActions();
@@ -23,10 +21,7 @@ export function TimersView(): ReactElement {
   const [renamedTimer, setRenamedTimer] = useState<Timer>();
   const hasTimers = timers.length > 0;
 
-  // Android's back closes the keypad first. Any other way of leaving leaves.
-  usePreventRemove(isAdding && hasTimers, ({ data: { action } }) =>
-    isSystemBack(action) ? setIsAdding(false) : navigation.dispatch(action),
-  );
+  useSystemBack(isAdding && hasTimers, () => setIsAdding(false));
 
   function handleAdd(): void {
     runWithinLimit('timers', () => setIsAdding(true));
