@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { seedChecklist } from '../fixtures/checklist';
-import { applyChange, finishAnimations, pressButton, renderApp } from './app';
+import {
+  applyChange,
+  finishAnimations,
+  pressButton,
+  renderApp,
+  restartApp,
+} from './app';
 
 /** Launches the app with one checklist. `options` are those of `seedChecklist`. */
 export async function renderChecklists({
@@ -26,6 +32,10 @@ export async function renderDetail(options) {
   const app = await renderChecklists(options);
   await openDetail();
   return app;
+}
+
+export function restartOnDetail(app) {
+  return restartApp(app, { link: `checklist/${getStoredChecklist(app).id}` });
 }
 
 export async function renderHistory(options) {

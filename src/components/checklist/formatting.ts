@@ -9,7 +9,10 @@ import {
   formatEpochDay,
   getLocalDay,
   getNextPeriodStart,
+  MAX_ITEM_COUNT,
+  MAX_ITEM_LENGTH,
   type DayRange,
+  type ItemError,
   type PeriodResult,
   type Progress,
 } from '../../domain/checklist';
@@ -23,6 +26,13 @@ export function formatFraction({ doneCount, itemCount }: Progress): string {
 
 export function formatRate(rate: number | undefined): string {
   return rate === undefined ? '–' : `${Math.round(rate * 100)}%`;
+}
+
+export function formatItemError(error: ItemError): string {
+  return i18n.t(`checklist.errors.${error}`, {
+    maxLength: MAX_ITEM_LENGTH,
+    maxCount: MAX_ITEM_COUNT,
+  });
 }
 
 export function formatMinuteOfDay(minuteOfDay: number): string {

@@ -21,6 +21,7 @@ type VisibleItems = {
 export function useVisibleItems(
   checklist: Checklist,
   today: EpochDay,
+  renamingId: string | undefined,
 ): VisibleItems {
   const { subscribe, getItems, getLogs } = useStores().checklist;
   const items = useFocusedSnapshot(subscribe, () => getItems(checklist.id));
@@ -45,7 +46,9 @@ export function useVisibleItems(
     const hiddenIdSet = new Set(hiddenIds);
     return {
       items,
-      visibleItems: items.filter(item => !hiddenIdSet.has(item.id)),
+      visibleItems: items.filter(
+        ({ id }) => id === renamingId || !hiddenIdSet.has(id),
+      ),
     };
-  }, [hiddenIds, items]);
+  }, [hiddenIds, items, renamingId]);
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChecklistActionSheet } from '../../components/checklist/ChecklistActionSheet';
 import { ChecklistGate } from '../../components/checklist/ChecklistGate';
@@ -11,25 +12,33 @@ import {
 } from '../../components/common';
 import { useStores } from '../../context/StoresContext';
 import { getToday } from '../../domain/checklist';
+import { useRenameStore } from '../../hooks/checklist/useRenameStore';
 import { useResetClock } from '../../hooks/checklist/useResetClock';
 import type { Checklist } from '../../types/checklist';
 import type { ScreenProps } from '../../types/navigation';
 
-type ChecklistDetailProps = Pick<
-  ScreenProps<'ChecklistDetail'>,
-  'navigation'
-> & {
-  checklist: Checklist;
-};
+type ChecklistDetailProps = { checklist: Checklist; onDelete: () => void };
 
 export function ChecklistDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ChecklistDetail'>): ReactElement {
+  const [hasUserDeleted, setHasUserDeleted] = useState(false);
+
+  // An effect, because `DiscardGuard` blocks goBack until the deletion has unmounted it.
+  useEffect(() => {
+    if (hasUserDeleted) {
+      navigation.goBack();
+    }
+  }, [hasUserDeleted, navigation]);
+
   return (
     <ChecklistGate checklistId={route.params.checklistId}>
       {checklist => (
-        <ChecklistDetail checklist={checklist} navigation={navigation} />
+        <ChecklistDetail
+          checklist={checklist}
+          onDelete={() => setHasUserDeleted(true)}
+        />
       )}
     </ChecklistGate>
   );
@@ -37,17 +46,24 @@ export function ChecklistDetailScreen({
 
 function ChecklistDetail({
   checklist,
-  navigation,
+  onDelete,
 }: ChecklistDetailProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const store = useStores().checklist;
   const nowMs = useResetClock(checklist);
   const [openSheet, setOpenSheet] = useState<'actions' | 'edit'>();
   const [isEditMode, setIsEditMode] = useState(false);
   const { id: checklistId, hidesDoneItems } = checklist;
+  const renameStore = useRenameStore(checklistId);
 
   function closeSheet(): void {
     setOpenSheet(undefined);
+  }
+
+  function exitEditMode(): void {
+    renameStore.closeField();
+    setIsEditMode(false);
   }
 
   const headerActions: IconButtonProps[] = isEditMode
@@ -56,7 +72,7 @@ function ChecklistDetail({
           icon: 'checkmark',
           variant: 'primary',
           label: t('common.done'),
-          onPress: () => setIsEditMode(false),
+          onPress: exitEditMode,
         },
       ]
     : [
@@ -96,6 +112,7 @@ function ChecklistDetail({
         checklist={checklist}
         today={getToday(checklist, nowMs)}
         isEditMode={isEditMode}
+        renameStore={renameStore}
       />
       {openSheet === 'actions' && (
         <ChecklistActionSheet
@@ -105,7 +122,7 @@ function ChecklistDetail({
             store.getItems(checklistId).length > 0 ? itemActions : []
           }
           onEdit={() => setOpenSheet('edit')}
-          onDelete={navigation.goBack}
+          onDelete={onDelete}
           onClosed={closeSheet}
         />
       )}

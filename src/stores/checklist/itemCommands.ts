@@ -18,6 +18,7 @@ import type { ChecklistQueries } from './checklistQueries';
 export interface ItemCommands {
   /** Adds one item per line of `input`. On an error, it adds none. */
   addItems(checklistId: string, input: string): ItemError | undefined;
+  /** Does nothing once the item has been deleted. */
   renameItem(itemId: string, input: string): ItemError | undefined;
   /**
    * Checks or unchecks an item in the period that contains `day`, by default the
@@ -53,9 +54,12 @@ export function createItemCommands(
 
     renameItem(itemId, input) {
       const item = checklistItems.getRecord(itemId);
+      if (!item) {
+        return undefined;
+      }
       const text = joinLines(input);
       const error = validateItemText(text);
-      if (!error && item && item.text !== text) {
+      if (!error && item.text !== text) {
         checklistItems.updateRecord(itemId, { text });
       }
       return error;

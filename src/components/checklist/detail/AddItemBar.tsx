@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { hasLineBreak, type ItemError } from '../../../domain/checklist';
+import { useDraftText } from '../../../hooks/useDraftText';
 import {
   BottomBar,
   DiscardGuard,
@@ -14,41 +15,58 @@ import {
 } from '../../common';
 import { ItemErrorText } from './ItemErrorText';
 
-type AddItemBarProps = { checklistId: string; onAdded: () => void };
+type AddItemBarProps = {
+  checklistId: string;
+  /** A second `DiscardGuard` on the screen would open a second dialog, so this one covers both fields. */
+  hasUnsavedRename: boolean;
+  onAdded: () => void;
+};
 
 export function AddItemBar({
   checklistId,
+  hasUnsavedRename,
   onAdded,
 }: AddItemBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const store = useStores().checklist;
   const inputRef = useRef<TextInputHandle>(null);
-  const textRef = useRef('');
+  const [draftText, setDraftText] = useDraftText(
+    `checklist/${checklistId}/add`,
+  );
+  const [initialText] = useState(draftText);
+  // A second tap on Add can arrive before `draftText` has rendered.
+  const textRef = useRef(draftText);
   const [error, setError] = useState<ItemError>();
-  const [hasText, setHasText] = useState(false);
   const [clearCount, setClearCount] = useState(0);
 
   // The native input ignores clear() until React has rendered its latest change event.
-  useEffect(() => inputRef.current?.clear(), [clearCount]);
+  useEffect(() => {
+    if (clearCount > 0) {
+      inputRef.current?.clear();
+    }
+  }, [clearCount]);
+
+  function setText(text: string): void {
+    textRef.current = text;
+    setDraftText(text);
+  }
 
   function submitText(): void {
-    const result = store.addItems(checklistId, textRef.current);
-    setError(result);
-    if (result === undefined || result === 'blank') {
-      textRef.current = '';
-      setHasText(false);
+    const addError = store.addItems(checklistId, textRef.current);
+    setError(addError);
+    if (addError === undefined || addError === 'blank') {
+      setText('');
       setClearCount(count => count + 1);
     }
-    if (result === undefined) {
+    if (addError === undefined) {
       onAdded();
     }
   }
 
   function handleChangeText(text: string): void {
     const isPastedList = hasLineBreak(text) && !hasLineBreak(textRef.current);
-    textRef.current = text;
-    setHasText(text.trim() !== '');
+    setText(text);
     setError(undefined);
     if (isPastedList) {
       submitText();
@@ -68,6 +86,7 @@ export function AddItemBar({
             enterKeyHint="next"
             aria-label={t('checklist.detail.addField')}
             placeholder={t('checklist.detail.addField')}
+            defaultValue={initialText}
             onChangeText={handleChangeText}
             onSubmitEditing={submitText}
             style={styles.input}
@@ -80,7 +99,9 @@ export function AddItemBar({
           />
         </View>
       </View>
-      <DiscardGuard hasUnsavedInput={hasText} />
+      <DiscardGuard
+        hasUnsavedInput={draftText.trim() !== '' || hasUnsavedRename}
+      />
     </BottomBar>
   );
 }

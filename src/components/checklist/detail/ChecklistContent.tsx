@@ -1,11 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { EpochDay } from '../../../domain/checklist';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useFocusedSnapshot } from '../../../hooks/useFocusedSnapshot';
+import {
+  getRenameError,
+  type RenameStore,
+} from '../../../stores/checklist/renameStore';
 import type { Checklist } from '../../../types/checklist';
 import { StateView } from '../../common';
 import { ACCENT } from '../accent';
@@ -17,17 +22,22 @@ type ChecklistContentProps = {
   checklist: Checklist;
   today: EpochDay;
   isEditMode: boolean;
+  renameStore: RenameStore;
 };
 
 /** The summary scrolls with the items in portrait, and stands beside them in landscape. */
 export function ChecklistContent(props: ChecklistContentProps): ReactElement {
-  const { checklist } = props;
+  const { checklist, renameStore } = props;
   const { t } = useTranslation();
   const { subscribe, getItems } = useStores().checklist;
   const isLandscape = useIsLandscape();
   const hasItems = useFocusedSnapshot(
     subscribe,
     () => getItems(checklist.id).length > 0,
+  );
+  const isRenameTooLong = useStore(
+    renameStore.state,
+    state => getRenameError(state) === 'tooLong',
   );
   const [additionCount, setAdditionCount] = useState(0);
   const summary = <ChecklistSummary checklist={checklist} />;
@@ -58,6 +68,7 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
       )}
       <AddItemBar
         checklistId={checklist.id}
+        hasUnsavedRename={isRenameTooLong}
         onAdded={() => setAdditionCount(count => count + 1)}
       />
     </>

@@ -3,47 +3,50 @@ import {
   useEffect,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { EpochDay } from '../../../domain/checklist';
 import { getMoveChanges } from '../../../domain/ordering';
 import { useVisibleItems } from '../../../hooks/checklist/useVisibleItems';
 import { useContentStyle } from '../../../hooks/useContentStyle';
+import type { RenameStore } from '../../../stores/checklist/renameStore';
 import type { Checklist, ChecklistItem } from '../../../types/checklist';
 import { Button, SortableList } from '../../common';
-import { ItemRow } from './ItemRow';
 import { EdgeItemsContext } from '../ItemRowFrame';
+import { ItemRow } from './ItemRow';
 
 type ItemListProps = {
   checklist: Checklist;
   today: EpochDay;
   isEditMode: boolean;
+  renameStore: RenameStore;
   header: ReactElement | undefined;
   /** The list scrolls to its end whenever this increases. */
   additionCount: number;
 };
 
-/** `scrollToEnd` needs the measured height of the new rows. */
+/** A scroll to a row needs the measured height of the rows up to it. */
 const LAYOUT_DELAY_MS = 100;
 
 export function ItemList({
   checklist,
   today,
   isEditMode,
+  renameStore,
   header,
   additionCount,
 }: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const { checklist: store, collections } = useStores();
   const contentStyle = useContentStyle();
-  const { items, visibleItems } = useVisibleItems(checklist, today);
-  const [renamingId, setRenamingId] = useState<string>();
+  const renamingId = useStore(renameStore.state, ({ itemId }) => itemId);
+  const { items, visibleItems } = useVisibleItems(checklist, today, renamingId);
   const listRef = useRef<FlatList<ChecklistItem>>(null);
   const hiddenCount = items.length - visibleItems.length;
   const edgeItems = useMemo(
@@ -65,10 +68,7 @@ export function ItemList({
     return () => clearTimeout(timeout);
   }, [additionCount]);
 
-  // Leaving edit mode unmounts the rename field, which saves its text.
-  useEffect(() => setRenamingId(undefined), [isEditMode]);
-
-  // The list shrinks when the keyboard opens, which can cover the field being edited.
+  // The keyboard can cover the field, and a restored field can be anywhere in the list.
   function revealRenamingItem(): void {
     const item = visibleItems.find(({ id }) => id === renamingId);
     if (item) {
@@ -94,11 +94,10 @@ export function ItemList({
         today={today}
         dragHandle={dragHandle}
         isEditMode={isEditMode}
-        isRenaming={item.id === renamingId}
-        onChangeRenamingId={setRenamingId}
+        renameStore={renameStore}
       />
     ),
-    [checklist, isEditMode, renamingId, today],
+    [checklist, isEditMode, renameStore, today],
   );
 
   return (
@@ -112,9 +111,13 @@ export function ItemList({
         initialNumToRender={14}
         windowSize={7}
         onContainerLayout={revealRenamingItem}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
+        onScrollToIndexFailed={({ index, averageItemLength }) => {
+          listRef.current?.scrollToOffset({
+            offset: index * averageItemLength,
+            animated: false,
+          });
+          setTimeout(revealRenamingItem, LAYOUT_DELAY_MS);
+        }}
         contentContainerStyle={[contentStyle, styles.content]}
         ListHeaderComponent={header}
         ListFooterComponent={

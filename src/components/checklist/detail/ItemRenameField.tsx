@@ -1,71 +1,36 @@
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
-import { useServices } from '../../../context/ServicesContext';
-import { useStores } from '../../../context/StoresContext';
 import { createStylesHook } from '../../../context/ThemeContext';
 import {
-  joinLines,
-  validateItemText,
-  type ItemError,
-} from '../../../domain/checklist';
-import { subscribeToDeactivation } from '../../../services/lifecycle';
+  getRenameError,
+  type RenameStore,
+} from '../../../stores/checklist/renameStore';
 import type { ChecklistItem } from '../../../types/checklist';
-import { combineUnsubscribes } from '../../../utils/emitter';
 import { TextInput } from '../../common';
 import { ItemErrorText } from './ItemErrorText';
 
-type ItemRenameFieldProps = { item: ChecklistItem; onFinished: () => void };
+type ItemRenameFieldProps = { item: ChecklistItem; renameStore: RenameStore };
 
-/** Saves on Return, on blur, when it unmounts and when the user leaves the app. */
 export function ItemRenameField({
   item,
-  onFinished,
+  renameStore: { state, changeText, closeField },
 }: ItemRenameFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { lifecycle } = useServices();
-  const { renameItem } = useStores().checklist;
-  const [initialText] = useState(item.text);
-  const editedTextRef = useRef<string>(undefined);
-  const [error, setError] = useState<ItemError>();
-
-  const saveText = useCallback(
-    () =>
-      editedTextRef.current === undefined
-        ? undefined
-        : renameItem(item.id, editedTextRef.current),
-    [item.id, renameItem],
-  );
-
-  useEffect(
-    () =>
-      combineUnsubscribes(
-        subscribeToDeactivation(lifecycle, saveText),
-        saveText,
-      ),
-    [lifecycle, saveText],
-  );
-
-  function handleChangeText(text: string): void {
-    editedTextRef.current = text;
-    // Text over the limit is never saved, so report it before the field can close.
-    const textError = validateItemText(joinLines(text));
-    setError(textError === 'tooLong' ? textError : undefined);
-  }
+  const [initialText] = useState(state.getState().text ?? item.text);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const textError = useStore(state, getRenameError);
+  // The field is briefly blank while the user replaces its text.
+  const error = textError === 'blank' && !hasSubmitted ? undefined : textError;
 
   function handleSubmit(): void {
-    const result = saveText();
-    setError(result);
-    if (result === undefined) {
-      onFinished();
+    if (getRenameError(state.getState())) {
+      setHasSubmitted(true);
+    } else {
+      closeField(item.id);
     }
   }
 
@@ -78,10 +43,10 @@ export function ItemRenameField({
         enterKeyHint="done"
         aria-label={t('checklist.detail.itemField')}
         defaultValue={initialText}
-        onChangeText={handleChangeText}
+        onChangeText={changeText}
         onSubmitEditing={handleSubmit}
-        onBlur={handleSubmit}
-        style={styles.input}
+        onBlur={() => closeField(item.id)}
+        style={[styles.input, error && styles.invalidInput]}
       />
       <ItemErrorText error={error} />
     </View>
@@ -105,4 +70,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.control,
     borderColor: colors.primary,
   },
+  invalidInput: { borderColor: colors.danger },
 }));

@@ -1,30 +1,32 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { ItemCompletionOptions } from '../../../hooks/checklist/useItemCompletion';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
+import type { RenameStore } from '../../../stores/checklist/renameStore';
 import { truncateText } from '../../../utils/text';
+import { showErrorToast } from '../../../utils/toast';
 import { Icon, IconButton, Text, Touchable } from '../../common';
+import { formatItemError } from '../formatting';
 import { ITEM_ROW_HEIGHT, ItemCheckbox } from '../ItemCheckbox';
-import { ItemRenameField } from './ItemRenameField';
 import { ItemRowFrame } from '../ItemRowFrame';
+import { ItemRenameField } from './ItemRenameField';
 import { SwipeToDelete } from './SwipeToDelete';
 
 type ItemRowProps = ItemCompletionOptions & {
   dragHandle: ReactElement;
   /** A press renames the item instead of checking it, and a delete button shows. */
   isEditMode: boolean;
-  isRenaming: boolean;
-  onChangeRenamingId: Dispatch<SetStateAction<string | undefined>>;
+  renameStore: RenameStore;
 };
 
 export function ItemRow({
   dragHandle,
   isEditMode,
-  isRenaming,
-  onChangeRenamingId,
+  renameStore,
   ...completionOptions
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
@@ -33,24 +35,26 @@ export function ItemRow({
   );
   const { item } = completionOptions;
   const text = truncateText(item.text);
+  const isRenaming = useStore(
+    renameStore.state,
+    ({ itemId }) => itemId === item.id,
+  );
 
   function startRenaming(): void {
-    onChangeRenamingId(item.id);
-  }
-
-  function finishRenaming(): void {
-    // The blur can arrive after the user has started to rename another item.
-    onChangeRenamingId(id => (id === item.id ? undefined : id));
+    if (!renameStore.openField(item.id)) {
+      // The open field and its error may be scrolled out of view.
+      showErrorToast(formatItemError('tooLong'));
+    }
   }
 
   function deleteItem(): void {
-    finishRenaming();
     deleteWithUndo(item);
+    renameStore.closeField(item.id);
   }
 
   function renderContent(): ReactElement {
     if (isRenaming) {
-      return <ItemRenameField item={item} onFinished={finishRenaming} />;
+      return <ItemRenameField item={item} renameStore={renameStore} />;
     }
     if (isEditMode) {
       return (
