@@ -12,6 +12,7 @@ import {
   getCheckbox,
   getStoredChecklist,
   renderDetail,
+  restartOnDetail,
 } from '../../support/checklist';
 
 async function openCreateForm() {
@@ -160,6 +161,16 @@ describe('the reminder', () => {
     const app = await openEditForm({ reminderMinuteOfDay: 540 });
     await pressInModal('Reminder: 09:00');
     await pressInModal('Turn off');
+    await pressInModal('Save');
+    expect(getStoredChecklist(app).reminderMinuteOfDay).toBeUndefined();
+  });
+
+  test('turns off from a form that was restored after a kill', async () => {
+    const firstLaunch = await openEditForm({ reminderMinuteOfDay: 540 });
+    await pressInModal('Reminder: 09:00');
+    await pressInModal('Turn off');
+    const app = await restartOnDetail(firstLaunch);
+    await chooseAction('More', 'Title and schedule');
     await pressInModal('Save');
     expect(getStoredChecklist(app).reminderMinuteOfDay).toBeUndefined();
   });

@@ -54,7 +54,9 @@ export function ChecklistFormSheet({
   });
   const { field } = useController({ control: form.control, name: 'schedule' });
   const controller = useFormSheet(form, {
-    onSubmit: ({ title, schedule }) => saveSettings({ ...schedule, title }),
+    onSubmit: ({ title, schedule }) =>
+      // A restored draft is JSON, which omits the key of a reminder that was turned off.
+      saveSettings({ reminderMinuteOfDay: undefined, ...schedule, title }),
     onClosed,
   });
 
