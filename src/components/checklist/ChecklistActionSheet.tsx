@@ -41,11 +41,12 @@ export function ChecklistActionSheet({
   const isSkipped = isPeriodSkipped(state.history, state.result);
 
   function handleUncheckAll(): void {
-    const uncheckedItems = store
-      .getItems(checklist.id)
-      .filter(item => store.setItemDone(item, false));
+    const uncheckedItems = store.setItemsDone(
+      store.getItems(checklist.id),
+      false,
+    );
     showUndoToast(t('checklist.actions.unticked'), () =>
-      uncheckedItems.forEach(item => store.setItemDone(item, true, today)),
+      store.setItemsDone(uncheckedItems, true, today),
     );
   }
 

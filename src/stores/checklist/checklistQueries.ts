@@ -9,7 +9,7 @@ import {
 import { sortByOrder } from '../../domain/ordering';
 import type { Loadable } from '../../storage/loader';
 import type { Checklist, ChecklistItem } from '../../types/checklist';
-import { combineUnsubscribes, type Subscribe } from '../../utils/emitter';
+import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { StoreContext } from '../context';
 import { createRecordIndex } from './recordIndex';
 
@@ -18,7 +18,9 @@ export interface ChecklistQueries {
   /** Must have loaded before any query or command is used. */
   sources: readonly Loadable[];
   /** Fires when a record or the load status of `sources` changes. */
-  subscribe: Subscribe<unknown>;
+  subscribe: Subscribe;
+  /** Fires `subscribe` once for all of `applyChanges`, because each listener reads a whole checklist. */
+  batchChanges<Result>(applyChanges: () => Result): Result;
   /** In the user's order. */
   getItems(checklistId: string): readonly ChecklistItem[];
   getLogs(itemId: string): ItemLogs;
@@ -37,6 +39,29 @@ export function createChecklistQueries({
   );
   const getLogs = createRecordIndex(completionLogs, log => log.itemId);
   const cachedStates = new WeakMap<Checklist, Map<EpochDay, ChecklistState>>();
+  const emitter = createEmitter();
+  let isBatching = false;
+
+  for (const source of sources) {
+    source.subscribe(emitChange);
+    source.subscribeToLoadStatus(emitChange);
+  }
+
+  function emitChange(): void {
+    if (!isBatching) {
+      emitter.emit();
+    }
+  }
+
+  function batchChanges<Result>(applyChanges: () => Result): Result {
+    isBatching = true;
+    try {
+      return applyChanges();
+    } finally {
+      isBatching = false;
+      emitter.emit();
+    }
+  }
 
   function isUpToDate({ history }: ChecklistState): boolean {
     const items = getItems(history.checklist.id);
@@ -73,10 +98,7 @@ export function createChecklistQueries({
     getItems,
     getLogs,
     getState,
-    subscribe: listener =>
-      combineUnsubscribes(
-        ...sources.map(source => source.subscribe(listener)),
-        ...sources.map(source => source.subscribeToLoadStatus(listener)),
-      ),
+    batchChanges,
+    subscribe: emitter.subscribe,
   };
 }

@@ -25,13 +25,50 @@ export interface ItemCommands {
    * current one. Returns whether that changed anything.
    */
   setItemDone(item: ChecklistItem, done: boolean, day?: EpochDay): boolean;
+  /** `setItemDone` for each of `items`. Returns those that changed. */
+  setItemsDone(
+    items: readonly ChecklistItem[],
+    done: boolean,
+    day?: EpochDay,
+  ): ChecklistItem[];
 }
 
 export function createItemCommands(
   { collections, database, services: { clock } }: StoreContext,
-  { getItems, getLogs }: ChecklistQueries,
+  { batchChanges, getItems, getLogs }: ChecklistQueries,
 ): ItemCommands {
   const { checklists, checklistItems, completionLogs } = collections;
+
+  function setItemDone(
+    { id: itemId, checklistId }: ChecklistItem,
+    done: boolean,
+    day?: EpochDay,
+  ): boolean {
+    const checklist = checklists.getRecord(checklistId);
+    if (!checklist || !checklistItems.getRecord(itemId)) {
+      return false;
+    }
+    const nowMs = clock.getWallTimeMs();
+    const today = getToday(checklist, nowMs);
+    const period = getPeriodAt(checklist, day ?? today, today);
+    const logs = getLogs(itemId);
+    if (isDoneInPeriod(logs, period, today) === done) {
+      return false;
+    }
+    const logId = `${itemId}-${database.getDeviceId()}`;
+    const log = completionLogs.getRecord(logId);
+    const entries = {
+      ...log?.entries,
+      ...createCompletionEntries(logs, { done, period, today, nowMs }),
+    };
+    if (log) {
+      completionLogs.updateRecord(logId, { entries });
+    } else {
+      completionLogs.createRecord({ checklistId, itemId, entries }, logId);
+    }
+    return true;
+  }
+
   return {
     addItems(checklistId, input) {
       const items = getItems(checklistId);
@@ -40,13 +77,15 @@ export function createItemCommands(
       if (!error) {
         const firstOrder = getNextOrder(items);
         const createdAt = clock.getWallTimeMs();
-        texts.forEach((text, index) =>
-          checklistItems.createRecord({
-            checklistId,
-            text,
-            createdAt,
-            order: firstOrder + index,
-          }),
+        batchChanges(() =>
+          texts.forEach((text, index) =>
+            checklistItems.createRecord({
+              checklistId,
+              text,
+              createdAt,
+              order: firstOrder + index,
+            }),
+          ),
         );
       }
       return error;
@@ -65,30 +104,9 @@ export function createItemCommands(
       return error;
     },
 
-    setItemDone({ id: itemId, checklistId }, done, day) {
-      const checklist = checklists.getRecord(checklistId);
-      if (!checklist || !checklistItems.getRecord(itemId)) {
-        return false;
-      }
-      const nowMs = clock.getWallTimeMs();
-      const today = getToday(checklist, nowMs);
-      const period = getPeriodAt(checklist, day ?? today, today);
-      const logs = getLogs(itemId);
-      if (isDoneInPeriod(logs, period, today) === done) {
-        return false;
-      }
-      const logId = `${itemId}-${database.getDeviceId()}`;
-      const log = completionLogs.getRecord(logId);
-      const entries = {
-        ...log?.entries,
-        ...createCompletionEntries(logs, { done, period, today, nowMs }),
-      };
-      if (log) {
-        completionLogs.updateRecord(logId, { entries });
-      } else {
-        completionLogs.createRecord({ checklistId, itemId, entries }, logId);
-      }
-      return true;
-    },
+    setItemDone,
+
+    setItemsDone: (items, done, day) =>
+      batchChanges(() => items.filter(item => setItemDone(item, done, day))),
   };
 }

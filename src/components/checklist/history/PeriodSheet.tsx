@@ -44,9 +44,7 @@ export function PeriodSheet({
           icon="checkmark-done"
           label={t('checklist.history.tickAll')}
           isDisabled={result.status === 'complete'}
-          onPress={() =>
-            items.forEach(item => store.setItemDone(item, true, day))
-          }
+          onPress={() => store.setItemsDone(items, true, day)}
         />
       }
     >
