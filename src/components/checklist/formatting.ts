@@ -24,8 +24,12 @@ export function formatFraction({ doneCount, itemCount }: Progress): string {
   return `${doneCount}/${itemCount}`;
 }
 
+/** Only a `rate` of 1 reads as 100%. */
 export function formatRate(rate: number | undefined): string {
-  return rate === undefined ? '–' : `${Math.round(rate * 100)}%`;
+  if (rate === undefined) {
+    return '–';
+  }
+  return rate === 1 ? '100%' : `${Math.min(Math.round(rate * 100), 99)}%`;
 }
 
 export function formatItemError(error: ItemError): string {

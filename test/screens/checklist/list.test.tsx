@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { seedChecklist } from '../../fixtures/checklist';
 import {
   chooseAction,
@@ -49,6 +50,16 @@ test.each([
 ])('a %s card reads "%s"', async (period, expectedText) => {
   await renderChecklists({ period, doneItems: ['Mail'] });
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('the ring of a card with 199 of 200 items done reads 99%', async () => {
+  await renderChecklists({
+    items: range(200).map(String),
+    doneItems: range(199).map(String),
+  });
+  expect(
+    screen.getByText('99%', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test('a checklist moves within its group', async () => {
