@@ -1,12 +1,22 @@
 import { expect, test } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { dragFinger, getButton, getCenter, openApp } from './support/phone';
 
 const FIRST_ITEM = 'Check the calendar';
 const OPEN_ITEM = 'Pick three priorities';
+const LONG_PRESS_MS = 800;
 
 const getItem = (page, name) =>
   page.getByRole('checkbox', { name, exact: true });
 const getAddField = page => page.getByRole('textbox', { name: 'Add an item' });
+const getRenameField = page => page.getByRole('textbox', { name: 'Item text' });
+
+/** The list is virtualized, so a row exists only once the rows before it have been in view. */
+async function scrollToItem(page, name) {
+  while ((await getItem(page, name).count()) === 0) {
+    await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  }
+}
 
 async function dragBy(page, locator, { x = 0, y = 0 }) {
   const start = await getCenter(locator);
@@ -50,4 +60,20 @@ test('the add field is ready for the next item after Return', async ({
 test('the list scrolls to pasted items', async ({ page }) => {
   await getAddField(page).fill('A\nB\nC\nD\nE\nF\nG');
   await expect(getItem(page, 'G')).toBeInViewport();
+});
+
+test('a rename field far down the list is in view after a reload', async ({
+  page,
+}) => {
+  await getAddField(page).fill(
+    range(80)
+      .map(index => `Item ${index}`)
+      .join('\n'),
+  );
+  await scrollToItem(page, 'Item 70');
+  await getItem(page, 'Item 70').click({ delay: LONG_PRESS_MS });
+  await getRenameField(page).fill('Half-typed');
+  await page.reload();
+  await page.getByText('Morning desk').tap();
+  await expect(getRenameField(page)).toBeInViewport();
 });
