@@ -30,7 +30,7 @@ export const checklist = defineStrings({
     dateRange: '{{start}} – {{end}}',
     list: {
       emptyTitle: 'No checklists yet',
-      emptyMessage: 'Make a list that clears itself every day, week or month.',
+      emptyMessage: 'Lists reset every day, week or month.',
       add: 'New checklist',
       reorder: 'Reorder checklists',
       copyTitle: '{{title}} copy',
@@ -54,7 +54,7 @@ export const checklist = defineStrings({
     detail: {
       progress: 'Progress',
       emptyTitle: 'No items yet',
-      emptyMessage: 'Type your first item below, or paste a whole list.',
+      emptyMessage: 'Type one below, or paste a whole list.',
       addField: 'Add an item',
       itemField: 'Item text',
       renameItem: 'Rename {{text}}',
@@ -74,8 +74,7 @@ export const checklist = defineStrings({
       titlePlaceholder: 'Morning routine',
       titleRequired: 'Enter a title.',
       resets: 'Resets',
-      day: 'Day',
-      dayOfMonth: 'Day {{day}}',
+      resetDay: 'Reset day',
       lastDay: 'Last day',
       shortMonthHint: 'A shorter month resets on its last day.',
       activeDays: 'Active days',
@@ -84,7 +83,6 @@ export const checklist = defineStrings({
       everyDay: 'Every day',
       workweek: 'Monday to Friday',
       weekdaySeparator: ', ',
-      time: 'Time',
       resetTime: 'Reset time',
       hour: 'Hour',
       minute: 'Minute',
@@ -132,8 +130,7 @@ export const checklist = defineStrings({
       skipHint: 'For a holiday or leave. Your streak is kept.',
       tickAll: 'Tick all',
       emptyTitle: 'No history yet',
-      emptyMessage:
-        'Add items to this checklist, and your streaks appear here.',
+      emptyMessage: 'Add items to see your streaks here.',
     },
     summary: {
       daily: 'Done today',
@@ -171,7 +168,7 @@ export const checklist = defineStrings({
     dateRange: '{{start}}〜{{end}}',
     list: {
       emptyTitle: 'チェックリストがありません',
-      emptyMessage: '毎日・毎週・毎月、自動でリセットされるリストを作れます。',
+      emptyMessage: '日・週・月ごとにリセットされます。',
       add: '新しいチェックリスト',
       reorder: 'チェックリストを並べ替え',
       copyTitle: '{{title}}のコピー',
@@ -195,7 +192,7 @@ export const checklist = defineStrings({
     detail: {
       progress: '進み具合',
       emptyTitle: '項目がありません',
-      emptyMessage: '下の欄に入力するか、リストをまとめて貼り付けてください。',
+      emptyMessage: '入力するか、リストを貼り付けます。',
       addField: '項目を追加',
       itemField: '項目の内容',
       renameItem: '{{text}}の名前を変更',
@@ -214,8 +211,7 @@ export const checklist = defineStrings({
       titlePlaceholder: '朝のルーティン',
       titleRequired: 'タイトルを入力してください。',
       resets: 'リセット',
-      day: 'リセット日',
-      dayOfMonth: '{{day}}日',
+      resetDay: 'リセット日',
       lastDay: '月末',
       shortMonthHint: 'その日がない月は、月末にリセットされます。',
       activeDays: '実施する曜日',
@@ -224,7 +220,6 @@ export const checklist = defineStrings({
       everyDay: 'すべて',
       workweek: '月曜〜金曜',
       weekdaySeparator: '・',
-      time: '時刻',
       resetTime: 'リセット時刻',
       hour: '時',
       minute: '分',
@@ -234,11 +229,11 @@ export const checklist = defineStrings({
     reminder: {
       title: 'リマインダー',
       off: 'オフ',
-      turnOff: 'オフ',
+      turnOff: 'オフにする',
       allow: '許可する',
       day: '通知する日',
       daysBefore_other: 'リセットの{{count}}日前',
-      denied: '通知がオフのため、リマインダーは届きません。',
+      denied: '通知が許可されていないため、お知らせできません。',
       body_other: '未完了の項目が{{count}}件あります。',
     },
     history: {
@@ -269,8 +264,7 @@ export const checklist = defineStrings({
       skipHint: '祝日や休暇に。連続記録は途切れません。',
       tickAll: 'すべてチェック',
       emptyTitle: '履歴がありません',
-      emptyMessage:
-        'チェックリストに項目を追加すると、ここに記録が表示されます。',
+      emptyMessage: '項目を追加すると、記録が始まります。',
     },
     summary: {
       daily: '今日の分',

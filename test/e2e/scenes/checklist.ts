@@ -15,8 +15,9 @@ const openList = title => async page => {
   await waitForTransition(page);
 };
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
+// A tap by position can hit the next row while the sheet slides in.
 const tapRow = key => (page, t) =>
-  getButton(page, new RegExp(`^${t(key)}: `)).tap();
+  getButton(page, new RegExp(`^${t(key)}: `)).dispatchEvent('click');
 const tapPeriod = period => (page, t) =>
   page.getByRole('tab', { name: t(`checklist.periods.${period}`) }).tap();
 const fillField = (key, text) => (page, t) =>
@@ -45,8 +46,29 @@ async function checkRemainingItems(page) {
   }
 }
 
+function denyNotifications(page) {
+  return page.evaluate(() =>
+    window.preview.services.permissions.setStatus('notifications', 'denied'),
+  );
+}
+
+function renameSecondItem(page, t) {
+  const name = new RegExp(t('checklist.detail.renameItem', { text: '.+' }));
+  return getButton(page, name).nth(1).tap();
+}
+
 const openForm = tapButton('checklist.list.add');
 const OPEN_MENU = [openList(DAILY_TITLE), tapButton('common.more')];
+const START_RENAME = [
+  ...OPEN_MENU,
+  tapButton('checklist.actions.editItems'),
+  renameSecondItem,
+];
+const SET_REMINDER = [
+  tapRow('checklist.reminder.title'),
+  page => getButton(page, /09:00/).tap(),
+  page => getButton(page, /: 09:00$/).waitFor(),
+];
 const CREATE_LONG_LIST = [
   openForm,
   fillField('checklist.form.title', LONG_TEXT),
@@ -66,25 +88,29 @@ export const scenes = {
   reorder: createScene([page => page.getByRole('switch').tap()]),
   form: createScene([openForm, tapPeriod('weekly')]),
   'form-error': createScene([openForm, tapButton('checklist.form.create')]),
-  'form-time': createScene([openForm, tapRow('checklist.form.time')]),
+  'form-time': createScene([openForm, tapRow('checklist.form.resetTime')]),
   'form-weekdays': createScene([openForm, tapRow('checklist.form.activeDays')]),
   'form-day-of-month': createScene([
     openForm,
     tapPeriod('monthly'),
-    tapRow('checklist.form.day'),
+    tapRow('checklist.form.resetDay'),
+  ]),
+  'form-reminder': createScene([
+    openForm,
+    ...SET_REMINDER,
+    tapRow('checklist.reminder.title'),
   ]),
   'form-reminder-denied': createScene([
-    page =>
-      page.evaluate(() =>
-        window.preview.services.permissions.setStatus(
-          'notifications',
-          'denied',
-        ),
-      ),
+    denyNotifications,
     openForm,
     tapPeriod('monthly'),
-    tapRow('checklist.reminder.title'),
-    page => getButton(page, /09:00/).tap(),
+    ...SET_REMINDER,
+  ]),
+  'form-reminder-day': createScene([
+    openForm,
+    tapPeriod('monthly'),
+    ...SET_REMINDER,
+    tapRow('checklist.reminder.day'),
   ]),
   detail: createScene([openList(DAILY_TITLE)]),
   'detail-weekly': createScene([openList(WEEKLY_TITLE)]),
@@ -97,16 +123,10 @@ export const scenes = {
   ]),
   'detail-finished': createScene([openList(DAILY_TITLE), checkRemainingItems]),
   'detail-actions': createScene(OPEN_MENU),
-  'detail-rename': createScene([
-    ...OPEN_MENU,
-    tapButton('checklist.actions.editItems'),
-    (page, t) =>
-      getButton(
-        page,
-        new RegExp(t('checklist.detail.renameItem', { text: '.+' })),
-      )
-        .nth(1)
-        .tap(),
+  'detail-rename': createScene(START_RENAME),
+  'detail-rename-too-long': createScene([
+    ...START_RENAME,
+    fillField('checklist.detail.itemField', LONG_TEXT.repeat(6)),
   ]),
   'detail-skipped-hidden': createScene([
     ...OPEN_MENU,
@@ -116,6 +136,7 @@ export const scenes = {
   ]),
   'detail-deleted': { link: '/checklist/unknown' },
   history: createScene([openList(DAILY_TITLE), openHistory]),
+  'history-weekly': createScene([openList(WEEKLY_TITLE), openHistory]),
   'history-monthly': createScene([openList(MONTHLY_TITLE), openHistory]),
   'history-empty': createScene([...CREATE_LONG_LIST, openHistory]),
   'history-correction': createScene([

@@ -58,7 +58,7 @@ describe('the next reset follows', () => {
   beforeEach(openCreateForm);
 
   test('the reset time', async () => {
-    await pressInModal('Time: 00:00');
+    await pressInModal('Reset time: 00:00');
     await pressInModal('04', 'radio');
     await pressInModal(':30', 'radio');
     await pressInModal('Set to 04:30');
@@ -69,7 +69,7 @@ describe('the next reset follows', () => {
 
   test('the weekday', async () => {
     await pressInModal('Weekly', 'tab');
-    await pressInModal('Day: Monday');
+    await pressInModal('Reset day: Monday');
     await pressInModal('Wednesday', 'radio');
     expect(
       screen.getByText('Next reset: Wednesday, January 13 at 00:00'),
@@ -78,7 +78,7 @@ describe('the next reset follows', () => {
 
   test('the day of the month', async () => {
     await pressInModal('Monthly', 'tab');
-    await pressInModal('Day: Day 1');
+    await pressInModal('Reset day: 1st');
     await pressInModal('Last day', 'radio');
     expect(
       screen.getByText('Next reset: Sunday, January 31 at 00:00'),

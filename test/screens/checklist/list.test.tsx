@@ -26,7 +26,9 @@ function getTexts(pattern) {
 
 test('an empty list shows a hint and an add button', async () => {
   await renderApp({ link: '/checklist' });
-  expect(screen.getByText(/clears itself every day/)).toBeVisible();
+  expect(
+    screen.getByText('Lists reset every day, week or month.'),
+  ).toBeVisible();
   expect(screen.getByRole('button', { name: 'New checklist' })).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { spacing } from '../../../constants/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { EpochDay } from '../../../domain/checklist';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
@@ -25,7 +25,7 @@ type ChecklistContentProps = {
   renameStore: RenameStore;
 };
 
-/** The summary scrolls with the items in portrait, and stands beside them in landscape. */
+/** The summary scrolls with the items in portrait, and has its own pane in landscape. */
 export function ChecklistContent(props: ChecklistContentProps): ReactElement {
   const { checklist, renameStore } = props;
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
   return (
     <>
       {hasItems ? (
-        <View style={styles.panes}>
+        <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
           {isLandscape && (
             <View style={styles.summaryPane}>
               <ScrollView contentContainerStyle={styles.summaryContent}>
@@ -77,6 +77,11 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  summaryPane: { width: '48%', maxWidth: 400 },
+  landscapePanes: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  summaryPane: { width: '48%' },
   summaryContent: { paddingTop: spacing.xs, paddingLeft: spacing.lg },
 });

@@ -56,5 +56,6 @@ export function RecentPeriods({ history }: RecentPeriodsProps): ReactElement {
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', justifyContent: 'space-between' },
   period: { alignItems: 'center', gap: spacing.xs },
-  caption: { fontSize: 12 },
+  // "12/28" is no wider than its ring, so the rings are evenly spaced.
+  caption: { fontSize: 11 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { createStylesHook } from '../../../context/ThemeContext';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { Text, Touchable } from '../../common';
 
 export type ChoiceProps = {
@@ -12,19 +13,27 @@ export type ChoiceProps = {
   onChange: (value: number) => void;
 };
 
-type ChoiceGridProps = ChoiceProps & { label: string };
+type ChoiceGridProps = ChoiceProps & {
+  label: string;
+  /** Chosen so that the sheet fits a phone in landscape without scrolling. */
+  landscapeColumnCount: number;
+};
 
 /** The most 44-point targets that fit a 320-point screen. */
-const COLUMN_COUNT = 6;
+const PORTRAIT_COLUMN_COUNT = 6;
 
 export function ChoiceGrid({
   label,
+  landscapeColumnCount,
   choices,
   value,
   formatChoice,
   onChange,
 }: ChoiceGridProps): ReactElement {
   const styles = useStyles();
+  const columnCount = useIsLandscape()
+    ? landscapeColumnCount
+    : PORTRAIT_COLUMN_COUNT;
 
   function renderChoice(choice: number): ReactElement {
     const isSelected = choice === value;
@@ -52,7 +61,7 @@ export function ChoiceGrid({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {chunk(choices, COLUMN_COUNT).map(rowChoices => (
+      {chunk(choices, columnCount).map(rowChoices => (
         <View key={rowChoices[0]} style={styles.row}>
           {rowChoices.map(renderChoice)}
         </View>

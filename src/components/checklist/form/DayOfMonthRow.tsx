@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModal } from '../../../hooks/useModal';
@@ -14,11 +15,11 @@ export function DayOfMonthRow(props: SettingRowProps): ReactElement {
   const day = props.settings.resetDayOfMonth;
   return (
     <PickerRow
-      title={t('checklist.form.day')}
+      title={t('checklist.form.resetDay')}
       value={
         day === LAST_DAY
           ? t('checklist.form.lastDay')
-          : t('checklist.form.dayOfMonth', { day })
+          : moment({ year: 2000, month: 0, day }).format('Do')
       }
     >
       {onClosed => <DayOfMonthSheet {...props} onClosed={onClosed} />}
@@ -40,9 +41,10 @@ function DayOfMonthSheet({
   }
 
   return (
-    <BottomSheet modal={modal} title={t('checklist.form.day')}>
+    <BottomSheet modal={modal} title={t('checklist.form.resetDay')}>
       <ChoiceGrid
-        label={t('checklist.form.day')}
+        label={t('checklist.form.resetDay')}
+        landscapeColumnCount={10}
         choices={DAYS}
         value={settings.resetDayOfMonth}
         formatChoice={day =>

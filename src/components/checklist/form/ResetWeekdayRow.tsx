@@ -12,7 +12,7 @@ export function ResetWeekdayRow({
   const { t } = useTranslation();
   return (
     <OptionRow
-      title={t('checklist.form.day')}
+      title={t('checklist.form.resetDay')}
       choices={ISO_WEEKDAYS}
       value={settings.resetWeekday}
       formatChoice={formatWeekday}

@@ -54,7 +54,7 @@ export function ScheduleFields({
       <RowGroup variant="inset">
         <DayRow settings={settings} onChange={onChange} />
         <PickerRow
-          title={t('checklist.form.time')}
+          title={t('checklist.form.resetTime')}
           value={formatMinuteOfDay(settings.resetMinuteOfDay)}
         >
           {onClosed => (

@@ -1,11 +1,12 @@
-import { range } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useModal } from '../../../hooks/useModal';
 import { padNumber } from '../../../utils/text';
-import { BottomSheet, Button } from '../../common';
+import { BottomSheet, ButtonRow, type ButtonProps } from '../../common';
 import { formatMinuteOfDay } from '../formatting';
 import { ChoiceGrid } from './ChoiceGrid';
 
@@ -31,51 +32,56 @@ export function TimeSheet({
 }: TimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const modal = useModal(onClosed);
+  const isLandscape = useIsLandscape();
   const [hour, setHour] = useState(Math.floor(initialMinuteOfDay / 60));
   const [minute, setMinute] = useState(initialMinuteOfDay % 60);
   const minuteOfDay = hour * 60 + minute;
+  const clearButton: ButtonProps | undefined = onClear && {
+    variant: 'muted',
+    label: t('checklist.reminder.turnOff'),
+    onPress: () => modal.closeModalThen(onClear),
+  };
+  const submitButton: ButtonProps = {
+    label: t('checklist.form.setTime', {
+      time: formatMinuteOfDay(minuteOfDay),
+    }),
+    onPress: () => modal.closeModalThen(() => onSubmit(minuteOfDay)),
+  };
   return (
     <BottomSheet
       modal={modal}
       title={title}
-      footer={
-        <View style={styles.buttons}>
-          {onClear && (
-            <Button
-              variant="muted"
-              label={t('checklist.reminder.turnOff')}
-              onPress={() => modal.closeModalThen(onClear)}
-            />
-          )}
-          <Button
-            label={t('checklist.form.setTime', {
-              time: formatMinuteOfDay(minuteOfDay),
-            })}
-            onPress={() => modal.closeModalThen(() => onSubmit(minuteOfDay))}
-            style={styles.submitButton}
+      footer={<ButtonRow buttons={compact([clearButton, submitButton])} />}
+    >
+      <View style={[styles.grids, isLandscape && styles.sideBySide]}>
+        <View style={isLandscape && styles.hours}>
+          <ChoiceGrid
+            label={t('checklist.form.hour')}
+            landscapeColumnCount={6}
+            choices={HOURS}
+            value={hour}
+            formatChoice={padNumber}
+            onChange={setHour}
           />
         </View>
-      }
-    >
-      <ChoiceGrid
-        label={t('checklist.form.hour')}
-        choices={HOURS}
-        value={hour}
-        formatChoice={padNumber}
-        onChange={setHour}
-      />
-      <ChoiceGrid
-        label={t('checklist.form.minute')}
-        choices={MINUTES}
-        value={minute}
-        formatChoice={choice => `:${padNumber(choice)}`}
-        onChange={setMinute}
-      />
+        <View style={isLandscape && styles.minutes}>
+          <ChoiceGrid
+            label={t('checklist.form.minute')}
+            landscapeColumnCount={3}
+            choices={MINUTES}
+            value={minute}
+            formatChoice={choice => `:${padNumber(choice)}`}
+            onChange={setMinute}
+          />
+        </View>
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  submitButton: { flex: 1 },
+  grids: { rowGap: 14, columnGap: spacing.xl },
+  sideBySide: { flexDirection: 'row' },
+  hours: { flex: 2 },
+  minutes: { flex: 1 },
 });

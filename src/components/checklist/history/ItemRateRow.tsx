@@ -27,6 +27,6 @@ export function ItemRateRow({ item, rate }: ItemRate): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  texts: { flexDirection: 'row', gap: spacing.md },
+  texts: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -63,7 +63,7 @@ export function PeriodGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.sm },
+  grid: { gap: spacing.md, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', gap: 6 },
   cell: { flex: 1, gap: spacing.xs },
   swatch: { height: 38, borderRadius: 10 },

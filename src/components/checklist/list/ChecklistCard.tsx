@@ -52,7 +52,11 @@ const CardContent = memo(function CardContentView({
   return (
     <RecordCard
       title={checklist.title}
-      subtitle={`${formatResult(result)} · ${formatTimeToReset(checklist, nowMs)}`}
+      subtitle={
+        dragHandle
+          ? formatResult(result)
+          : `${formatResult(result)} · ${formatTimeToReset(checklist, nowMs)}`
+      }
       leading={
         <ResultRing result={result} size={50}>
           <Text
