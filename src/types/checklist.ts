@@ -103,7 +103,7 @@ function isCompletionEntries(value: unknown): boolean {
   );
 }
 
-/** One per item and device, with the id `<itemId>-<deviceId>`. Only that device writes it. */
+/** One per item and device, with an id that starts with `<itemId>-<deviceId>`. Only that device writes it. */
 export const completionLogSchema = syncedRecordSchema.extend({
   checklistId: z.string(),
   itemId: z.string(),

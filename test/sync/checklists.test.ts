@@ -1,4 +1,9 @@
-import { loadDevicePair, syncInOrder } from '../support/sync/devices';
+import { getCurrentStreak } from '../../src/domain/checklist';
+import {
+  loadDevice,
+  loadDevicePair,
+  syncInOrder,
+} from '../support/sync/devices';
 import { addChecklist } from '../support/sync/records';
 
 let deviceA;
@@ -51,3 +56,19 @@ test.each([
     );
   },
 );
+
+test('a completion after a corrupt log keeps the history in the cloud', async () => {
+  deviceA.stores.checklist.setItemsDone(items, true);
+  await deviceA.runSync();
+  const [log] = deviceA.completionLogs.getRecords();
+  deviceA.memory.values.set(`completionLogs/${log.id}`, '{');
+  jest.setSystemTime(new Date('2027-01-09T08:00:00+09:00'));
+  const { stores, runSync } = await loadDevice(
+    deviceA.cloudMemory,
+    deviceA.memory,
+  );
+  stores.checklist.setItemsDone(items, true);
+  await runSync();
+  const { history } = stores.checklist.getState(checklist, Date.now());
+  expect(getCurrentStreak(history)).toBe(2);
+});

@@ -10,7 +10,7 @@ import { MAX_DAYS_AHEAD } from './periods';
 /** The logs of one item: one from each device that has changed it. */
 export type ItemLogs = readonly CompletionLog[];
 
-/** The latest `changedAt` wins, then the log id, which ends with the device id. */
+/** The latest `changedAt` wins, then the log id, which sorts by device id. */
 function getWinningEntry(
   logs: ItemLogs,
   day: EpochDay,

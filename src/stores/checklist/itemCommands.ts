@@ -55,15 +55,17 @@ export function createItemCommands(
     if (isDoneInPeriod(logs, period, today) === done) {
       return false;
     }
-    const logId = `${itemId}-${database.getDeviceId()}`;
-    const log = completionLogs.getRecord(logId);
+    const logIdPrefix = `${itemId}-${database.getDeviceId()}`;
+    const log = logs.find(({ id }) => id.startsWith(logIdPrefix));
     const entries = {
       ...log?.entries,
       ...createCompletionEntries(logs, { done, period, today, nowMs }),
     };
     if (log) {
-      completionLogs.updateRecord(logId, { entries });
+      completionLogs.updateRecord(log.id, { entries });
     } else {
+      // The suffix keeps this log from replacing a corrupt one that the cloud or a backup still has.
+      const logId = `${logIdPrefix}-${nowMs}`;
       completionLogs.createRecord({ checklistId, itemId, entries }, logId);
     }
     return true;
