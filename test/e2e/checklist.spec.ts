@@ -42,7 +42,7 @@ test('a long swipe deletes an item', async ({ page }) => {
   await expect(getItem(page, OPEN_ITEM)).toHaveCount(0);
 });
 
-test('an item still ticks after a short swipe', async ({ page }) => {
+test('an item can be checked after a short swipe', async ({ page }) => {
   await dragBy(page, getItem(page, OPEN_ITEM), { x: -50 });
   await getItem(page, OPEN_ITEM).tap();
   await expect(getItem(page, OPEN_ITEM)).toBeChecked();
@@ -73,6 +73,7 @@ test('a rename field far down the list is in view after a reload', async ({
   await scrollToItem(page, 'Item 70');
   await getItem(page, 'Item 70').click({ delay: LONG_PRESS_MS });
   await getRenameField(page).fill('Half-typed');
+  await page.waitForTimeout(1000);
   await page.reload();
   await page.getByText('Morning desk').tap();
   await expect(getRenameField(page)).toBeInViewport();

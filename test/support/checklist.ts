@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { seedChecklist } from '../fixtures/checklist';
+import { seedChecklist } from './checklistStore';
 import {
   applyChange,
   finishAnimations,

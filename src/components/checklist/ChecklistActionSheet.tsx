@@ -21,7 +21,7 @@ type ChecklistActionSheetProps = {
   onClosed: () => void;
 };
 
-/** Leaves room for the ellipsis and the word that marks a copy. */
+/** Reserves characters for the ellipsis and the suffix of `copyTitle`. */
 const MAX_COPIED_TITLE_LENGTH = MAX_TITLE_LENGTH - 10;
 
 export function ChecklistActionSheet({
@@ -45,7 +45,7 @@ export function ChecklistActionSheet({
       store.getItems(checklist.id),
       false,
     );
-    showUndoToast(t('checklist.actions.unticked'), () =>
+    showUndoToast(t('checklist.actions.unchecked'), () =>
       store.setItemsDone(uncheckedItems, true, today),
     );
   }
@@ -65,7 +65,7 @@ export function ChecklistActionSheet({
 
   const uncheckAction: MenuAction = {
     icon: 'refresh-outline',
-    label: t('checklist.actions.untickAll'),
+    label: t('checklist.actions.uncheckAll'),
     onPress: handleUncheckAll,
   };
   const actions: MenuAction[] = [

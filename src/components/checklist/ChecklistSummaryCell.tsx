@@ -23,11 +23,13 @@ export function ChecklistSummaryCell(): ReactElement {
         label: t(`checklist.summary.${progress.period}`),
       };
     }
-    const kind = states.some(({ result }) => isExempt(result))
-      ? 'free'
-      : 'empty';
+    const isDayOff = states.some(({ result }) => isExempt(result));
     return {
-      value: t(`checklist.summary.${kind}Value`),
+      value: t(
+        isDayOff
+          ? 'checklist.statuses.inactive'
+          : 'checklist.summary.emptyValue',
+      ),
       label: t('checklist.summary.label'),
     };
   }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { RETRY_DELAY_MS } from '../../../src/storage/writeQueue';
 import {
+  advanceClock,
   applyChange,
   chooseAction,
   finishAnimations,
@@ -16,7 +18,7 @@ import {
   restartOnDetail,
 } from '../../support/checklist';
 
-describe('ticking', () => {
+describe('a completion', () => {
   test('updates the summary', async () => {
     await renderDetail();
     await pressControl('checkbox', 'Mail');
@@ -26,6 +28,16 @@ describe('ticking', () => {
   test('survives a restart', async () => {
     const app = await renderDetail();
     await pressControl('checkbox', 'Mail');
+    await restartOnDetail(app);
+    expect(getCheckbox('Mail')).toBeChecked();
+  });
+
+  test('is stored once a full storage has space again', async () => {
+    const app = await renderDetail();
+    app.services.keyValueStorage.setFault('full');
+    await pressControl('checkbox', 'Mail');
+    app.services.keyValueStorage.setFault('none');
+    await advanceClock(RETRY_DELAY_MS);
     await restartOnDetail(app);
     expect(getCheckbox('Mail')).toBeChecked();
   });
@@ -58,10 +70,15 @@ test('an item moves down', async () => {
   expect(getItemTexts()).toEqual(['Plan', 'Mail']);
 });
 
-test('Undo brings a deleted item back with its tick', async () => {
-  await renderDetail({ doneItems: ['Mail'] });
+test('a deleted item leaves the list', async () => {
+  await renderDetail();
   await runAccessibilityAction(getCheckbox('Mail'), 'delete');
   expect(getItemTexts()).toEqual(['Plan']);
+});
+
+test('Undo restores a deleted item with its completion', async () => {
+  await renderDetail({ doneItems: ['Mail'] });
+  await runAccessibilityAction(getCheckbox('Mail'), 'delete');
   await pressButton('Undo');
   expect(getCheckbox('Mail')).toBeChecked();
 });
@@ -73,7 +90,7 @@ describe('with finished items hidden', () => {
     await finishAnimations();
   });
 
-  test('a ticked item leaves the list', async () => {
+  test('a checked item leaves the list', async () => {
     await pressControl('checkbox', 'Mail');
     await finishAnimations();
     expect(getItemTexts()).toEqual(['Tea']);
@@ -94,13 +111,13 @@ describe('with finished items hidden', () => {
   });
 });
 
-test('"Untick all" clears every tick', async () => {
+test('"Untick all" clears every completion', async () => {
   await renderDetail({ doneItems: ['Mail', 'Plan'] });
   await chooseAction('More', 'Untick all');
   expect(screen.getByText('0/2')).toBeVisible();
 });
 
-test('Undo after "Untick all" restores only the earlier ticks', async () => {
+test('Undo after "Untick all" restores only the earlier completions', async () => {
   await renderDetail({ doneItems: ['Mail'] });
   await chooseAction('More', 'Untick all');
   await pressButton('Undo');

@@ -87,11 +87,17 @@ describe('the next reset follows', () => {
 });
 
 describe('editing', () => {
-  test('the schedule keeps the current ticks', async () => {
-    await openEditForm({ doneItems: ['Mail'] });
+  test('the schedule updates the summary', async () => {
+    await openEditForm();
     await pressInModal('Monthly', 'tab');
     await pressInModal('Save');
     expect(screen.getByText('Monthly · resets Feb 1')).toBeVisible();
+  });
+
+  test('the schedule keeps the current completions', async () => {
+    await openEditForm({ doneItems: ['Mail'] });
+    await pressInModal('Monthly', 'tab');
+    await pressInModal('Save');
     expect(getCheckbox('Mail')).toBeChecked();
   });
 

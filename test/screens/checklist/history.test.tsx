@@ -45,7 +45,7 @@ test('correcting a past day changes only that day', async () => {
   ).toBeOnTheScreen();
 });
 
-test('ticking all of a missed day joins the streaks', async () => {
+test('checking all of a missed day joins the streaks', async () => {
   await renderHistory(WEEK);
   await pressButton(/January 6/);
   await pressInModal('Tick all');

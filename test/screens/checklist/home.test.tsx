@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { seedChecklist } from '../../fixtures/checklist';
+import { seedChecklist } from '../../support/checklistStore';
 import {
   advanceClock,
   finishAnimations,
@@ -33,7 +33,7 @@ describe('the menu', () => {
     expect(getSummaryCell(/This week/)).toHaveTextContent(/^0\/2/);
   });
 
-  test('shows a free day when every checklist is off', async () => {
+  test('shows "Day off" when every checklist is off', async () => {
     await renderChecklists({ link: '/', activeWeekdays: [6, 7] });
     expect(screen.getByText('Day off')).toBeVisible();
   });
@@ -42,6 +42,10 @@ describe('the menu', () => {
     await renderApp();
     await finishAnimations();
     expect(getSummaryCell('Checklist')).toHaveTextContent(/^Add/);
+  });
+
+  test('opens the list from its summary cell', async () => {
+    await renderApp();
     await pressButton('Checklist');
     expect(screen.getByText('No checklists yet')).toBeOnTheScreen();
   });
@@ -56,7 +60,7 @@ describe('the menu', () => {
 });
 
 describe('the Desk display', () => {
-  test('ticks an item in a panel', async () => {
+  test('checks an item in a panel', async () => {
     await renderChecklists({ link: '/desk' });
     await pressButton('Checklists: 0/2 done');
     await pressInModal('Mail', 'checkbox');

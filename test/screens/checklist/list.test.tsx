@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { seedChecklist } from '../../fixtures/checklist';
+import { seedChecklist } from '../../support/checklistStore';
 import {
   chooseAction,
   pressButton,
@@ -12,7 +12,7 @@ import { getItemTexts, renderChecklists } from '../../support/checklist';
 
 const MENU = 'More actions for Morning';
 
-function renderSeveral(checklists) {
+function renderList(checklists) {
   return renderApp({
     link: '/checklist',
     seedData: launch =>
@@ -33,7 +33,7 @@ test('an empty list shows a hint and an add button', async () => {
 });
 
 test('checklists are grouped by period', async () => {
-  await renderSeveral([
+  await renderList([
     { title: 'Bills', period: 'monthly' },
     { title: 'Morning' },
   ]);
@@ -65,7 +65,7 @@ test('the ring of a card with 199 of 200 items done reads 99%', async () => {
 });
 
 test('a checklist moves within its group', async () => {
-  await renderSeveral([{ title: 'Morning' }, { title: 'Evening' }]);
+  await renderList([{ title: 'Morning' }, { title: 'Evening' }]);
   await pressControl('switch', 'Reorder checklists');
   await runAccessibilityAction(
     screen.getByLabelText('Reorder Evening'),
@@ -75,7 +75,7 @@ test('a checklist moves within its group', async () => {
   expect(getTexts(/^(Morning|Evening)$/)).toEqual(['Evening', 'Morning']);
 });
 
-test('a duplicate has the same items, unticked', async () => {
+test('a duplicate has the same items, unchecked', async () => {
   await renderChecklists({ doneItems: ['Mail'] });
   await chooseAction(MENU, 'Duplicate');
   await pressButton(/^Morning copy/);
@@ -92,10 +92,15 @@ test('deleting writes only the checklist', async () => {
   ).toEqual([expect.stringMatching(/^checklists\//)]);
 });
 
-test('Undo brings a deleted checklist back with its ticks', async () => {
-  await renderChecklists({ doneItems: ['Mail'] });
+test('a deleted checklist leaves the list', async () => {
+  await renderChecklists();
   await chooseAction(MENU, 'Delete');
   expect(screen.getByText('No checklists yet')).toBeVisible();
+});
+
+test('Undo restores a deleted checklist with its completions', async () => {
+  await renderChecklists({ doneItems: ['Mail'] });
+  await chooseAction(MENU, 'Delete');
   await pressButton('Undo');
   expect(screen.getByText(/^1\/2 done/)).toBeVisible();
 });
@@ -106,7 +111,7 @@ test('skipping today shows on the card', async () => {
   expect(screen.getByText(/^Skipped/)).toBeVisible();
 });
 
-test('a skip can be taken back', async () => {
+test('a skip can be undone', async () => {
   await renderChecklists();
   await chooseAction(MENU, 'Skip today');
   await chooseAction(MENU, 'Stop skipping');

@@ -24,7 +24,7 @@ function changeTimeZone(app, timeZone) {
   return applyChange(app.services.clock.emitChange);
 }
 
-test('acceptance 1: two items ticked yesterday are unticked when the app opens', async () => {
+test('acceptance 1: two items checked yesterday are unchecked when the app opens', async () => {
   await renderChecklists({
     createdAt: '2027-01-07',
     doneDates: ['2027-01-07'],
@@ -44,7 +44,7 @@ describe('2/2 at 23:59', () => {
     expect(screen.getByText(/^0\/2 done/)).toBeVisible();
   });
 
-  test('is unticked at midnight on the open detail screen', async () => {
+  test('is unchecked at midnight on the open detail screen', async () => {
     await renderDetail(options);
     await advanceClock(MINUTE_MS);
     expect(getCheckbox('Mail')).not.toBeChecked();
@@ -134,7 +134,7 @@ describe('after one launch with the clock set to 2030', () => {
   });
 });
 
-test('in Japanese, a weekly list ticked on Saturday clears on Monday, not Sunday', async () => {
+test('in Japanese, a weekly list checked on Saturday clears on Monday, not Sunday', async () => {
   const firstLaunch = await renderChecklists({
     ...ALL_DONE,
     period: 'weekly',

@@ -1,4 +1,4 @@
-import { loadChecklist } from '../../fixtures/checklist';
+import { loadChecklist } from '../../support/checklistStore';
 
 test.each([
   ['addItems', (store, id) => store.addItems(id, 'Tea\nMilk\nBread')],

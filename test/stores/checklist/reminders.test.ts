@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { createStores } from '../../../src/stores';
-import { loadChecklist } from '../../fixtures/checklist';
+import { loadChecklist } from '../../support/checklistStore';
 
 // The current time is Friday, January 8, 09:41.
 const EVENING = { reminderMinuteOfDay: 18 * 60 };

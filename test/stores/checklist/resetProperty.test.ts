@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import moment from 'moment';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
 import { isDoneInPeriod } from '../../../src/domain/checklist';
-import { loadChecklist } from '../../fixtures/checklist';
+import { loadChecklist } from '../../support/checklistStore';
 import { setTimeZone } from '../../support/time';
 
 const ITEMS = ['A', 'B', 'C'];

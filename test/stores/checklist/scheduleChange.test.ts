@@ -3,7 +3,7 @@ import {
   getPeriodResults,
   getStatistics,
 } from '../../../src/domain/checklist';
-import { loadChecklist } from '../../fixtures/checklist';
+import { loadChecklist } from '../../support/checklistStore';
 
 // Every time is in January 2027, in Tokyo. The 4th is a Monday.
 const getTime = dayAndTime => `2027-01-${dayAndTime}:00+09:00`;

@@ -1,5 +1,5 @@
 import { getCurrentStreak, getStatistics } from '../../../src/domain/checklist';
-import { loadChecklist } from '../../fixtures/checklist';
+import { loadChecklist } from '../../support/checklistStore';
 import { setTimeZone } from '../../support/time';
 
 // Today is Friday, January 8.

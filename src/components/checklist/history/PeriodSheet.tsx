@@ -42,7 +42,7 @@ export function PeriodSheet({
         <Button
           variant="tinted"
           icon="checkmark-done"
-          label={t('checklist.history.tickAll')}
+          label={t('checklist.history.checkAll')}
           isDisabled={result.status === 'complete'}
           onPress={() => store.setItemsDone(items, true, day)}
         />
