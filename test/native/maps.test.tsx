@@ -1,5 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Marker } from 'react-native-maps';
 import { createNativeMaps } from '../../src/native/maps';
 import NativeBuildSettings from '../../src/native/specs/NativeBuildSettings';
@@ -23,7 +24,7 @@ const NATIVE_REGION = {
 const CAFE = { id: 'cafe', title: 'Café', lat: 5, lon: 6 };
 const EVENT = { nativeEvent: { coordinate: { latitude: 7, longitude: 8 } } };
 
-function renderSurface() {
+async function renderSurface() {
   const { Surface } = createNativeMaps();
   const nativeMap = { animateToRegion: jest.fn(), getCamera: jest.fn() };
   const props = {
@@ -35,7 +36,11 @@ function renderSurface() {
     onMarkerPress: jest.fn(),
     onMarkerDragEnd: jest.fn(),
   };
-  render(<Surface {...props} />, { createNodeMock: () => nativeMap });
+  render(<Surface {...props} />, {
+    wrapper: ErrorBoundary,
+    createNodeMock: () => nativeMap,
+  });
+  await act(async () => {});
   return { Surface, nativeMap, props };
 }
 
@@ -48,16 +53,16 @@ test('a build without a Maps key has no surface', () => {
   expect(createNativeMaps().Surface).toBeUndefined();
 });
 
-test('the map receives initialRegion and appearance', () => {
-  renderSurface();
+test('the map receives initialRegion and appearance', async () => {
+  await renderSurface();
   expect(screen.root.props).toMatchObject({
     initialRegion: NATIVE_REGION,
     userInterfaceStyle: 'dark',
   });
 });
 
-test('a marker is draggable and has its coordinates and title', () => {
-  renderSurface();
+test('a marker is draggable and has its coordinates and title', async () => {
+  await renderSurface();
   expect(getMarkerProps()).toMatchObject({
     draggable: true,
     title: 'Café',
@@ -65,20 +70,20 @@ test('a marker is draggable and has its coordinates and title', () => {
   });
 });
 
-test('a long press reports its coordinates', () => {
-  const { props } = renderSurface();
+test('a long press reports its coordinates', async () => {
+  const { props } = await renderSurface();
   fireEvent(screen.root, 'longPress', EVENT);
   expect(props.onLongPress).toHaveBeenCalledWith({ lat: 7, lon: 8 });
 });
 
-test('a marker press reports its id', () => {
-  const { props } = renderSurface();
+test('a marker press reports its id', async () => {
+  const { props } = await renderSurface();
   getMarkerProps().onPress(EVENT);
   expect(props.onMarkerPress).toHaveBeenCalledWith('cafe');
 });
 
-test('a marker drag reports its id and final coordinates', () => {
-  const { props } = renderSurface();
+test('a marker drag reports its id and final coordinates', async () => {
+  const { props } = await renderSurface();
   getMarkerProps().onDragEnd(EVENT);
   expect(props.onMarkerDragEnd).toHaveBeenCalledWith('cafe', {
     lat: 7,
@@ -86,8 +91,8 @@ test('a marker drag reports its id and final coordinates', () => {
   });
 });
 
-test('adding a marker renders no other marker', () => {
-  const { Surface, props } = renderSurface();
+test('adding a marker renders no other marker', async () => {
+  const { Surface, props } = await renderSurface();
   Marker.mockClear();
   screen.rerender(
     <Surface {...props} markers={[CAFE, { ...CAFE, id: 'shop' }]} />,
@@ -95,14 +100,14 @@ test('adding a marker renders no other marker', () => {
   expect(Marker).toHaveBeenCalledTimes(1);
 });
 
-test('showRegion animates to the region', () => {
-  const { nativeMap, props } = renderSurface();
+test('showRegion animates to the region', async () => {
+  const { nativeMap, props } = await renderSurface();
   props.ref.current.showRegion(REGION);
   expect(nativeMap.animateToRegion).toHaveBeenCalledWith(NATIVE_REGION, 350);
 });
 
 test('getCenter returns the centre of the camera', async () => {
-  const { nativeMap, props } = renderSurface();
+  const { nativeMap, props } = await renderSurface();
   nativeMap.getCamera.mockResolvedValue({
     center: { latitude: 7, longitude: 8 },
   });
@@ -110,7 +115,7 @@ test('getCenter returns the centre of the camera', async () => {
 });
 
 test('getCenter returns undefined when getCamera rejects', async () => {
-  const { nativeMap, props } = renderSurface();
+  const { nativeMap, props } = await renderSurface();
   nativeMap.getCamera.mockRejectedValue(new Error('Map is not ready'));
   expect(await props.ref.current.getCenter()).toBeUndefined();
 });

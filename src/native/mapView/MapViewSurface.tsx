@@ -6,15 +6,13 @@ import MapView, {
   type Region as NativeRegion,
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getPinColor } from '../components/map/MapPin';
+import { getPinColor } from '../../components/map/MapPin';
 import type {
   MapMarker,
-  Maps,
   MapSurfaceProps,
   MarkerHandlers,
-} from '../services/maps';
-import type { Coordinates, Region } from '../types/map';
-import NativeBuildSettings from './specs/NativeBuildSettings';
+} from '../../services/maps';
+import type { Coordinates, Region } from '../../types/map';
 
 type NativeMarkerProps = MarkerHandlers & {
   marker: MapMarker;
@@ -60,7 +58,7 @@ const NativeMarker = memo(function NativeMarkerView({
   );
 });
 
-function NativeMapSurface({
+export function MapViewSurface({
   ref,
   initialRegion,
   appearance,
@@ -107,12 +105,4 @@ function NativeMapSurface({
       ))}
     </MapView>
   );
-}
-
-export function createNativeMaps(): Maps {
-  return {
-    Surface: NativeBuildSettings.isMapConfigured()
-      ? NativeMapSurface
-      : undefined,
-  };
 }
