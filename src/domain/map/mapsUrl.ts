@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../types/map';
+import { replaceLoneSurrogates } from '../../utils/unicode';
 import { formatCoordinates } from './coordinates';
 
 /** The URL that shows a labelled pin in the system's maps app. */
@@ -8,7 +9,7 @@ export function buildMapsUrl(
 ): string {
   const coordinates = formatCoordinates(mapNote, ',');
   // Parentheses delimit the label of a geo URI, and encodeURIComponent keeps them.
-  const label = encodeURIComponent(mapNote.title)
+  const label = encodeURIComponent(replaceLoneSurrogates(mapNote.title))
     .replace(/\(/g, '%28')
     .replace(/\)/g, '%29');
   return platform === 'ios'

@@ -14,3 +14,9 @@ test.each([
 ])('buildMapsUrl encodes the title for %s', (platform, expectedUrl) => {
   expect(buildMapsUrl(MAP_NOTE, platform)).toBe(expectedUrl);
 });
+
+test('buildMapsUrl replaces a lone surrogate in the title', () => {
+  expect(buildMapsUrl({ ...MAP_NOTE, title: '\ud83d' }, 'ios')).toBe(
+    'https://maps.apple.com/?ll=-33.45000,70.50000&q=%EF%BF%BD',
+  );
+});
