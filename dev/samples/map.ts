@@ -22,13 +22,13 @@ const SAMPLES: Sample[] = [
     lat: 35.6846,
     lon: 139.7702,
     en: ['Paper shop', 'Letter paper is upstairs. They mix ink to order.'],
-    ja: ['紙の専門店', '便箋は2階。インクの調合もお願いできる。'],
+    ja: ['紙の専門店', '便箋は2階。インクの調合も頼める。'],
   },
   {
     lat: 35.6786,
     lon: 139.7633,
     en: ['Design studio', 'Fifth floor. Ring 03-0000-0000 from the lobby.'],
-    ja: ['デザイン事務所', '5階。ロビーから 03-0000-0000 に電話する。'],
+    ja: ['デザイン事務所', '5階。ロビーから 03-0000-0000 へ。'],
   },
   {
     lat: 35.6794,

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { usePermission } from '../../hooks/usePermission';
 import type { Coordinates } from '../../types/map';
 import { showErrorToast } from '../../utils/toast';
@@ -14,20 +15,17 @@ export function LocationButton({
   const { t } = useTranslation();
   const { location, permissions } = useServices();
   const { requestPermission } = usePermission('location');
-  const [isLocating, setIsLocating] = useState(false);
+  const { runningTask, runTask } = useExclusiveTask<'locate'>();
 
-  async function handlePress(): Promise<void> {
-    const status = await requestPermission();
-    if (status === 'denied' || status === 'undetermined') {
+  async function locateDevice(): Promise<void> {
+    if ((await requestPermission()) === 'denied') {
       showErrorToast(t('map.locationDenied'), {
         label: t('common.openSettings'),
         onPress: permissions.openSettings,
       });
       return;
     }
-    setIsLocating(true);
     const position = await location.getPosition();
-    setIsLocating(false);
     if (position) {
       onLocate({ lat: position.latitude, lon: position.longitude });
     } else {
@@ -40,8 +38,8 @@ export function LocationButton({
       icon="navigate-outline"
       variant="surface"
       label={t('map.myLocation')}
-      isDisabled={isLocating}
-      onPress={handlePress}
+      isDisabled={runningTask === 'locate'}
+      onPress={() => runTask('locate', locateDevice)}
     />
   );
 }

@@ -1,26 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCoordinates } from '../../domain/map/coordinates';
+import { useStores } from '../../context/StoresContext';
+import {
+  formatCoordinates,
+  hasSameCoordinates,
+} from '../../domain/map/coordinates';
 import { mapNoteFormSchema } from '../../domain/map/form';
 import type { MapNoteDraft } from '../../hooks/map/useMapNotes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
-import type { MapNote } from '../../types/map';
+import type { Coordinates, MapNote } from '../../types/map';
 import type { RecordContent } from '../../types/record';
 import { FormSheet, FormTextField } from '../common';
 
 type MapNoteFormSheetProps = {
   draft: MapNoteDraft;
-  onSubmit: (content: RecordContent<MapNote>) => void;
+  /** Called when the saved coordinates differ from those of `draft`. */
+  onMove: (coordinates: Coordinates) => void;
   onClosed: () => void;
 };
 
 export function MapNoteFormSheet({
   draft: { loadedVersion, coordinates },
-  ...callbacks
+  onMove,
+  onClosed,
 }: MapNoteFormSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { mapNotes } = useStores().collections;
   const form = useDraftForm(`mapNote/${loadedVersion?.id ?? 'new'}`, {
     resolver: zodResolver(mapNoteFormSchema),
     defaultValues: {
@@ -29,7 +36,19 @@ export function MapNoteFormSheet({
       coordinates: coordinates ? formatCoordinates(coordinates) : '',
     },
   });
-  const controller = useFormSheet(form, callbacks);
+  const controller = useFormSheet(form, { onSubmit: saveNote, onClosed });
+
+  function saveNote(content: RecordContent<MapNote>): void {
+    if (!loadedVersion) {
+      mapNotes.createRecord(content);
+    } else if (controller.isDirty || !mapNotes.getRecord(loadedVersion.id)) {
+      mapNotes.saveEdit(loadedVersion, content);
+    }
+    if (coordinates && !hasSameCoordinates(coordinates, content)) {
+      onMove(content);
+    }
+  }
+
   return (
     <FormSheet
       controller={controller}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,16 @@ import type { IconName } from '../../types/icon';
 import type { MapNote } from '../../types/map';
 import { formatDate } from '../../utils/formatting';
 import { showErrorToast } from '../../utils/toast';
-import { BottomSheet, Button, Card, Icon, IconButton, Text } from '../common';
+import {
+  BottomSheet,
+  Button,
+  ButtonRow,
+  Card,
+  Icon,
+  IconButton,
+  Text,
+  type ButtonProps,
+} from '../common';
 
 type MapNoteSheetProps = {
   mapNote: MapNote;
@@ -43,21 +53,26 @@ export function MapNoteSheet({
     }
   }
 
-  function renderAction(
+  function createButton(
     icon: IconName,
     label: string,
     action: () => void,
-  ): ReactElement {
-    return (
-      <Button
-        variant="muted"
-        icon={icon}
-        label={label}
-        onPress={() => modal.closeModalThen(action)}
-        style={styles.action}
-      />
-    );
+  ): ButtonProps {
+    return {
+      variant: 'muted',
+      icon,
+      label,
+      onPress: () => modal.closeModalThen(action),
+    };
   }
+
+  const buttons = compact([
+    createButton('create-outline', t('common.edit'), onEdit),
+    onMove && createButton('move', t('map.move'), onMove),
+    createButton('trash-outline', t('common.delete'), () =>
+      deleteWithUndo(mapNote),
+    ),
+  ]);
 
   return (
     <BottomSheet
@@ -66,13 +81,7 @@ export function MapNoteSheet({
       footer={
         <>
           <Button icon="map" label={t('map.openInMaps')} onPress={openInMaps} />
-          <View style={styles.actions}>
-            {renderAction('create-outline', t('common.edit'), onEdit)}
-            {onMove && renderAction('move', t('map.move'), onMove)}
-            {renderAction('trash-outline', t('common.delete'), () =>
-              deleteWithUndo(mapNote),
-            )}
-          </View>
+          <ButtonRow buttons={buttons} />
         </>
       }
     >
@@ -113,6 +122,4 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
   },
   texts: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },
 });

@@ -58,7 +58,7 @@ export function MapNotesContent({
       {draft && (
         <MapNoteFormSheet
           draft={draft}
-          onSubmit={controller.saveDraft}
+          onMove={coordinates => controller.showPoints([coordinates])}
           onClosed={() => setDraft(undefined)}
         />
       )}

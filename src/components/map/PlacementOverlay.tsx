@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
+  radii,
   spacing,
 } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
-import { Button, Card, Text } from '../common';
+import { ButtonRow, Card, Text } from '../common';
 import { MapPin, PIN_SIZE } from './MapPin';
 
 type PlacementOverlayProps = {
@@ -29,7 +29,6 @@ export function PlacementOverlay({
   onCancel,
 }: PlacementOverlayProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   usePreventRemove(true, onCancel);
   return (
@@ -47,26 +46,21 @@ export function PlacementOverlay({
           {t('map.placementHint')}
         </Text>
       </Card>
-      <View
+      <Card
         style={[styles.buttons, { marginBottom: bottom + ATTRIBUTION_HEIGHT }]}
       >
-        <Button
-          variant="surface"
-          label={t('common.cancel')}
-          onPress={onCancel}
-          style={styles.button}
+        <ButtonRow
+          buttons={[
+            { variant: 'muted', label: t('common.cancel'), onPress: onCancel },
+            { label: confirmLabel, onPress: onConfirm },
+          ]}
         />
-        <Button
-          label={confirmLabel}
-          onPress={onConfirm}
-          style={styles.button}
-        />
-      </View>
+      </Card>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ cardShadow }) => ({
+const styles = StyleSheet.create({
   overlay: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   pin: {
     position: 'absolute',
@@ -82,11 +76,10 @@ const useStyles = createStylesHook(({ cardShadow }) => ({
     paddingVertical: 13,
   },
   buttons: {
-    flexDirection: 'row',
     alignSelf: 'center',
-    gap: spacing.sm,
     width: '92%',
     maxWidth: 400,
+    padding: spacing.sm,
+    borderRadius: radii.bottomSheet,
   },
-  button: { flex: 1, boxShadow: cardShadow },
-}));
+});

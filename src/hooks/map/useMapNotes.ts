@@ -1,10 +1,8 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useStores } from '../../context/StoresContext';
-import { hasSameCoordinates } from '../../domain/map/coordinates';
 import { fitRegion, fitRegionAboveSheet } from '../../domain/map/region';
 import type { MapHandle } from '../../services/maps';
 import type { Coordinates, MapNote, Region } from '../../types/map';
-import type { RecordContent } from '../../types/record';
 import { useRecord, useRecords } from '../useRecords';
 
 /** The subject of the form. A new note has no `loadedVersion`, and no `coordinates` without a map. */
@@ -26,7 +24,6 @@ export type MapNotesController = {
   selectNote: (id: string | undefined) => void;
   setDraft: (draft: MapNoteDraft | undefined) => void;
   setPlacement: (placement: Placement | undefined) => void;
-  saveDraft: (content: RecordContent<MapNote>) => void;
   showPoints: (points: readonly Coordinates[]) => void;
 };
 
@@ -45,23 +42,19 @@ export function useMapNotes(
     selectedNote ? fitRegionAboveSheet(selectedNote) : fitRegion(mapNotes),
   );
 
+  // Deleting a note, here or on another device, ends its selection and its placement.
+  if (selectedId && !selectedNote) {
+    selectNote(undefined);
+  }
+  if (placement?.mapNoteId && !collection.getRecord(placement.mapNoteId)) {
+    setPlacement(undefined);
+  }
+
   const showPoints = useCallback(
     (points: readonly Coordinates[]) =>
       mapRef.current?.showRegion(fitRegion(points)),
     [],
   );
-
-  function saveDraft(content: RecordContent<MapNote>): void {
-    if (draft?.loadedVersion) {
-      collection.saveEdit(draft.loadedVersion, content);
-    } else {
-      collection.createRecord(content);
-    }
-    // The map follows coordinates that were typed into the form.
-    if (draft?.coordinates && !hasSameCoordinates(draft.coordinates, content)) {
-      showPoints([content]);
-    }
-  }
 
   return {
     mapRef,
@@ -73,7 +66,6 @@ export function useMapNotes(
     selectNote,
     setDraft,
     setPlacement,
-    saveDraft,
     showPoints,
   };
 }

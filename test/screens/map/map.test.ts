@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { PARIS } from '../../../dev/fakes/location';
 import {
   applyChange,
+  chooseAction,
   doubleTapButton,
   pressButton,
-  pressInModal,
 } from '../../support/app';
 import {
   CAFE,
@@ -56,6 +56,13 @@ test('dragging a marker stores its coordinates', async () => {
   });
 });
 
+test('a move that cannot be stored is reported', async () => {
+  const { services } = await renderMap([CAFE]);
+  services.keyValueStorage.setFault('full');
+  await dragMarker('Café', 39);
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});
+
 test('Undo returns a dragged marker', async () => {
   const { collection } = await renderMap([CAFE]);
   await dragMarker('Café', 39);
@@ -73,14 +80,20 @@ test('undoing a move does not restore a note that was deleted meanwhile', async 
 
 test('Move stores the centre of the map without a drag', async () => {
   const app = await renderMap([CAFE]);
-  await pressButton('Café');
-  await pressInModal('Move');
+  await chooseAction('Café', 'Move');
   await showParis(app);
   await pressButton('Move here');
   expect(app.collection.getRecord('Café')).toMatchObject({
     lat: 48.8566,
     lon: 2.3522,
   });
+});
+
+test('deleting the note that is being moved ends placement', async () => {
+  await renderMap([CAFE]);
+  await chooseAction('Café', 'Move');
+  await chooseAction('Café', 'Delete');
+  expect(screen.queryByText('Move here')).toBeNull();
 });
 
 test('Show all notes returns to the markers', async () => {
@@ -103,6 +116,13 @@ test('a denied location permission offers Settings', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a double tap requests the location permission once', async () => {
+  const { services } = await renderMap([]);
+  jest.spyOn(services.permissions, 'requestPermission');
+  await doubleTapButton('Go to my area');
+  expect(services.permissions.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('an unknown position is reported', async () => {
   const { services } = await renderMap([]);
   services.location.setPosition(undefined);
@@ -112,8 +132,7 @@ test('an unknown position is reported', async () => {
 
 test('Undo reverts a move that was confirmed with a double tap', async () => {
   const app = await renderMap([CAFE]);
-  await pressButton('Café');
-  await pressInModal('Move');
+  await chooseAction('Café', 'Move');
   await showParis(app);
   await doubleTapButton('Move here');
   await pressButton('Undo');
