@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { radii } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { createStylesHook } from '../../context/ThemeContext';
-import {
-  getQuietZoneRatio,
-  replaceLoneSurrogates,
-} from '../../domain/qr/symbol';
+import { getQuietZoneRatio } from '../../domain/qr/symbol';
+import { replaceLoneSurrogates } from '../../utils/unicode';
 
 type QrImageProps = {
   /** Must pass `findContentProblem`. */
@@ -16,6 +15,9 @@ type QrImageProps = {
   size: number;
   svgRef: (svg: Svg | null) => void;
 };
+
+/** iOS exports the view's own pixels. This gives the densest code four per module on a 2× screen. */
+const IOS_SVG_SIZE = 400;
 
 /** Black on white in both themes, because many readers cannot decode an inverted code. */
 export const QrImage = memo(function QrImageView({
@@ -25,22 +27,25 @@ export const QrImage = memo(function QrImageView({
 }: QrImageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const svgSize = useServices().device.platform === 'ios' ? IOS_SVG_SIZE : size;
   return (
     <View
       accessible
       role="img"
       aria-label={t('qr.image.label')}
-      style={styles.frame}
+      style={[styles.frame, { width: size, height: size }]}
     >
-      <QRCode
-        value={replaceLoneSurrogates(content)}
-        size={size}
-        quietZone={size * getQuietZoneRatio(content)}
-        ecl="M"
-        color="black"
-        backgroundColor="white"
-        getRef={svgRef}
-      />
+      <View style={{ transform: [{ scale: size / svgSize }] }}>
+        <QRCode
+          value={replaceLoneSurrogates(content)}
+          size={svgSize}
+          quietZone={svgSize * getQuietZoneRatio(content)}
+          ecl="M"
+          color="black"
+          backgroundColor="white"
+          getRef={svgRef}
+        />
+      </View>
     </View>
   );
 });
@@ -48,6 +53,8 @@ export const QrImage = memo(function QrImageView({
 const useStyles = createStylesHook(({ cardShadow }) => ({
   frame: {
     alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
     boxShadow: cardShadow,

@@ -1,4 +1,4 @@
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 /** The byte-mode capacity of the largest symbol at error correction level M. */
 const MAX_BYTE_COUNT = 2331;
@@ -38,9 +38,4 @@ export function getQuietZoneRatio(content: string): number {
   return (
     QUIET_ZONE_MODULE_COUNT / (symbolSize?.moduleCount ?? MIN_MODULE_COUNT)
   );
-}
-
-/** The QR encoder throws on a lone surrogate, so each becomes U+FFFD. */
-export function replaceLoneSurrogates(content: string): string {
-  return utf8toString(utf8fromStringLoose(content));
 }
