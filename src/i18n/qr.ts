@@ -6,7 +6,7 @@ export const qr = defineStrings({
     kinds: { scanned: 'Scanned', created: 'Created' },
     copyText: 'Copy text',
     scan: {
-      hint: 'Point the camera at a QR code',
+      hint: 'Point at a QR code',
       torch: 'Torch',
       start: 'Start scanning',
       requestTitle: 'Scan a QR code',
@@ -19,7 +19,7 @@ export const qr = defineStrings({
       unavailableMessage:
         'This device has no rear camera available. You can still create codes.',
       failedTitle: 'The camera stopped',
-      failedMessage: 'Close any other app that is using it, then try again.',
+      failedMessage: 'Close any other app that is using it.',
     },
     create: {
       label: 'Text or link',
@@ -27,8 +27,8 @@ export const qr = defineStrings({
       tooLong:
         'Too long for a QR code. It holds up to 2,331 letters or 777 Japanese characters.',
       preview: {
-        blank: 'Your code appears here as you type.',
-        tooLong: 'Shorten the text to see its code.',
+        blank: 'Your code appears here.',
+        tooLong: 'Shorten the text.',
       },
     },
     image: {
@@ -51,7 +51,7 @@ export const qr = defineStrings({
     },
     history: {
       emptyTitle: 'No codes yet',
-      emptyMessage: 'Codes that you scan, save or copy are kept here.',
+      emptyMessage: 'Scanned and saved codes appear here.',
       scanCode: 'Scan a code',
       clear: 'Clear history',
       cleared: 'History cleared',
@@ -62,7 +62,7 @@ export const qr = defineStrings({
     kinds: { scanned: '読み取り', created: '作成' },
     copyText: 'テキストをコピー',
     scan: {
-      hint: 'QRコードを枠に合わせてください',
+      hint: 'コードを枠に合わせる',
       torch: 'ライト',
       start: '読み取りを始める',
       requestTitle: 'QRコードを読み取る',
@@ -84,8 +84,8 @@ export const qr = defineStrings({
       tooLong:
         'QRコードに収まりません。半角英数字は2,331文字、日本語は777文字までです。',
       preview: {
-        blank: 'ここにコードが表示されます。',
-        tooLong: '短くするとコードが表示されます。',
+        blank: 'ここに表示されます',
+        tooLong: '内容を短くしてください',
       },
     },
     image: {
@@ -108,8 +108,7 @@ export const qr = defineStrings({
     },
     history: {
       emptyTitle: '履歴はまだありません',
-      emptyMessage:
-        '読み取ったコードや、保存・コピーしたコードがここに残ります。',
+      emptyMessage: '読み取りや保存の記録が残ります。',
       scanCode: 'コードを読み取る',
       clear: '履歴を消去',
       cleared: '履歴を消去しました',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accents } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { usePermission } from '../../hooks/usePermission';
 import { LoadingView, PermissionDeniedView, StateView } from '../common';
 import { CameraUnavailableView } from './CameraUnavailableView';
@@ -23,7 +23,7 @@ export function CameraPermissionGate({
       return (
         <PermissionDeniedView
           icon="camera"
-          accent={accents.slate}
+          accent={TOOLS.qr.accent}
           title={t('qr.scan.deniedTitle')}
           message={t('qr.scan.deniedMessage')}
         />
@@ -32,7 +32,7 @@ export function CameraPermissionGate({
       return (
         <StateView
           icon="qr-code"
-          accent={accents.slate}
+          accent={TOOLS.qr.accent}
           title={t('qr.scan.requestTitle')}
           message={t('qr.scan.requestMessage')}
           action={{

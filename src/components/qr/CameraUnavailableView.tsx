@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accents } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { StateView } from '../common';
 
 export function CameraUnavailableView(): ReactElement {
@@ -8,7 +8,7 @@ export function CameraUnavailableView(): ReactElement {
   return (
     <StateView
       icon="videocam-off"
-      accent={accents.slate}
+      accent={TOOLS.qr.accent}
       title={t('qr.scan.unavailableTitle')}
       message={t('qr.scan.unavailableMessage')}
     />

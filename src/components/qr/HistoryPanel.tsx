@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { accents } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { parseQrLink } from '../../domain/qr/link';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import type { QrEntry } from '../../types/qr';
@@ -30,7 +30,7 @@ export function HistoryPanel({
     return (
       <StateView
         icon="time"
-        accent={accents.slate}
+        accent={TOOLS.qr.accent}
         title={t('qr.history.emptyTitle')}
         message={t('qr.history.emptyMessage')}
         action={{

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  accents,
-  COMPACT_FONT_SCALE,
-  radii,
-  spacing,
-} from '../../constants/theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { createStylesHook } from '../../context/ThemeContext';
 import { Icon, Text } from '../common';
 
@@ -18,7 +14,7 @@ export function QrPlaceholder({
   const styles = useStyles();
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
-      <Icon name="qr-code-outline" size={56} accent={accents.slate} />
+      <Icon name="qr-code-outline" size={56} accent={TOOLS.qr.accent} />
       <Text
         variant="label"
         color="textMuted"

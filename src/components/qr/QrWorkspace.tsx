@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
@@ -39,7 +40,7 @@ export function QrWorkspace({
   const [openEntry, setOpenEntry] = useState(() =>
     entries.find(entry => entry.id === initialEntryId),
   );
-  const { handleDetect, resumeScanning, pauseDuring } = useSightings(
+  const { handleDetect, resumeScanning, pauseScanningUntil } = useSightings(
     content => {
       haptics.playHaptic('success');
       setOpenEntry(addEntry('scanned', content));
@@ -47,9 +48,14 @@ export function QrWorkspace({
   );
   const getActions = useEntryActions({
     // iOS cannot present a result while the share sheet is open.
-    onShare: content => pauseDuring(shareText(content)),
+    onShare: content => pauseScanningUntil(shareText(content)),
     onDelete: tab === 'history' ? deleteEntry : undefined,
   });
+
+  const hasUnsavedText =
+    draftText.trim() !== '' && !findCreatedEntry(entries, draftText);
+  // The discard dialog opens over the text, not the camera: iOS cannot present a result above it.
+  usePreventRemove(hasUnsavedText, () => setTab('create'));
 
   function handleSheetClosed(): void {
     setOpenEntry(undefined);
@@ -102,11 +108,7 @@ export function QrWorkspace({
           onClosed={handleSheetClosed}
         />
       )}
-      <DiscardGuard
-        hasUnsavedInput={
-          draftText.trim() !== '' && !findCreatedEntry(entries, draftText)
-        }
-      />
+      <DiscardGuard hasUnsavedInput={hasUnsavedText} />
     </Screen>
   );
 }

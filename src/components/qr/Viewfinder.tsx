@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { accents, blackTheme, radii } from '../../constants/theme';
+import { blackTheme, radii } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { useServices } from '../../context/ServicesContext';
 import { useQrCamera } from '../../hooks/qr/useQrCamera';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -32,7 +33,7 @@ export function Viewfinder({ onDetect }: ViewfinderProps): ReactElement {
     return (
       <StateView
         icon="alert-circle"
-        accent={accents.slate}
+        accent={TOOLS.qr.accent}
         title={t('qr.scan.failedTitle')}
         message={t('qr.scan.failedMessage')}
         action={{

@@ -1,4 +1,5 @@
 import { accents } from '../../constants/theme';
+import { TOOLS } from '../../constants/tools';
 import { parseQrLink } from '../../domain/qr/link';
 import { i18n } from '../../i18n';
 import type { IconName } from '../../types/icon';
@@ -13,8 +14,8 @@ export function getEntryBadge({ kind, content }: QrEntry): {
     return { icon: 'qr-code', accent: accents.indigo };
   }
   return parseQrLink(content)
-    ? { icon: 'link', accent: accents.cyan }
-    : { icon: 'scan', accent: accents.slate };
+    ? { icon: 'link', accent: TOOLS.web.accent }
+    : { icon: 'scan', accent: TOOLS.qr.accent };
 }
 
 export function formatEntrySubtitle({ kind, at }: QrEntry): string {

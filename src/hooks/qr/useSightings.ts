@@ -6,7 +6,7 @@ type SightingController = {
   handleDetect: (contents: string[]) => void;
   resumeScanning: () => void;
   /** Reports no code until `task`, which must not reject, has resolved. */
-  pauseDuring: (task: Promise<void>) => Promise<void>;
+  pauseScanningUntil: (task: Promise<void>) => Promise<void>;
 };
 
 /**
@@ -23,7 +23,7 @@ export function useSightings(
   const isPausedRef = useRef(false);
 
   function handleDetect(contents: string[]): void {
-    const nowMs = clock.getWallTimeMs();
+    const nowMs = clock.getMonotonicTimeMs();
     const sightings = refreshSightings(sightingsRef.current, contents, nowMs);
     sightingsRef.current = sightings;
     const newContent = contents.find(content => !sightings.has(content));
@@ -38,16 +38,19 @@ export function useSightings(
   // The sighting starts here, so that closing a result never reopens it at once.
   function resumeScanning(): void {
     if (shownContentRef.current !== undefined) {
-      sightingsRef.current.set(shownContentRef.current, clock.getWallTimeMs());
+      sightingsRef.current.set(
+        shownContentRef.current,
+        clock.getMonotonicTimeMs(),
+      );
       shownContentRef.current = undefined;
     }
   }
 
-  async function pauseDuring(task: Promise<void>): Promise<void> {
+  async function pauseScanningUntil(task: Promise<void>): Promise<void> {
     isPausedRef.current = true;
     await task;
     isPausedRef.current = false;
   }
 
-  return { handleDetect, resumeScanning, pauseDuring };
+  return { handleDetect, resumeScanning, pauseScanningUntil };
 }

@@ -58,11 +58,20 @@ export const scenes = {
     { visibleContents: [MENU_URL] },
     'common.close',
   ),
+  'result-text': createScanScene(
+    { visibleContents: ['会議室 4B / Meeting room 4B'] },
+    'common.close',
+  ),
   'create-empty': createScene((page, t) => selectTab(page, t, 'create')),
   'create-filled': createScene((page, t) => enterContent(page, t, MENU_URL)),
   'create-too-long': createScene((page, t) =>
     enterContent(page, t, 'あ'.repeat(778)),
   ),
+  'create-saved': createScene(async (page, t) => {
+    await enterContent(page, t, MENU_URL);
+    await getButton(page, t('qr.image.save')).tap();
+    await getButton(page, t('qr.image.saved')).waitFor();
+  }),
   'photos-denied': createScene(async (page, t) => {
     await denyPrompts(page);
     await enterContent(page, t, 'hello desk');

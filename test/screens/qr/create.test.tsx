@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Buffer } from 'node:buffer';
 import {
   advanceClock,
+  chooseAction,
   doubleTapButton,
   enterText,
   pressButton,
@@ -122,4 +123,10 @@ test('leaving with unsaved text asks first', async () => {
   await createCode('hello');
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Discard leaves the tool', async () => {
+  await createCode('hello');
+  await chooseAction('Back', 'Discard');
+  expect(screen.getByRole('button', { name: 'QR codes' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
   applyChange,
+  enterText,
   pressButton,
   pressControl,
   pressInModal,
@@ -46,7 +47,7 @@ describe('camera', () => {
   test('granting the permission shows the viewfinder', async () => {
     await renderScanner({ permission: 'undetermined' });
     await pressButton('Start scanning');
-    expect(screen.getByText('Point the camera at a QR code')).toBeOnTheScreen();
+    expect(screen.getByText('Point at a QR code')).toBeOnTheScreen();
   });
 
   test('a denied permission offers Settings', async () => {
@@ -106,6 +107,27 @@ describe('sightings', () => {
     expect(getHistory(app)).toHaveLength(2);
   });
 
+  test('a sighting times out after the wall clock is set back', async () => {
+    const app = await scanCodes('hello');
+    await pressInModal('Close');
+    await applyChange(() =>
+      app.services.clock.setWallTime(Date.parse('2027-01-01')),
+    );
+    await showCodes(app, [], 3000);
+    await showCodes(app, ['hello']);
+    expect(getHistory(app)).toHaveLength(2);
+  });
+
+  test('nothing is scanned under the discard dialog', async () => {
+    const app = await renderScanner();
+    await pressControl('tab', 'Create');
+    await enterText('Text or link', 'Shelf 4');
+    await pressControl('tab', 'Scan');
+    await pressButton('Back');
+    await showCodes(app, ['hello']);
+    expect(getHistory(app)).toEqual([]);
+  });
+
   test('a code that returns while its result is open is recorded once', async () => {
     const app = await scanCodes('hello');
     await showCodes(app, [], 3000);
@@ -151,10 +173,10 @@ describe('result', () => {
     expect(screen.getByText('example.com')).toBeOnTheScreen();
   });
 
-  test('Open link shows the browser', async () => {
-    await scanCodes(MENU_URL);
+  test('Open link loads the URL in the browser', async () => {
+    const app = await scanCodes(MENU_URL);
     await pressInModal('Open link');
-    expect(screen.queryByRole('tab', { name: 'Scan' })).toBeNull();
+    expect(app.services.browser.loadedUrls).toEqual([MENU_URL]);
   });
 
   test('another scheme cannot be opened', async () => {
@@ -174,6 +196,15 @@ describe('result', () => {
     expect(app.stores.collections.memos.getRecords()).toMatchObject([
       { body: 'hello' },
     ]);
+  });
+
+  test('Add bookmark reports bookmarks that cannot be read', async () => {
+    const app = await scanCodes(MENU_URL);
+    jest
+      .spyOn(app.stores.collections.bookmarks, 'ensureLoaded')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await pressInModal('Add bookmark');
+    expect(screen.getByText(/storage could not be read/)).toBeOnTheScreen();
   });
 
   test('a link bookmarked twice is stored once, under its host name', async () => {
