@@ -3,7 +3,7 @@ import { defineStrings } from './defineStrings';
 export const web = defineStrings({
   en: {
     emptyTitle: 'No bookmarks yet',
-    emptyMessage: 'Keep the sites you use every day one tap away.',
+    emptyMessage: 'Keep your favourite sites a tap away.',
     search: 'Search or enter an address',
     openAddress: 'Open {{hostName}}',
     reorder: 'Reorder bookmarks',
@@ -24,8 +24,7 @@ export const web = defineStrings({
       tooLong:
         'This address is too long. The limit is {{maxLength, number}} characters.',
       malformed: 'This is not a web address. It should look like example.com.',
-      unsupportedScheme:
-        'Only addresses that start with http:// or https:// can be opened.',
+      unsupportedScheme: 'Only http and https addresses work.',
       hasCredentials: 'An address cannot have a name or password before an @.',
     },
     refusedTitle: 'Cannot open this address',
@@ -45,11 +44,11 @@ export const web = defineStrings({
     failures: {
       offline: {
         title: 'You are offline',
-        message: 'Connect to Wi-Fi or mobile data, then try again.',
+        message: 'Connect to Wi-Fi or mobile data.',
       },
       unreachable: {
         title: 'Cannot reach this site',
-        message: 'Check the address and your connection, then try again.',
+        message: 'Check the address and your connection.',
       },
       timeout: {
         title: 'The site is not responding',
@@ -68,8 +67,8 @@ export const web = defineStrings({
     },
   },
   ja: {
-    emptyTitle: 'ブックマークはありません',
-    emptyMessage: 'よく使うサイトを登録すると、ワンタップで開けます。',
+    emptyTitle: 'ブックマークはまだありません',
+    emptyMessage: 'よく使うサイトをすぐに開けます。',
     search: '検索またはURLを入力',
     openAddress: '{{hostName}} を開く',
     reorder: 'ブックマークを並べ替え',
@@ -89,7 +88,7 @@ export const web = defineStrings({
       empty: 'URLを入力してください。',
       tooLong: 'URLが長すぎます。上限は{{maxLength, number}}文字です。',
       malformed: 'URLの形式が正しくありません（例：example.com）。',
-      unsupportedScheme: 'http:// または https:// で始まるURLだけを開けます。',
+      unsupportedScheme: '開けるURLはhttpとhttpsだけです。',
       hasCredentials:
         '「@」の前にユーザー名やパスワードを含むURLは使えません。',
     },
@@ -101,9 +100,9 @@ export const web = defineStrings({
     notSecure: 'この接続は保護されていません',
     linkRefused: 'この種類のリンクは開けません。',
     otherApp: {
-      title: '別のアプリを開きますか？',
+      title: 'アプリを開きますか？',
       message:
-        'このページが、次のリンクを別のアプリで開こうとしています。\n\n{{url}}',
+        'このページが別のアプリでリンクを開こうとしています。\n\n{{url}}',
       repeated: 'このページが繰り返し別のアプリを開こうとしています。',
       review: '確認',
       missing: 'このリンクを開けるアプリがありません。',
@@ -111,21 +110,20 @@ export const web = defineStrings({
     failures: {
       offline: {
         title: 'オフラインです',
-        message: 'Wi-Fiまたはモバイル通信に接続して、もう一度お試しください。',
+        message: 'ネットワークに接続してください。',
       },
       unreachable: {
         title: 'サイトに接続できません',
-        message: 'URLと通信状況を確認して、もう一度お試しください。',
+        message: 'URLと通信状況をご確認ください。',
       },
       timeout: {
         title: 'サイトが応答しません',
-        message:
-          '混み合っている可能性があります。しばらくしてからお試しください。',
+        message: 'しばらくしてからお試しください。',
       },
       insecure: {
         title: '安全に接続できません',
         message:
-          '接続の安全性を確認できなかったため、ページを開きませんでした。',
+          '安全性を確認できなかったため、ページの読み込みを中止しました。',
       },
       crashed: {
         title: 'ページが停止しました',

@@ -14,6 +14,8 @@ type Tab = BrowserHandle & { openUrl: (url: string) => void };
 /** A load has two steps: the response, then the rest of the page. */
 const LOAD_STEP_MS = 200;
 
+const UNRESPONSIVE_URL = 'https://slow.example/';
+
 export function createTab(
   initialUrl: string,
   { startRequest, getPage, showPage, onPageChange }: TabOptions,
@@ -52,7 +54,9 @@ export function createTab(
       failure: undefined,
     });
     clearTimeout(timeout);
-    timeout = setTimeout(() => handleResponse(url, failure), LOAD_STEP_MS);
+    if (url !== UNRESPONSIVE_URL) {
+      timeout = setTimeout(() => handleResponse(url, failure), LOAD_STEP_MS);
+    }
   }
 
   return {

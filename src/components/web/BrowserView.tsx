@@ -8,7 +8,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useRecords } from '../../hooks/useRecords';
 import { useBrowserPage } from '../../hooks/web/useBrowserPage';
 import { useLoadGuard } from '../../hooks/web/useLoadGuard';
-import type { Bookmark } from '../../types/web';
+import type { Bookmark, BookmarkFields } from '../../types/web';
 import { truncateText } from '../../utils/text';
 import {
   BottomBar,
@@ -26,7 +26,7 @@ type BrowserViewProps = { initialUrl: string };
 
 type OpenModal =
   | { kind: 'actions' }
-  | { kind: 'form'; bookmark: Bookmark | undefined }
+  | { kind: 'form'; bookmark: Bookmark | undefined; fields: BookmarkFields }
   | { kind: 'otherApp'; url: string };
 
 const SUGGESTED_TITLE_LENGTH = 90;
@@ -41,7 +41,6 @@ export function BrowserView({ initialUrl }: BrowserViewProps): ReactElement {
   const bookmark = findBookmark(bookmarks, page.url);
   const [modal, setModal] = useState<OpenModal>();
   const closeModal = (): void => setModal(undefined);
-  const openForm = (): void => setModal({ kind: 'form', bookmark });
   // A page cannot replace an open sheet, or the URL that the user is about to confirm.
   const { shouldLoad, openConfirmedUrl } = useLoadGuard(url =>
     setModal(current => current ?? { kind: 'otherApp', url }),
@@ -57,6 +56,12 @@ export function BrowserView({ initialUrl }: BrowserViewProps): ReactElement {
     label: t('common.more'),
     onPress: () => setModal({ kind: 'actions' }),
   };
+
+  // The fields are captured here, because the page can navigate while the form is open.
+  function openForm(): void {
+    const title = truncateText(page.title, SUGGESTED_TITLE_LENGTH);
+    setModal({ kind: 'form', bookmark, fields: { url: page.url, title } });
+  }
 
   return (
     <Screen
@@ -90,10 +95,7 @@ export function BrowserView({ initialUrl }: BrowserViewProps): ReactElement {
       {modal?.kind === 'form' && (
         <BookmarkFormSheet
           bookmark={modal.bookmark}
-          suggestedFields={{
-            url: page.url,
-            title: truncateText(page.title, SUGGESTED_TITLE_LENGTH),
-          }}
+          suggestedFields={modal.fields}
           onClosed={closeModal}
         />
       )}

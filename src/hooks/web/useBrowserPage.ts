@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useReducer, useRef, type RefObject } from 'react';
 import type { BrowserHandle } from '../../services/browser';
 import type { PageState } from '../../types/web';
-import { isSystemBack } from '../../utils/systemBack';
+import { useSystemBack } from '../useSystemBack';
 
 type BrowserPage = {
   page: PageState;
@@ -16,7 +15,6 @@ function mergeChanges(page: PageState, changes: Partial<PageState>): PageState {
 
 /** Holds the state of a browser surface. Android's back goes through its history before it leaves. */
 export function useBrowserPage(initialUrl: string): BrowserPage {
-  const navigation = useNavigation();
   const surfaceRef = useRef<BrowserHandle>(null);
   const [page, updatePage] = useReducer(mergeChanges, {
     url: initialUrl,
@@ -27,11 +25,7 @@ export function useBrowserPage(initialUrl: string): BrowserPage {
     failure: undefined,
   });
 
-  usePreventRemove(page.canGoBack, ({ data: { action } }) =>
-    isSystemBack(action)
-      ? surfaceRef.current?.goBack()
-      : navigation.dispatch(action),
-  );
+  useSystemBack(page.canGoBack, () => surfaceRef.current?.goBack());
 
   return { page, updatePage, surfaceRef };
 }

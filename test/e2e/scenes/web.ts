@@ -37,6 +37,7 @@ export const scenes = {
   empty: EMPTY,
   list: FILLED,
   address: createScene(enterQuery('example.org')),
+  'no-results': createScene(enterQuery('lighthouse')),
   reorder: createScene(page => page.getByRole('switch').tap()),
   actions: createScene(page =>
     getButton(
@@ -50,7 +51,14 @@ export const scenes = {
       page
         .getByLabel(t('web.form.url'), { exact: true })
         .fill('file:///notes.txt'),
-    tapButton('common.save'),
+    (page, t) =>
+      page.getByLabel(t('common.name'), { exact: true }).press('Enter'),
+    page => page.getByRole('alert').waitFor(),
+  ),
+  loading: createScene(
+    enterQuery('slow.example'),
+    page => getButton(page, /slow\.example/).tap(),
+    waitForButton('web.stop'),
   ),
   page: createScene(openJournal, waitForButton('web.reload')),
   'http-page': createScene(
@@ -66,6 +74,9 @@ export const scenes = {
   ),
   'other-app': createScene(openJournal, tapLink(/editor|編集部/)),
   offline: createFailureScene('offline'),
+  unreachable: createFailureScene('unreachable'),
+  timeout: createFailureScene('timeout'),
+  crashed: createFailureScene('crashed'),
   insecure: createFailureScene('insecure'),
   refused: createScene(
     page =>

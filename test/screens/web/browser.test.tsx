@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { JOURNAL, SCRIPT_URL } from '../../fixtures/web';
+import { JOURNAL, NEWS, SCRIPT_URL } from '../../fixtures/web';
 import {
   applyChange,
   enterText,
   pressButton,
   pressControl,
   pressInModal,
+  pressSystemBack,
+  restartApp,
   rotateDevice,
 } from '../../support/app';
 import { finishPageLoad, renderBookmarks } from '../../support/web';
@@ -28,6 +29,12 @@ async function pressAndLoad(name) {
   await finishPageLoad();
 }
 
+async function openNotebookForm() {
+  await pressAndLoad(/^J?Journal/);
+  await followLink('Choosing a notebook');
+  await pressButton('Add bookmark');
+}
+
 async function declineMailLink() {
   await followLink('Write to the editor');
   await pressInModal('Cancel');
@@ -36,8 +43,6 @@ async function declineMailLink() {
 function queryHeading(name) {
   return screen.queryByRole('heading', { name });
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('navigation', () => {
   test('the header shortens a long host at its start, so that the site stays visible', async () => {
@@ -59,13 +64,16 @@ describe('navigation', () => {
     expect(screen.getByText('This connection is not secure')).toBeOnTheScreen();
   });
 
-  test('progress shows only while a page loads', async () => {
+  test('progress shows while a page loads', async () => {
     await openJournal();
     await pressButton('Reload');
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
       now: 30,
     });
-    await finishPageLoad();
+  });
+
+  test('progress is hidden once a page has loaded', async () => {
+    await openJournal();
     expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
@@ -84,21 +92,25 @@ describe('navigation', () => {
     },
   );
 
-  test('back and forward move through the history', async () => {
+  test('Previous page goes back in the history', async () => {
     await openJournal();
     await followLink('Choosing a notebook');
     await pressAndLoad('Previous page');
     expect(queryHeading('Notes from the desk')).toBeOnTheScreen();
+  });
+
+  test('Next page goes forward in the history', async () => {
+    await openJournal();
+    await followLink('Choosing a notebook');
+    await pressAndLoad('Previous page');
     await pressAndLoad('Next page');
     expect(queryHeading('Choosing a notebook')).toBeOnTheScreen();
   });
 
   test('Android’s back opens the previous page', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openJournal();
     await followLink('Choosing a notebook');
-    const [[, pressSystemBack]] = addListener.mock.calls;
-    await applyChange(pressSystemBack);
+    await pressSystemBack();
     await finishPageLoad();
     expect(queryHeading('Notes from the desk')).toBeOnTheScreen();
   });
@@ -115,18 +127,24 @@ describe('navigation', () => {
     await rotateDevice('landscape');
     expect(browser.loadedUrls).toEqual(['https://journal.example.com/']);
   });
-
-  test.each([SCRIPT_URL, 'file:///notes.txt'])(
-    'a stored bookmark for %s is refused before it loads',
-    async url => {
-      const { browser } = await openJournal(url);
-      expect(
-        screen.getByText(/Only addresses that start with http/),
-      ).toBeOnTheScreen();
-      expect(browser.loadedUrls).toEqual([]);
-    },
-  );
 });
+
+describe.each([SCRIPT_URL, 'file:///notes.txt'])(
+  'a stored bookmark for %s',
+  url => {
+    test('is refused with the reason', async () => {
+      await openJournal(url);
+      expect(
+        screen.getByText(/Only http and https addresses/),
+      ).toBeOnTheScreen();
+    });
+
+    test('does not load', async () => {
+      const { browser } = await openJournal(url);
+      expect(browser.loadedUrls).toEqual([]);
+    });
+  },
+);
 
 describe('a failed load', () => {
   test('shows the error page', async () => {
@@ -166,6 +184,18 @@ describe('the current page', () => {
     await enterText('Name', 'Diary');
     await pressInModal('Save');
     expect(bookmarks.getRecords()).toMatchObject([{ title: 'Diary' }]);
+  });
+
+  test('keeps its half-typed bookmark through a redirect and a kill', async () => {
+    const app = await renderBookmarks([JOURNAL]);
+    await openNotebookForm();
+    await enterText('Name', 'Paper');
+    await applyChange(() =>
+      app.services.browser.requestLoad({ url: NEWS.url, target: 'mainFrame' }),
+    );
+    await restartApp(app, { link: '/web' });
+    await openNotebookForm();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Paper');
   });
 
   test('is shared by its URL', async () => {
