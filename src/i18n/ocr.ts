@@ -40,11 +40,11 @@ export const ocr = defineStrings({
     noTextTitle: '文字が見つかりません',
     noTextMessage: '明るい所で近づいて撮ってください。',
     failedTitle: '画像を読み取れませんでした',
-    failedMessage: '再試行するか、別の画像をお選びください。',
+    failedMessage: '再試行するか、画像を変えてください。',
     text: '読み取ったテキスト',
     saveAsMemo: 'メモに保存',
     saved: '保存済み',
     discardTitle: '内容を破棄しますか？',
-    discardMessage: '読み取ったテキストはまだ保存されていません。',
+    discardMessage: 'テキストはまだ保存されていません。',
   },
 });

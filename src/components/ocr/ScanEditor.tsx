@@ -24,7 +24,7 @@ type ScanEditorProps = {
   onStartScan: (source: ImageSource) => void;
 };
 
-/** While the keyboard is open, the bars give their height to the image and the text. */
+/** The toolbar and the bottom bar are hidden while the keyboard is open. */
 export function ScanEditor({
   imagePath,
   recognizedText,
@@ -62,6 +62,7 @@ export function ScanEditor({
       }}
       action={{
         icon: draft.isSavedAsMemo ? 'checkmark' : 'document-text',
+        variant: draft.isSavedAsMemo ? 'muted' : 'primary',
         label: t(draft.isSavedAsMemo ? 'ocr.saved' : 'ocr.saveAsMemo'),
         isDisabled: draft.isBlank || draft.isSavedAsMemo,
         onPress: draft.saveAsMemo,
@@ -77,9 +78,10 @@ export function ScanEditor({
       <ScanPanes imagePath={imagePath} bottomBar={!isKeyboardOpen && bottomBar}>
         <ScanTextInput draft={draft} hasToolbar={!isKeyboardOpen} />
       </ScanPanes>
+      {/* iOS cannot present this dialog beside an open bottom sheet. The scan then stays stored. */}
       <DiscardGuard
         {...discardTexts}
-        hasUnsavedInput={draft.hasUnsavedText}
+        hasUnsavedInput={draft.hasUnsavedText && !isExtracting}
         onDiscard={draft.discardDraft}
       />
       {pendingSource && (

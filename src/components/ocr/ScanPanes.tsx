@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../constants/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Card } from '../common';
 import { ScanImage } from './ScanImage';
@@ -29,10 +29,10 @@ export function ScanPanes({
           !bottomBar && { marginBottom: bottom },
         ]}
       >
-        <View style={styles.imagePane}>
+        <View style={isLandscape ? styles.largePane : styles.smallPane}>
           <ScanImage imagePath={imagePath} />
         </View>
-        <Card variant="flush" style={styles.contentPane}>
+        <Card variant="flush" style={styles.largePane}>
           {children}
         </Card>
       </View>
@@ -44,12 +44,15 @@ export function ScanPanes({
 const styles = StyleSheet.create({
   panes: {
     flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
   sideBySide: { flexDirection: 'row' },
-  imagePane: { flex: 2 },
-  contentPane: { flex: 3 },
+  smallPane: { flex: 2 },
+  largePane: { flex: 3 },
 });

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { ImagePickResult } from '../../services/imagePicker';
@@ -8,21 +7,16 @@ import { getWriteFailure } from '../../utils/errors';
 import { showErrorToast } from '../../utils/toast';
 import { usePermission } from '../usePermission';
 
-type ImageImportCallbacks = {
-  /** The caller removes the file at `imagePath`. */
-  onImported: (imagePath: string) => void;
-  onCameraDenied: () => void;
-};
-
-/** Returns a function that opens the camera or the photo picker, and reports a failure in a toast. */
-export function useImageImport({
-  onImported,
-  onCameraDenied,
-}: ImageImportCallbacks): (source: ImageSource) => Promise<void> {
+/**
+ * Returns a function that opens the camera or the photo picker, and reports a failure in
+ * a toast. It resolves with the path of the app's copy, which the caller removes.
+ */
+export function useImageImport(
+  onCameraDenied: () => void,
+): (source: ImageSource) => Promise<string | undefined> {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
   const { requestPermission } = usePermission('camera');
-  const isPickerOpenRef = useRef(false);
 
   async function pickImage(source: ImageSource): Promise<ImagePickResult> {
     const directory = SCAN_DIRECTORY;
@@ -37,15 +31,12 @@ export function useImageImport({
   }
 
   return async source => {
-    if (isPickerOpenRef.current) {
-      return;
-    }
-    isPickerOpenRef.current = true;
     try {
       const result = await pickImage(source);
       if (result.status === 'picked') {
-        onImported(result.paths[0]);
-      } else if (result.status === 'denied') {
+        return result.paths[0];
+      }
+      if (result.status === 'denied') {
         onCameraDenied();
       } else if (result.status === 'noCamera') {
         showErrorToast(t('ocr.noCamera'));
@@ -56,8 +47,7 @@ export function useImageImport({
           ? t('common.storage.storageFull')
           : t('ocr.importFailed'),
       );
-    } finally {
-      isPickerOpenRef.current = false;
     }
+    return undefined;
   };
 }

@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import type { ImageSource, Scan } from '../../types/ocr';
 import { showErrorToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { useImageImport } from './useImageImport';
 
 type ScanController = {
@@ -13,7 +14,7 @@ type ScanController = {
   scan: Scan | undefined;
   /** The current scan stays until another image has been picked. */
   startScan: (source: ImageSource) => void;
-  recognizeImage: (imagePath: string) => void;
+  retryRecognition: (imagePath: string) => void;
 };
 
 const RECOGNITION_TIMEOUT_MS = 60 * SECOND_MS;
@@ -23,6 +24,8 @@ export function useScan(): ScanController {
   const { t } = useTranslation();
   const { files, permissions, textRecognizer } = useServices();
   const { ocr } = useStores();
+  const importImage = useImageImport(handleCameraDenied);
+  const { runTask } = useExclusiveTask();
   const [scan, setScan] = useState<Scan | undefined>(() => {
     const { unsavedScan } = ocr.state.getState();
     return unsavedScan && { ...unsavedScan, status: 'recognized' };
@@ -38,38 +41,48 @@ export function useScan(): ScanController {
     [ocr, currentImagePath],
   );
 
-  async function readImage(imagePath: string): Promise<Scan> {
+  async function recognizeImage(imagePath: string): Promise<void> {
+    ocr.clearUnsavedScan();
+    setScan({ imagePath, status: 'recognizing' });
     try {
       const text = await pTimeout(
         textRecognizer.recognizeText(files.getFileUri(imagePath)),
         { milliseconds: RECOGNITION_TIMEOUT_MS },
       );
-      return text.trim() === ''
-        ? { imagePath, status: 'noText' }
-        : { imagePath, status: 'recognized', text };
+      setScan(
+        text.trim() === ''
+          ? { imagePath, status: 'noText' }
+          : { imagePath, status: 'recognized', text },
+      );
     } catch {
-      return { imagePath, status: 'failed' };
+      setScan({ imagePath, status: 'failed' });
     }
   }
 
-  function recognizeImage(imagePath: string): void {
-    ocr.clearUnsavedScan();
-    setScan({ imagePath, status: 'recognizing' });
-    void readImage(imagePath).then(setScan);
+  function handleCameraDenied(): void {
+    // Without a scan, the screen itself explains the denial.
+    if (scan) {
+      showErrorToast(t('ocr.cameraDeniedTitle'), {
+        label: t('common.openSettings'),
+        onPress: permissions.openSettings,
+      });
+    }
   }
 
-  const startScan = useImageImport({
-    onImported: recognizeImage,
-    onCameraDenied() {
-      // Without a scan, the screen itself explains the denial.
-      if (scan) {
-        showErrorToast(t('ocr.cameraDeniedTitle'), {
-          label: t('common.openSettings'),
-          onPress: permissions.openSettings,
-        });
-      }
-    },
-  });
+  async function scanImage(source: ImageSource): Promise<void> {
+    const imagePath = await importImage(source);
+    if (imagePath) {
+      await recognizeImage(imagePath);
+    }
+  }
 
-  return { scan, startScan, recognizeImage };
+  return {
+    scan,
+    startScan(source) {
+      void runTask('scan', () => scanImage(source));
+    },
+    retryRecognition(imagePath) {
+      void runTask('scan', () => recognizeImage(imagePath));
+    },
+  };
 }

@@ -4,6 +4,7 @@ import { memoFormSchema } from '../../domain/memo/form';
 import { startLoading } from '../../storage/loader';
 import { showErrorToast } from '../../utils/toast';
 import { useRecordSaving } from '../extraction/useRecordSaving';
+import { useRecord } from '../useRecords';
 
 export type ScanDraft = {
   text: string;
@@ -26,11 +27,17 @@ export function useScanDraft(
   const { collections, ocr } = useStores();
   const { saveMemo } = useRecordSaving();
   const [text, setText] = useState(recognizedText);
-  const [savedText, setSavedText] = useState<string>();
   const [extractedText, setExtractedText] = useState<string>();
-  const savedMemoRef = useRef(ocr.state.getState().unsavedScan?.savedMemo);
+  const [savedMemo, setSavedMemo] = useState(
+    ocr.state.getState().unsavedScan?.savedMemo,
+  );
+  // A second tap can arrive before `savedMemo` has rendered.
+  const savedMemoRef = useRef(savedMemo);
+  const storedMemo = useRecord(collections.memos, savedMemo?.id);
+  const { error } = memoFormSchema.shape.body.safeParse(text);
+  const lengthError = error?.issues[0].message;
   const isBlank = text.trim() === '';
-  const isSavedAsMemo = text === savedText;
+  const isSavedAsMemo = storedMemo !== undefined && text === savedMemo?.body;
   const hasUnsavedText = !isBlank && !isSavedAsMemo && text !== extractedText;
 
   useEffect(() => {
@@ -41,12 +48,15 @@ export function useScanDraft(
   }, [collections]);
 
   useEffect(() => {
-    ocr.state.updateState({
-      unsavedScan: hasUnsavedText
-        ? { imagePath, text, savedMemo: savedMemoRef.current }
-        : undefined,
-    });
-  }, [ocr, hasUnsavedText, imagePath, text]);
+    // The memo limit keeps the value under the 2 MB that Android can read back from one key.
+    if (!lengthError) {
+      ocr.state.updateState({
+        unsavedScan: hasUnsavedText
+          ? { imagePath, text, savedMemo }
+          : undefined,
+      });
+    }
+  }, [ocr, hasUnsavedText, imagePath, lengthError, savedMemo, text]);
 
   return {
     text,
@@ -55,12 +65,14 @@ export function useScanDraft(
     hasUnsavedText,
     setText,
     saveAsMemo() {
-      const result = memoFormSchema.safeParse({ title: '', body: text });
-      if (result.success) {
-        savedMemoRef.current = saveMemo(result.data, savedMemoRef.current);
-        setSavedText(text);
+      if (lengthError) {
+        showErrorToast(lengthError);
       } else {
-        showErrorToast(result.error.issues[0].message);
+        savedMemoRef.current = saveMemo(
+          { title: '', body: text },
+          savedMemoRef.current,
+        );
+        setSavedMemo(savedMemoRef.current);
       }
     },
     markExtracted: () => setExtractedText(text),

@@ -5,6 +5,7 @@ import { ScanEditor } from '../../components/ocr/ScanEditor';
 import { ScanFailure } from '../../components/ocr/ScanFailure';
 import { ScanPanes } from '../../components/ocr/ScanPanes';
 import { ScanStart } from '../../components/ocr/ScanStart';
+import { createSourceActions } from '../../components/ocr/sourceActions';
 import { useStores } from '../../context/StoresContext';
 import { useScan } from '../../hooks/ocr/useScan';
 
@@ -20,7 +21,7 @@ export function OcrScreen(): ReactElement {
 
 function LoadedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { scan, startScan, recognizeImage } = useScan();
+  const { scan, startScan, retryRecognition } = useScan();
 
   if (scan?.status === 'recognized') {
     return (
@@ -32,8 +33,12 @@ function LoadedScreen(): ReactElement {
       />
     );
   }
+  const { camera } = createSourceActions(t, startScan);
   return (
-    <Screen title={t('tools.ocr')}>
+    <Screen
+      title={t('tools.ocr')}
+      actions={scan?.status === 'failed' ? [camera] : []}
+    >
       {!scan && <ScanStart onStartScan={startScan} />}
       {scan?.status === 'recognizing' && (
         <ScanPanes imagePath={scan.imagePath}>
@@ -44,7 +49,7 @@ function LoadedScreen(): ReactElement {
         <ScanFailure
           imagePath={scan.imagePath}
           status={scan.status}
-          onRetry={() => recognizeImage(scan.imagePath)}
+          onRetry={() => retryRecognition(scan.imagePath)}
           onStartScan={startScan}
         />
       )}

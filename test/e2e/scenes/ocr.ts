@@ -49,6 +49,19 @@ export const scenes = {
   },
   result: createScanScene(BUSINESS_CARD, 'ocr.saveAsMemo'),
   'not-japanese': createScanScene(ENGLISH_NOTICE, 'ocr.saveAsMemo'),
+  'model-not-ready': {
+    ...START,
+    async prepareScene(page, t) {
+      await configureFake(page, 'localAi', 'setAvailability', {
+        available: false,
+        reason: 'modelNotReady',
+      });
+      await scanDocument(page, t, BUSINESS_CARD);
+      await page
+        .getByText(t('extraction.disabledReasons.modelNotReady'))
+        .waitFor();
+    },
+  },
   'no-text': createScanScene(BLANK_PAGE, 'ocr.noTextTitle'),
   failed: createScanScene(
     { ...BUSINESS_CARD, text: undefined },

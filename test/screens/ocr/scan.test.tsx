@@ -89,6 +89,19 @@ describe('recognition', () => {
     );
   });
 
+  test('a double tap on Try again runs recognition once', async () => {
+    const { services } = await renderScannedText(undefined);
+    jest.spyOn(services.textRecognizer, 'recognizeText');
+    await doubleTapButton('Try again');
+    expect(services.textRecognizer.recognizeText).toHaveBeenCalledTimes(1);
+  });
+
+  test('a photo can be taken after a failure', async () => {
+    await renderScannedText(undefined);
+    await pressButton('Take a photo');
+    expect(screen.getByText('Reading the text…')).toBeOnTheScreen();
+  });
+
   test('recognition times out after a minute', async () => {
     await renderScanResult(({ textRecognizer }) =>
       textRecognizer.setLatency(120_000),

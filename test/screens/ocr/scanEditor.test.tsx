@@ -80,6 +80,14 @@ describe('Save as memo', () => {
     ]);
   });
 
+  test('the text can be saved again after its memo was deleted', async () => {
+    const { memos } = await renderScannedText('Fire drill');
+    await pressButton('Save as memo');
+    await applyChange(() => memos.deleteRecord(memos.getRecords()[0].id));
+    await pressButton('Save as memo');
+    expect(memos.getRecords()).toMatchObject([{ body: 'Fire drill' }]);
+  });
+
   test('text past the memo limit is refused with the limit', async () => {
     await renderScannedText('a'.repeat(200_001));
     await pressButton('Save as memo');
@@ -121,6 +129,15 @@ describe('after a kill', () => {
   test('the edited text is restored', async () => {
     const app = await renderScannedText('Fire dri11');
     await enterText('Scanned text', 'Fire drill');
+    await restartApp(app, LAUNCH_OPTIONS);
+    expect(screen.getByLabelText('Scanned text')).toHaveDisplayValue(
+      'Fire drill',
+    );
+  });
+
+  test('a paste too large for one storage key leaves the earlier text', async () => {
+    const app = await renderScannedText('Fire drill');
+    await enterText('Scanned text', 'あ'.repeat(700_000));
     await restartApp(app, LAUNCH_OPTIONS);
     expect(screen.getByLabelText('Scanned text')).toHaveDisplayValue(
       'Fire drill',
