@@ -18,7 +18,7 @@ export const extraction = defineStrings({
       unusable: 'The AI gave no usable draft. Your text is unchanged.',
       timeout: 'The AI took too long. Your text is unchanged.',
     },
-    reviewHint: 'AI can make mistakes. Check before saving.',
+    reviewHint: 'AI can be wrong. Check before saving.',
     droppedValues:
       'A phone number or e-mail address was left out because it is not in your text.',
     contact: {
@@ -33,10 +33,10 @@ export const extraction = defineStrings({
     disabledReasons: {
       notJapanese: 'AI抽出は日本語の文章でのみ使えます。',
       checking: 'この端末のAIを確認しています…',
-      unsupportedDevice: 'この端末は日本語のAI機能に対応していません。',
+      unsupportedDevice: 'この端末は日本語のAIに対応していません。',
       disabled:
         'AI抽出を使うには、設定でApple Intelligenceをオンにしてください。',
-      modelNotReady: 'AIをダウンロード中です。しばらくしてからお試しください。',
+      modelNotReady: 'AIをダウンロード中です。お待ちください。',
       tooLong: 'AI抽出は{{maxLength, number}}文字まで使えます。',
     },
     progress: '連絡先やメモの下書きを作成中…',
@@ -46,7 +46,7 @@ export const extraction = defineStrings({
       unusable: '下書きを作れませんでした。文章はそのままです。',
       timeout: '時間切れになりました。文章はそのままです。',
     },
-    reviewHint: 'AIの下書きです。内容をご確認ください。',
+    reviewHint: 'AIの下書きです。ご確認ください。',
     droppedValues: '元の文章にない電話番号やメールアドレスは除きました。',
     contact: {
       label: '連絡先',

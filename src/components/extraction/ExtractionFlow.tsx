@@ -17,7 +17,12 @@ export function ExtractionFlow({
 }: ExtractionFlowProps): ReactElement {
   const [proposal, setProposal] = useState<Proposal>();
   return proposal ? (
-    <ProposalSheet proposal={proposal} onSaved={onSaved} onClosed={onClosed} />
+    <ProposalSheet
+      sourceText={sourceText}
+      proposal={proposal}
+      onSaved={onSaved}
+      onClosed={onClosed}
+    />
   ) : (
     <ExtractionProgressSheet
       sourceText={sourceText}

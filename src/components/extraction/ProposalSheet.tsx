@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { memoFormSchema } from '../../domain/memo/form';
 import { useContactForm } from '../../hooks/contact/useContactForm';
 import { useRecordSaving } from '../../hooks/extraction/useRecordSaving';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Proposal, ProposalType } from '../../types/extraction';
@@ -13,6 +15,7 @@ import { ContactFields } from '../contact/ContactFields';
 import { ExtractionHint } from './ExtractionHint';
 
 type ProposalSheetProps = {
+  sourceText: string;
   proposal: Proposal;
   onSaved?: () => void;
   onClosed: () => void;
@@ -20,8 +23,12 @@ type ProposalSheetProps = {
 
 const PROPOSAL_TYPES: ProposalType[] = ['contact', 'memo'];
 
-/** Each type has a form of its own, so that switching keeps the edits to both. */
+/**
+ * Each type has a form of its own, so that switching keeps the edits to both. The draft
+ * keys include `sourceText`, so that a draft is restored only for the same text.
+ */
 export function ProposalSheet({
+  sourceText,
   proposal,
   onSaved,
   onClosed,
@@ -29,12 +36,14 @@ export function ProposalSheet({
   const { t } = useTranslation();
   const { saveContact, saveMemo } = useRecordSaving();
   const isLandscape = useIsLandscape();
-  const [type, setType] = useState(proposal.type);
+  const [selectedType, selectType] = useDraftText(`proposalType/${sourceText}`);
+  const type =
+    PROPOSAL_TYPES.find(value => value === selectedType) ?? proposal.type;
   const contactForm = useContactForm(
-    `proposal/${proposal.contact.name}`,
+    `proposalContact/${sourceText}`,
     proposal.contact,
   );
-  const memoForm = useForm({
+  const memoForm = useDraftForm(`proposalMemo/${sourceText}`, {
     resolver: zodResolver(memoFormSchema),
     defaultValues: proposal.memo,
   });
@@ -55,6 +64,7 @@ export function ProposalSheet({
     }),
   };
   const isDirty = controllers.contact.isDirty || controllers.memo.isDirty;
+  const cellStyle = isLandscape && styles.column;
 
   return (
     <FormSheet
@@ -63,15 +73,21 @@ export function ProposalSheet({
       title={t('extraction.title')}
       submitLabel={t(`extraction.${type}.save`)}
     >
-      <SegmentedControl
-        options={PROPOSAL_TYPES.map(value => ({
-          value,
-          label: t(`extraction.${value}.label`),
-        }))}
-        value={type}
-        onChange={setType}
-      />
-      <ExtractionHint message={t('extraction.reviewHint')} />
+      <View style={[styles.header, isLandscape && styles.columns]}>
+        <View style={cellStyle}>
+          <SegmentedControl
+            options={PROPOSAL_TYPES.map(value => ({
+              value,
+              label: t(`extraction.${value}.label`),
+            }))}
+            value={type}
+            onChange={selectType}
+          />
+        </View>
+        <View style={cellStyle}>
+          <ExtractionHint message={t('extraction.reviewHint')} />
+        </View>
+      </View>
       {proposal.hasDroppedValues && type === proposal.type && (
         <Banner icon="alert-circle" message={t('extraction.droppedValues')} />
       )}
@@ -82,6 +98,7 @@ export function ProposalSheet({
           <FormTextField
             control={memoForm.control}
             name="title"
+            deps={['body']}
             label={t('memo.title')}
           />
           <FormTextField
@@ -95,3 +112,9 @@ export function ProposalSheet({
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 14 },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { EXTRACTION_TIMEOUT_MS, parseProposal } from '../../domain/extraction';
 import type { LocalAi } from '../../services/localAi';
@@ -31,14 +31,13 @@ export function useExtraction(
   sourceText: string,
 ): ExtractionResult & { retryExtraction: () => void } {
   const { localAi } = useServices();
-  const [result, setResult] = useState<ExtractionResult>({});
+  const [result, setResult] = useState<ExtractionResult>();
 
-  const runExtraction = useCallback(() => {
-    setResult({});
-    void requestProposal(localAi, sourceText).then(setResult);
-  }, [localAi, sourceText]);
+  useEffect(() => {
+    if (!result) {
+      void requestProposal(localAi, sourceText).then(setResult);
+    }
+  }, [localAi, result, sourceText]);
 
-  useEffect(runExtraction, [runExtraction]);
-
-  return { ...result, retryExtraction: runExtraction };
+  return { ...result, retryExtraction: () => setResult(undefined) };
 }

@@ -2,18 +2,24 @@ import { screen } from '@testing-library/react-native';
 import { EXTRACTION_LATENCY_MS } from '../../fakes/localAi';
 import {
   advanceClock,
+  applyChange,
   doubleTapButton,
   enterText,
   pressButton,
   pressControl,
   pressInModal,
+  restartApp,
 } from '../../support/app';
 import { finishExtraction, renderScanResult } from '../../support/ocr';
 
-async function extractBusinessCard(configureServices) {
-  const app = await renderScanResult(configureServices);
+async function runExtraction() {
   await pressButton('AI extract');
   await finishExtraction();
+}
+
+async function extractBusinessCard(configureServices) {
+  const app = await renderScanResult(configureServices);
+  await runExtraction();
   return app;
 }
 
@@ -51,6 +57,12 @@ describe('saving', () => {
     expect(contacts.getRecords()).toHaveLength(1);
   });
 
+  test('a double tap saves one memo', async () => {
+    const { memos } = await extractWithReply('{"type":"memo","title":"名刺"}');
+    await doubleTapButton('Save memo');
+    expect(memos.getRecords()).toHaveLength(1);
+  });
+
   test('the contact rules apply', async () => {
     await extractWithReply('{"type":"contact","name":"見本 太郎"}');
     await pressButton('Save contact');
@@ -64,6 +76,14 @@ describe('saving', () => {
     await enterText('Title', '');
     await pressButton('Save memo');
     expect(screen.getByText('Write something first.')).toBeOnTheScreen();
+  });
+
+  test('a title clears the error of a blank memo', async () => {
+    await extractWithReply('{"type":"memo","title":"名刺"}');
+    await enterText('Title', '');
+    await pressButton('Save memo');
+    await enterText('Title', '会議');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('a dropped phone number is reported', async () => {
@@ -85,10 +105,16 @@ describe('saving', () => {
 
 describe('switching the type', () => {
   test('a proposed contact can be saved as a memo instead', async () => {
-    const { contacts, memos } = await extractBusinessCard();
+    const { memos } = await extractBusinessCard();
     await pressControl('tab', 'Memo');
     await pressInModal('Save memo');
     expect(memos.getRecords()).toMatchObject([{ title: '見本 太郎' }]);
+  });
+
+  test('saving the memo does not save the contact', async () => {
+    const { contacts } = await extractBusinessCard();
+    await pressControl('tab', 'Memo');
+    await pressInModal('Save memo');
     expect(contacts.getRecords()).toEqual([]);
   });
 
@@ -104,11 +130,51 @@ describe('switching the type', () => {
   );
 });
 
+describe('after a kill', () => {
+  async function editAndRestart(tabName, label) {
+    const app = await extractBusinessCard();
+    await pressControl('tab', tabName);
+    await enterText(label, '110');
+    await restartApp(app, { link: '/ocr' });
+  }
+
+  test.each([
+    ['Contact', 'Phone number 2'],
+    ['Memo', 'Title'],
+  ])(
+    'the same text reopens at %s with the edited %s',
+    async (tabName, label) => {
+      await editAndRestart(tabName, label);
+      await runExtraction();
+      expect(screen.getByLabelText(label)).toHaveDisplayValue('110');
+    },
+  );
+
+  test.each([
+    ['Contact', 'Name'],
+    ['Memo', 'Title'],
+  ])(
+    'the %s of a different text does not get the edited %s',
+    async (tabName, label) => {
+      await editAndRestart(tabName, label);
+      await enterText('Scanned text', '見本 太郎\n総務部');
+      await runExtraction();
+      await pressControl('tab', tabName);
+      expect(screen.getByLabelText(label)).toHaveDisplayValue('見本 太郎');
+    },
+  );
+});
+
 describe('cancelling', () => {
-  test('Cancel closes the proposal and saves nothing', async () => {
-    const { contacts } = await extractBusinessCard();
+  test('Cancel closes the proposal', async () => {
+    await extractBusinessCard();
     await pressInModal('Cancel');
     expect(screen.queryByText('Save contact')).not.toBeOnTheScreen();
+  });
+
+  test('Cancel saves nothing', async () => {
+    const { contacts } = await extractBusinessCard();
+    await pressInModal('Cancel');
     expect(contacts.getRecords()).toEqual([]);
   });
 
@@ -128,6 +194,24 @@ describe('cancelling', () => {
     await advanceClock(1);
     await finishExtraction();
     expect(screen.queryByText('Save contact')).not.toBeOnTheScreen();
+  });
+});
+
+describe('an incoming link', () => {
+  test('asks once about an edited proposal', async () => {
+    const { services } = await extractBusinessCard();
+    await enterText('Name', '見本 次郎');
+    await applyChange(() => services.linking.receiveUrl('fudebako://memo'));
+    expect(screen.getAllByText('Discard')).toHaveLength(1);
+  });
+
+  test('keeps the unsaved scan', async () => {
+    const { services } = await extractBusinessCard();
+    await applyChange(() => services.linking.receiveUrl('fudebako://'));
+    await pressButton('Scan text');
+    expect(screen.getByLabelText('Scanned text')).toHaveDisplayValue(
+      /見本 太郎/,
+    );
   });
 });
 
@@ -152,6 +236,13 @@ describe('failure', () => {
     expect(screen.getByLabelText('Scanned text')).toHaveDisplayValue(
       /見本 太郎/,
     );
+  });
+
+  test('a double tap on Try again runs the model once', async () => {
+    const { services } = await extractWithReply('');
+    jest.spyOn(services.localAi, 'extract');
+    await doubleTapButton('Try again');
+    expect(services.localAi.extract).toHaveBeenCalledTimes(1);
   });
 
   test('Try again runs the model again', async () => {
