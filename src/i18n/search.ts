@@ -14,7 +14,7 @@ export const search = defineStrings({
     label: 'すべてのツールを検索',
     emptyTitle: 'まとめて検索',
     emptyMessage:
-      'メモ、チェックリスト、表計算、連絡先、ブックマークなどから探せます。',
+      'メモ、チェックリスト、表計算、連絡先など保存した内容から探せます。',
     allTools: 'すべて',
     groupTitle: '{{tool}} · {{resultCount, number}}件',
     showAll: '{{resultCount, number}}件をすべて表示',

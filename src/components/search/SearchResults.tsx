@@ -45,6 +45,7 @@ export function SearchResults({ query }: SearchResultsProps): ReactElement {
       keyExtractor={getResultKey}
       ListHeaderComponent={
         allGroups.length > 1 ? (
+          // A selection resets the scroll offset, so only the selected tool keeps its chip.
           <ToolFilter
             toolIds={groups.map(group => group.toolId)}
             selectedToolId={selectedGroup?.toolId}

@@ -1,4 +1,3 @@
-import { deburr } from 'es-toolkit';
 import type { Language } from '../../i18n/resources';
 import { normalizeSearchText } from '../search/matcher';
 
@@ -46,7 +45,8 @@ function getVowel(kana: string): string {
  * make a native call for each comparison on Hermes.
  */
 export function createSortKey(text: string): string {
-  return deburr(normalizeSearchText(text).normalize('NFD'))
+  return normalizeSearchText(text)
+    .normalize('NFD')
     .replace(VOICING_MARK_PATTERN, '')
     .replace(SMALL_KANA_PATTERN, kana =>
       String.fromCharCode(kana.charCodeAt(0) + 1),

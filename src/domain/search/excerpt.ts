@@ -1,6 +1,11 @@
 import { escapeRegExp, memoize } from 'es-toolkit';
 import { truncateText } from '../../utils/text';
-import { normalizeSearchText, parseQuery, type SearchTerm } from './matcher';
+import {
+  KANA_OR_KANJI,
+  normalizeSearchText,
+  parseQuery,
+  type SearchTerm,
+} from './matcher';
 import { findPhoneRanges } from './phoneNumbers';
 
 type TextSegment = { text: string; isMatch: boolean };
@@ -19,6 +24,11 @@ const MARKS =
 const CHARACTER_PATTERN = new RegExp(`.${MARKS}`, 'gu');
 const BLOCK_PATTERN = new RegExp(`.{1,${BLOCK_LENGTH}}${MARKS}`, 'gsu');
 
+const JAPANESE_PAIR_PATTERN = new RegExp(
+  `${KANA_OR_KANJI}(?=${KANA_OR_KANJI})`,
+  'g',
+);
+
 const ELLIPSIS: TextSegment = { text: '…', isMatch: false };
 
 const normalizeCharacter = memoize(normalizeSearchText);
@@ -30,9 +40,10 @@ function createMatchMask(
 ): Uint8Array {
   const mask = new Uint8Array(normalizedText.length);
   for (const { word, phoneDigits } of terms) {
-    const pattern = new RegExp(escapeRegExp(word), 'g');
-    for (const { index } of normalizedText.matchAll(pattern)) {
-      mask.fill(1, index, index + word.length);
+    // The matcher ignores a space between Japanese characters.
+    const source = escapeRegExp(word).replace(JAPANESE_PAIR_PATTERN, '$& ?');
+    for (const match of normalizedText.matchAll(new RegExp(source, 'g'))) {
+      mask.fill(1, match.index, match.index + match[0].length);
     }
     if (phoneDigits !== undefined) {
       for (const [start, end] of findPhoneRanges(normalizedText, phoneDigits)) {

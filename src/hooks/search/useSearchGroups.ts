@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useStores } from '../../context/StoresContext';
 import {
@@ -7,24 +6,22 @@ import {
   getSearchSources,
   type SearchGroup,
 } from '../../stores/search/searchSources';
-import { combineUnsubscribes } from '../../utils/emitter';
+import { combineUnsubscribes, type Subscribe } from '../../utils/emitter';
+import { useFocusedSnapshot } from '../useFocusedSnapshot';
 
 /** The results of `query`. They follow record changes, except while another screen covers this one. */
 export function useSearchGroups(query: string): SearchGroup[] {
   const sources = getSearchSources(useStores().collections);
-  const isFocused = useIsFocused();
 
-  const subscribeToSources = useCallback(
-    (listener: () => void) =>
+  const subscribeToSources = useCallback<Subscribe<unknown>>(
+    listener =>
       combineUnsubscribes(
-        ...(isFocused ? sources : []).map(({ collection }) =>
-          collection.subscribe(listener),
-        ),
+        ...sources.map(({ collection }) => collection.subscribe(listener)),
       ),
-    [sources, isFocused],
+    [sources],
   );
 
-  // useSyncExternalStore needs the same result until a collection changes.
+  // A snapshot must keep its identity until a collection changes.
   const getGroups = useMemo(() => {
     let previousSnapshots: unknown[] = [];
     let groups: SearchGroup[] = [];
@@ -40,5 +37,5 @@ export function useSearchGroups(query: string): SearchGroup[] {
     };
   }, [sources, query]);
 
-  return useSyncExternalStore(subscribeToSources, getGroups);
+  return useFocusedSnapshot(subscribeToSources, getGroups);
 }

@@ -18,5 +18,12 @@ export const scenes = {
     sample: '1',
     prepareScene: (page, t) => enterQuery(page, t, '2'),
   },
+  'one-tool': {
+    sample: '1',
+    async prepareScene(page, t) {
+      await enterQuery(page, t, '2');
+      await page.getByRole('checkbox', { name: t('tools.contact') }).tap();
+    },
+  },
   'no-results': { prepareScene: (page, t) => enterQuery(page, t, 'zeppelin') },
 };
