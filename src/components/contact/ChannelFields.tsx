@@ -34,6 +34,8 @@ export function ChannelFields({
               isLabelHidden
               control={control}
               name={`${channel}.${index}.value`}
+              // The first phone field shows the channelRequired error.
+              deps={['phones.0.value']}
               label={t(`contact.${channel}.field`, { position: index + 1 })}
               placeholder={t(`contact.${channel}.placeholder`)}
               inputMode={INPUT_MODES[channel]}

@@ -9,6 +9,7 @@ import {
   IconBadge,
   IconButton,
   ListRow,
+  RowDivider,
   RowGroup,
   SectionTitle,
 } from '../common';
@@ -33,6 +34,8 @@ export function ChannelSection({
       <RowGroup>
         {values.map(value => (
           <View key={value} style={styles.row}>
+            {/* The divider of the ListRow ends before the copy button. */}
+            <RowDivider />
             <View style={styles.value}>
               <ListRow
                 title={value}

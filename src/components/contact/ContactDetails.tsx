@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Contact } from '../../types/contact';
 import { Card, ScrollContent, SectionTitle, Text } from '../common';
@@ -27,6 +27,7 @@ export function ContactDetails({ contact }: ContactDetailsProps): ReactElement {
             variant="display"
             weight="bold"
             align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {name}
           </Text>

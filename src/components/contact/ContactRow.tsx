@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { summarizeContact } from '../../domain/contact/text';
+import { findMatchingLines } from '../../domain/search/matcher';
 import type { Contact } from '../../types/contact';
 import { RowDivider, Text, Touchable } from '../common';
 import { ExcerptText } from '../search/ExcerptText';
@@ -24,6 +25,10 @@ type ContactRowProps = {
 
 const AVATAR_SIZE = 40;
 
+function formatMatchingValues(contact: Contact, query: string): string {
+  return findMatchingLines(summarizeContact(contact).body, query).join(' · ');
+}
+
 /** The rows of a section join into one card. */
 export const ContactRow = memo(function ContactRowView({
   contact,
@@ -37,7 +42,7 @@ export const ContactRow = memo(function ContactRowView({
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, name, phones, emails } = contact;
-  const subtitle = phones[0] ?? emails[0];
+  const subtitle = phones[0] ?? emails[0] ?? '';
   return (
     <Touchable
       aria-label={compact([name, subtitle]).join(', ')}
@@ -59,7 +64,7 @@ export const ContactRow = memo(function ContactRowView({
           <ExcerptText variant="title" text={name} query={query} />
           <ExcerptText
             variant="body"
-            text={summarizeContact(contact).body.replace(/\n+/g, ' · ')}
+            text={formatMatchingValues(contact, query) || subtitle}
             query={query}
           />
         </View>
@@ -94,5 +99,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomRightRadius: radii.card,
   },
   texts: { flex: 1, gap: 2 },
-  excerpts: { paddingVertical: spacing.md },
+  excerpts: { paddingVertical: 10 },
 }));

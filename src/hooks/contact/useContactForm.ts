@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import {
   contactFormSchema,
   createContactFormValues,
@@ -20,20 +19,8 @@ export function useContactForm(
   draftKey: string,
   initialContent?: Partial<ContactContent>,
 ): ContactForm {
-  const form = useDraftForm(draftKey, {
+  return useDraftForm(draftKey, {
     resolver: zodResolver(contactFormSchema),
     defaultValues: createContactFormValues(initialContent),
   });
-  const { control, trigger } = form;
-  const { isSubmitted } = form.formState;
-  const emails = useWatch({ control, name: 'emails' });
-
-  // An e-mail address also resolves the channelRequired error of the first phone field.
-  useEffect(() => {
-    if (isSubmitted) {
-      void trigger('phones.0.value');
-    }
-  }, [emails, isSubmitted, trigger]);
-
-  return form;
 }

@@ -16,7 +16,7 @@ type SectionScroll = {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 };
 
-/** Keeps the list's scroll offset and the side index's current section in step. */
+/** Synchronizes the list's scroll offset with the side index's current section. */
 export function useSectionScroll(
   sectionOffsets: readonly number[],
 ): SectionScroll {

@@ -16,6 +16,12 @@ async function openFirstContact(page, t) {
   await getButton(page, t('common.edit')).waitFor();
 }
 
+function getFirstField(page, t, channel) {
+  return page.getByLabel(t(`contact.${channel}.field`, { position: 1 }), {
+    exact: true,
+  });
+}
+
 function createDetailScene(buttonKey) {
   return {
     ...FILLED,
@@ -70,6 +76,16 @@ export const scenes = {
     ...EMPTY,
     async prepareScene(page, t) {
       await getButton(page, t('contact.newContact')).tap();
+      await getButton(page, t('common.save')).tap();
+    },
+  },
+  'invalid-values': {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await openFirstContact(page, t);
+      await getButton(page, t('common.edit')).tap();
+      await getFirstField(page, t, 'phones').fill('03-0000 ext 2');
+      await getFirstField(page, t, 'emails').fill('example.com');
       await getButton(page, t('common.save')).tap();
     },
   },

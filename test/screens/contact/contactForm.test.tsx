@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { RETRY_DELAY_MS } from '../../../src/storage/writeQueue';
 import {
+  advanceClock,
   applyChange,
   doubleTapButton,
   enterText,
@@ -48,6 +50,14 @@ test.each([
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('filling in a second phone number clears the missing channel error', async () => {
+  await renderNewForm();
+  await pressButton('Save');
+  await pressButton('Add phone number');
+  await enterText('Phone number 2', '110');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a new contact opens with its number normalized', async () => {
   await renderValidForm();
   await pressButton('Save');
@@ -64,6 +74,16 @@ test('Back from a new contact leads to the list', async () => {
 test('a saved contact survives a restart', async () => {
   const app = await renderValidForm();
   await pressButton('Save');
+  await restartApp(app, { link: '/contact' });
+  expect(screen.getByText('Ken')).toBeOnTheScreen();
+});
+
+test('a contact saved while storage is full is written once there is space', async () => {
+  const app = await renderValidForm();
+  app.services.keyValueStorage.setFault('full');
+  await pressButton('Save');
+  app.services.keyValueStorage.setFault('none');
+  await advanceClock(RETRY_DELAY_MS);
   await restartApp(app, { link: '/contact' });
   expect(screen.getByText('Ken')).toBeOnTheScreen();
 });
@@ -103,6 +123,18 @@ test('a removed phone number is not saved', async () => {
   await pressButton('Remove phone number 1');
   await pressButton('Save');
   expect(contacts.getRecord('aya').phones).toEqual(['090-0000-1234']);
+});
+
+test('a row removed before a kill stays removed', async () => {
+  const app = await renderEditForm();
+  await pressButton('Remove phone number 1');
+  const { stores } = await restartApp(app, { link: '/contact' });
+  await pressButton(/^Aya Shaw/);
+  await pressButton('Edit');
+  await pressButton('Save');
+  expect(stores.collections.contacts.getRecord('aya').phones).toEqual([
+    '090-0000-1234',
+  ]);
 });
 
 test('saving an untouched form keeps a change from another device', async () => {

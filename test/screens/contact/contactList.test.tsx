@@ -52,6 +52,16 @@ test.each([
   expect(getSectionTitles()).toEqual(expectedTitles);
 });
 
+test.each([
+  ['1234', '090-0000-1234'],
+  ['buyer', 'Print buyer'],
+  ['shaw', '03-0000-0000'],
+])('a search for %s shows %s under the name', async (query, expectedText) => {
+  await renderContactList([AYA]);
+  await enterText('Search contacts', query);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a search with no match says so', async () => {
   await renderContactList(CONTACTS);
   await enterText('Search contacts', 'zeppelin');
