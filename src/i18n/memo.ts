@@ -21,7 +21,7 @@ export const memo = defineStrings({
     textRequired: 'Write something first.',
     titleTooLong: 'Not added: the title would be too long.',
     bodyTooLong: 'Not added: the text would be too long.',
-    deletedRemotely: 'This memo was deleted on another device.',
+    deletedRemotely: 'Deleted on another device.',
     restore: 'Restore',
   },
   ja: {
@@ -43,7 +43,7 @@ export const memo = defineStrings({
     textRequired: '内容を入力してください。',
     titleTooLong: 'タイトルの上限を超えるため追加できません。',
     bodyTooLong: '本文の上限を超えるため追加できません。',
-    deletedRemotely: 'このメモは別の端末で削除されました。',
+    deletedRemotely: '別の端末で削除されました。',
     restore: '復元',
   },
 });

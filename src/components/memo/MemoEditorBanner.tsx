@@ -6,16 +6,16 @@ import { Banner, TopBar } from '../common';
 type MemoEditorBannerProps = { editor: MemoEditorController };
 
 export function MemoEditorBanner({
-  editor: { refusal, isDeletedRemotely, restoreMemo },
+  editor: { lengthError, isDeletedRemotely, restoreMemo },
 }: MemoEditorBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  if (refusal) {
+  if (lengthError) {
     return (
       <TopBar>
         <Banner
           icon="alert-circle"
-          title={t(`memo.${refusal.fieldName}TooLong`)}
-          message={refusal.message}
+          title={t(`memo.${lengthError.fieldName}TooLong`)}
+          message={lengthError.message}
         />
       </TopBar>
     );

@@ -24,7 +24,8 @@ export function MemoInputs({ editor }: MemoInputsProps): ReactElement {
   const contentStyle = useContentStyle();
   const isLandscape = useIsLandscape();
   const bodyRef = useRef<TextInputHandle>(null);
-  const { text, inputDefaults, refusal, loadedVersion, savedVersion } = editor;
+  const { text, inputDefaults, lengthError, loadedVersion, savedVersion } =
+    editor;
   return (
     <View style={[contentStyle, styles.fill]}>
       <Card key={inputDefaults.revision} variant="flush" style={styles.fill}>
@@ -58,7 +59,7 @@ export function MemoInputs({ editor }: MemoInputsProps): ReactElement {
           aria-label={t('memo.body')}
           placeholder={t('memo.bodyPlaceholder')}
           defaultValue={inputDefaults.text.body}
-          autoFocus={!loadedVersion && !refusal}
+          autoFocus={!loadedVersion && !lengthError}
           onChangeText={body => editor.changeField('body', body)}
           onFocus={editor.handleInputFocus}
           onBlur={editor.handleInputBlur}

@@ -1,6 +1,6 @@
 import type { MemoText } from '../../types/memo';
 import type { RecordSummary } from '../../types/record';
-import { truncateText } from '../../utils/text';
+import { countCharacters, truncateText } from '../../utils/text';
 
 const MAX_DERIVED_TITLE_LENGTH = 60;
 
@@ -16,7 +16,7 @@ export function summarizeMemo(memo: MemoText): RecordSummary {
     return { title, body };
   }
   const [firstLine] = body.split('\n', 1);
-  return firstLine.length > MAX_DERIVED_TITLE_LENGTH
+  return countCharacters(firstLine) > MAX_DERIVED_TITLE_LENGTH
     ? { title: truncateText(firstLine, MAX_DERIVED_TITLE_LENGTH), body }
     : { title: firstLine.trim(), body: body.slice(firstLine.length).trim() };
 }

@@ -12,7 +12,7 @@ export type MemoDraftState = {
   /** The inputs are uncontrolled, so they remount with `text` when `revision` changes. */
   inputDefaults: { text: MemoText; revision: number };
   /** Set while the latest change is one that exceeded its field's limit. */
-  refusal: { fieldName: keyof MemoText; message: string } | undefined;
+  lengthError: { fieldName: keyof MemoText; message: string } | undefined;
   /** The version that editing started from. Undefined for a new memo. */
   loadedVersion: Memo | undefined;
   /** The version that was last loaded or saved. */
@@ -43,7 +43,7 @@ function createInitialState(
   return {
     text,
     inputDefaults: { text, revision },
-    refusal: undefined,
+    lengthError: undefined,
     loadedVersion: memo,
     savedVersion: memo,
   };
@@ -74,10 +74,13 @@ export function createMemoDraft(
     if (error && value.length > text[name].length) {
       state.setState({
         inputDefaults: { text, revision: inputDefaults.revision + 1 },
-        refusal: { fieldName: name, message: error.issues[0].message },
+        lengthError: { fieldName: name, message: error.issues[0].message },
       });
     } else {
-      state.setState({ text: { ...text, [name]: value }, refusal: undefined });
+      state.setState({
+        text: { ...text, [name]: value },
+        lengthError: undefined,
+      });
     }
   }
 

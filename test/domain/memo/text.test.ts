@@ -30,6 +30,14 @@ test('a first line that is too long for a title stays in the body', () => {
   });
 });
 
+test('a first line of 60 emoji is the title alone', () => {
+  const firstLine = '😀'.repeat(60);
+  expect(summarizeMemo({ title: '', body: firstLine })).toEqual({
+    title: firstLine,
+    body: '',
+  });
+});
+
 test('countCharacters counts a surrogate pair once', () => {
   expect(countCharacters('𠮷田😀')).toBe(3);
 });

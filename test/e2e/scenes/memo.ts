@@ -18,6 +18,10 @@ export const scenes = {
     ...FILLED,
     prepareScene: page => page.getByRole('searchbox').fill('4b'),
   },
+  'no-results': {
+    ...FILLED,
+    prepareScene: page => page.getByRole('searchbox').fill('zeppelin'),
+  },
   new: {
     ...EMPTY,
     prepareScene: (page, t) => getButton(page, t('memo.newMemo')).tap(),

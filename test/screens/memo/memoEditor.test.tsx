@@ -52,6 +52,13 @@ describe('saving', () => {
     expect(screen.getByText('Buy ink')).toBeOnTheScreen();
   });
 
+  test('full storage is reported', async () => {
+    const { services } = await openNewMemo();
+    services.keyValueStorage.setFault('full');
+    await enterAndSave('Text', 'Buy ink');
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
   test('text survives a rotation', async () => {
     await openNewMemo();
     await enterText('Text', 'Buy ink');
