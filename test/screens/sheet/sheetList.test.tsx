@@ -37,7 +37,7 @@ test('a double tap creates one sheet', async () => {
 });
 
 test('the row count ignores a stored key that is not a cell', async () => {
-  await renderSheetList({ A3: 'Pen', '': 'corrupt' });
+  await renderSheetList({ A3: 'Pen', AA1000: 'corrupt' });
   expect(screen.getByText(/^3 rows/)).toBeVisible();
 });
 
