@@ -1,5 +1,7 @@
-import { createVectorPenCanvas } from '../../src/components/drawing/canvas/vectorPenCanvas';
-import type { PenCanvas } from '../../src/services/penCanvas';
+import {
+  createVectorPenCanvas,
+  type PenCanvas,
+} from '../../src/services/penCanvas';
 
 export type FakePenCanvas = PenCanvas;
 

@@ -1,5 +1,4 @@
-import { createVectorPenCanvas } from '../components/drawing/canvas/vectorPenCanvas';
-import type { PenCanvas } from '../services/penCanvas';
+import { createVectorPenCanvas, type PenCanvas } from '../services/penCanvas';
 import { createPencilKitCanvas } from './pen/pencilKitCanvas';
 import NativePenThumbnail from './specs/NativePenThumbnail';
 

@@ -19,10 +19,15 @@ export type PenCanvasProps = {
 };
 
 export interface PenCanvas {
-  /** The only format that `Canvas` edits. */
+  /** The only format that this platform edits. */
   format: StrokeFormat;
-  /** The page with its tool picker. It may suspend while its code loads. */
-  Canvas: ComponentType<PenCanvasProps>;
+  /** The system's page and tool picker. Without one, the editor uses the app's vector canvas. */
+  Canvas?: ComponentType<PenCanvasProps>;
   /** Adds what the other platform needs to show `strokeData`. Never rejects. */
   attachPreview(strokeData: StrokeData): Promise<StrokeData>;
+}
+
+/** For Android. Both platforms can render the vector format, so it needs no preview. */
+export function createVectorPenCanvas(): PenCanvas {
+  return { format: 'vector', attachPreview: async strokeData => strokeData };
 }

@@ -1,17 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useDrawingEditor } from '../../hooks/drawing/useDrawingEditor';
 import type { PenCanvasHandle } from '../../services/penCanvas';
 import type { DrawingDraft } from '../../stores/drawing/saveQueue';
-import {
-  Banner,
-  LoadingView,
-  Screen,
-  TopBar,
-  type IconButtonProps,
-} from '../common';
+import { Banner, Screen, TopBar, type IconButtonProps } from '../common';
+import { VectorCanvas } from './canvas/VectorCanvas';
 import { DrawingMenu, type DrawingMenuState } from './DrawingMenu';
 import { ReadOnlyPage } from './ReadOnlyPage';
 
@@ -28,7 +23,7 @@ export function DrawingEditor({
 }: DrawingEditorProps): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { Canvas, format } = useServices().penCanvas;
+  const { Canvas = VectorCanvas, format } = useServices().penCanvas;
   const canvasRef = useRef<PenCanvasHandle>(null);
   const [initialData] = useState(draft.strokeData);
   const [history, setHistory] = useState({ canUndo: false, canRedo: false });
@@ -86,16 +81,14 @@ export function DrawingEditor({
       {isReadOnly ? (
         <ReadOnlyPage strokeData={initialData} />
       ) : (
-        <Suspense fallback={<LoadingView />}>
-          <Canvas
-            ref={canvasRef}
-            initialData={initialData}
-            isCovered={!isFocused || menuState !== undefined}
-            onChange={editor.handleChange}
-            onHistoryChange={setHistory}
-            onLoadError={onLoadError}
-          />
-        </Suspense>
+        <Canvas
+          ref={canvasRef}
+          initialData={initialData}
+          isCovered={!isFocused || menuState !== undefined}
+          onChange={editor.handleChange}
+          onHistoryChange={setHistory}
+          onLoadError={onLoadError}
+        />
       )}
       {menuState && (
         <DrawingMenu
