@@ -27,13 +27,15 @@ test('eraseStrokes removes a dot', () => {
   ).toEqual([]);
 });
 
-test('getOutlinePath returns valid path data for any points, repeated ones included', () => {
+test('getOutlinePath returns integer path data for any points, repeated ones included', () => {
   const coordinate = fc.integer({ min: -3, max: 12 });
   fc.assert(
     fc.property(
       fc.array(fc.tuple(coordinate, coordinate), { minLength: 1 }),
       points => {
-        expect(getOutlinePath(buildStroke({ points }))).toMatch(/^M[-\d Q]+Z$/);
+        expect(getOutlinePath(buildStroke({ points }))).toMatch(
+          /^M-?\d+ -?\d+Q-?\d+( -?\d+){3}(T-?\d+ -?\d+)+Z$/,
+        );
       },
     ),
     {
