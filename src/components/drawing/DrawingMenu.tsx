@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { useRecord } from '../../hooks/useRecords';
@@ -23,7 +24,11 @@ export function DrawingMenu({
   onDelete,
 }: DrawingMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { drawings } = useStores().collections;
+  const {
+    collections: { drawings },
+    database,
+  } = useStores();
+  const { fileWriteFailure } = useStore(database.health);
   const storedVersion = useRecord(drawings, drawing.id);
   const title = drawing.title || t('common.untitled');
 
@@ -55,6 +60,9 @@ export function DrawingMenu({
     {
       icon: 'copy-outline',
       label: t('common.duplicate'),
+      // A copy would lack the strokes that are not written yet.
+      disabledReason:
+        fileWriteFailure && t(`common.storage.${fileWriteFailure}`),
       onPress: () => applyToStoredVersion(duplicateDrawing),
     },
     {

@@ -14,6 +14,9 @@ const PAGE_MARGIN = 8;
 /** Relative to the scale that fits the page's width. */
 const MAX_ZOOM_FACTOR = 4;
 
+/** Width over height. A small portrait phone passes 1 when a banner shortens the view. */
+const MIN_LANDSCAPE_ASPECT_RATIO = 1.4;
+
 function getFitWidthScale({ width }: ViewSize): number {
   return (width - 2 * PAGE_MARGIN) / PAGE_WIDTH;
 }
@@ -54,7 +57,7 @@ export function getWholePageViewport(size: ViewSize): Viewport {
 
 /** In landscape the whole page is too small to write on, so its top fills the width. */
 export function getInitialViewport(size: ViewSize): Viewport {
-  return size.width > size.height
+  return size.width / size.height >= MIN_LANDSCAPE_ASPECT_RATIO
     ? { x: PAGE_MARGIN, y: PAGE_MARGIN, scale: getFitWidthScale(size) }
     : getWholePageViewport(size);
 }

@@ -32,14 +32,15 @@ export function useDrawingEditor(
   useEffect(() => {
     // Read again: a save can finish between the render and this effect.
     const stored = collections.drawings.getRecord(draft.id);
-    if (
-      stored &&
-      stored.strokePath !== draft.baseVersion?.strokePath &&
-      !draft.isDirty
-    ) {
+    if (!stored) {
+      return;
+    }
+    if (stored.strokePath === draft.baseVersion?.strokePath) {
+      store.rebaseDraft(draft, stored);
+    } else if (!draft.isDirty) {
       onOutdated();
     }
-  }, [collections, draft, record, onOutdated]);
+  }, [collections, store, draft, record, onOutdated]);
 
   const handleChange = useCallback(
     (strokeData: StrokeData) => {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { StrokeData, Thumbnail } from '../../types/drawing';
+import type { Drawing, StrokeData, Thumbnail } from '../../types/drawing';
 import { combineUnsubscribes } from '../../utils/emitter';
 import { createId } from '../../utils/id';
 import type { StoreContext } from '../context';
@@ -21,6 +21,8 @@ export interface DrawingStore {
   /** Includes changes that are still waiting to be written. The collection must have loaded. */
   openDraft(id: string): Promise<DrawingDraft | OpenFailure>;
   changeDraft(draft: DrawingDraft, strokeData: StrokeData): void;
+  /** `version` has the strokes of the draft's `baseVersion`, and may have another title. */
+  rebaseDraft(draft: DrawingDraft, version: Drawing): void;
   /** Writes a new stroke file, then points the record at it. It also restores a deleted record. */
   saveDraft(draft: DrawingDraft): void;
   /** Resolves to undefined when the stroke file cannot be read. */
@@ -71,6 +73,9 @@ export function createDrawingStore(context: StoreContext): DrawingStore {
     changeDraft(draft, strokeData) {
       draft.strokeData = strokeData;
       draft.isDirty = true;
+    },
+    rebaseDraft(draft, version) {
+      draft.baseVersion = version;
     },
     saveDraft: saveQueue.enqueueSave,
     loadThumbnail: strokePath =>

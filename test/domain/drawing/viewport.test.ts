@@ -21,6 +21,10 @@ test('getInitialViewport fits the width and shows the top in landscape', () => {
   });
 });
 
+test('getInitialViewport shows the whole page in a nearly square view', () => {
+  expect(getInitialViewport({ width: 320, height: 304 }).scale).toBe(0.3);
+});
+
 test('zoomViewport keeps the page point under the focus', () => {
   expect(getPagePoint(zoomViewport(FITTED, PORTRAIT, FOCUS, 2), FOCUS)).toEqual(
     [200, 400],

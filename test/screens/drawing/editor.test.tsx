@@ -9,9 +9,9 @@ import {
 import {
   advanceClock,
   applyChange,
+  chooseAction,
   pressButton,
   pressControl,
-  pressInModal,
   renderApp,
   restartApp,
   setLifecycleState,
@@ -148,10 +148,17 @@ describe('saving', () => {
     expect(getPage()).toHaveAccessibleName('Page with 2 strokes');
   });
 
+  test('Duplicate is disabled while strokes cannot be written', async () => {
+    const app = await renderEditor();
+    app.services.files.setFault('full');
+    await dragOnPage();
+    await pressButton('More');
+    expect(screen.getByRole('button', { name: /^Duplicate/ })).toBeDisabled();
+  });
+
   test('Delete closes the editor', async () => {
     await renderEditor();
-    await pressButton('More');
-    await pressInModal('Delete');
+    await chooseAction('More', 'Delete');
     expect(screen.getByText('No handwritten notes yet')).toBeOnTheScreen();
   });
 });
@@ -169,6 +176,15 @@ describe('changes from another device', () => {
     );
     await resizePageView();
     expect(getPage()).toHaveAccessibleName('Page with 3 strokes');
+  });
+
+  test('Restore after a purge keeps a title that was changed in the editor', async () => {
+    const { stores } = await renderEditor();
+    const { drawings } = stores.collections;
+    await applyChange(() => drawings.updateRecord('sketch', { title: 'Plan' }));
+    await applyChange(() => drawings.purgeRecord('sketch'));
+    await pressButton('Restore');
+    expect(drawings.getRecord('sketch').title).toBe('Plan');
   });
 
   test.each(['deleteRecord', 'purgeRecord'])(
