@@ -62,10 +62,15 @@ test('rotation keeps the proportions of a stroke', async ({ page }) => {
   );
 });
 
-test('a pinch zooms and leaves no mark', async ({ page }) => {
-  const { width } = await drawDiagonal(page);
+test('a pinch leaves no mark', async ({ page }) => {
+  await drawDiagonal(page);
   await moveTwoFingers(page, -50, 150);
   await expect(getStrokes(page)).toHaveCount(1);
+});
+
+test('a pinch zooms the page', async ({ page }) => {
+  const { width } = await drawDiagonal(page);
+  await moveTwoFingers(page, -50, 150);
   expect((await getStrokes(page).boundingBox()).width).toBeGreaterThan(
     width * 1.5,
   );

@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { addDrawing } from '../fixtures/drawing';
 import {
+  advanceClock,
   applyChange,
   finishAnimations,
   fireNativeEvent,
@@ -36,6 +37,11 @@ export async function openEditor(buttonName = /^Sketch,/) {
   await pressButton(buttonName);
   await finishAnimations();
   await resizePageView();
+}
+
+export async function closeEditor() {
+  await pressButton('Back');
+  await advanceClock(1000);
 }
 
 export async function renderEditor(strokeData, options) {

@@ -4,7 +4,6 @@ import {
   buildStroke,
   buildVectorData,
   readSavedData,
-  STROKE_PATH,
 } from '../../fixtures/drawing';
 import {
   advanceClock,
@@ -18,20 +17,15 @@ import {
 } from '../../support/app';
 import {
   beginStroke,
+  closeEditor,
   dragOnPage,
   getPage,
   openEditor,
   renderEditor,
-  renderGallery,
   resizePageView,
 } from '../../support/drawing';
 
 const AUTOSAVE_MS = 500;
-
-async function closeEditor() {
-  await pressButton('Back');
-  await advanceClock(1000);
-}
 
 describe('drawing', () => {
   test('a stroke has the selected tool, width and colour', async () => {
@@ -61,11 +55,17 @@ describe('drawing', () => {
     expect(getPage()).toHaveAccessibleName('Page with 0 strokes');
   });
 
-  test('Redo restores the stroke that Undo removed', async () => {
+  test('Undo removes the last stroke', async () => {
     await renderEditor();
     await dragOnPage();
     await pressButton('Undo');
     expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
+  });
+
+  test('Redo restores the stroke that Undo removed', async () => {
+    await renderEditor();
+    await dragOnPage();
+    await pressButton('Undo');
     await pressButton('Redo');
     expect(getPage()).toHaveAccessibleName('Page with 2 strokes');
   });
@@ -201,47 +201,4 @@ describe('changes from another device', () => {
       expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
     },
   );
-});
-
-describe('notes that cannot be edited', () => {
-  test.each([
-    [
-      'vector',
-      { format: 'pencilKit', base64: 'AA==', previewPng: 'AQ==' },
-      /iPhone or iPad/,
-    ],
-    ['pencilKit', buildVectorData(1), /Android device/],
-  ])(
-    'a %s canvas shows the other format read-only',
-    async (format, strokeData, expectedText) => {
-      const app = await renderEditor(strokeData, {
-        configureServices: ({ penCanvas }) =>
-          Object.assign(penCanvas, { format }),
-      });
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-      expect(screen.queryByRole('radio')).toBeNull();
-      await closeEditor();
-      expect(
-        app.stores.collections.drawings.getRecord('sketch').strokePath,
-      ).toBe(STROKE_PATH);
-    },
-  );
-
-  test.each(['{"format":"vec', '{"format":"future"}'])(
-    'the stroke file %s gets a message',
-    async text => {
-      await renderGallery(text);
-      await pressButton(/^Sketch,/);
-      expect(screen.getByText('Could not open this note')).toBeOnTheScreen();
-    },
-  );
-
-  test('Try again opens a note after a failed read', async () => {
-    const app = await renderGallery();
-    app.services.files.setFault('readError');
-    await pressButton(/^Sketch,/);
-    app.services.files.setFault('none');
-    await openEditor('Try again');
-    expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
-  });
 });

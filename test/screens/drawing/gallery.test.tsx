@@ -42,10 +42,15 @@ test('Duplicate creates a note with the same strokes', async () => {
   expect(getPage()).toHaveAccessibleName('Page with 1 stroke');
 });
 
-test('Undo restores a deleted note', async () => {
+test('Delete removes the card', async () => {
   await renderGallery();
   await chooseAction('More actions for Sketch', 'Delete');
   expect(screen.queryByRole('button', { name: /^Sketch,/ })).toBeNull();
+});
+
+test('Undo restores a deleted note', async () => {
+  await renderGallery();
+  await chooseAction('More actions for Sketch', 'Delete');
   await pressButton('Undo');
   expect(screen.getByRole('button', { name: /^Sketch,/ })).toBeOnTheScreen();
 });

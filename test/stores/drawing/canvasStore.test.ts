@@ -37,16 +37,26 @@ test('selecting a colour switches from the eraser to the last ink tool', () => {
   expect(canvas.state.getState().tool).toBe('marker');
 });
 
-test('one undo restores every stroke of one eraser drag', () => {
-  const canvas = createCanvasStore(TWO_STROKES);
-  canvas.selectTool('eraser');
-  dragInput(canvas, [
-    [200, 100],
-    [200, 300],
-  ]);
-  expect(getStrokes(canvas)).toEqual([]);
-  canvas.undoEdit();
-  expect(getStrokes(canvas)).toEqual(TWO_STROKES);
+describe('an eraser drag across two strokes', () => {
+  let canvas;
+
+  beforeEach(() => {
+    canvas = createCanvasStore(TWO_STROKES);
+    canvas.selectTool('eraser');
+    dragInput(canvas, [
+      [200, 100],
+      [200, 300],
+    ]);
+  });
+
+  test('removes both', () => {
+    expect(getStrokes(canvas)).toEqual([]);
+  });
+
+  test('is reverted by one undo', () => {
+    canvas.undoEdit();
+    expect(getStrokes(canvas)).toEqual(TWO_STROKES);
+  });
 });
 
 test('cancelInput restores the erased strokes', () => {

@@ -67,12 +67,19 @@ describe('saving', () => {
     ]);
   });
 
-  test('a deletion during a save keeps the new strokes in the trash', async () => {
+  test('a note that is deleted during a save stays deleted', async () => {
     const app = await openSketch();
     saveStrokes(app, 2);
     app.drawings.deleteRecord('sketch');
     await jest.advanceTimersByTimeAsync(0);
     expect(app.drawings.getRecords()).toEqual([]);
+  });
+
+  test('a deletion during a save keeps the new strokes in the trash', async () => {
+    const app = await openSketch();
+    saveStrokes(app, 2);
+    app.drawings.deleteRecord('sketch');
+    await jest.advanceTimersByTimeAsync(0);
     expect((await readSavedData(app)).strokes).toHaveLength(2);
   });
 
