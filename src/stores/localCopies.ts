@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { ReadableCollection } from '../storage/collection';
+import { combineUnsubscribes } from '../utils/emitter';
 import type { StoreContext } from './context';
 
 interface LocalCopies {
@@ -22,6 +23,7 @@ export function createLocalCopies<T extends { path: string }>(
   const runSerially = pLimit(1);
   const pathsById = new Map<string, string | undefined>();
   let hasScannedDirectory = false;
+  let hasCleanupFailed = false;
 
   async function removeUnreferenced(paths: string[]): Promise<void> {
     const pathsBeforeFlush = new Set(pathsById.values());
@@ -44,8 +46,17 @@ export function createLocalCopies<T extends { path: string }>(
   }
 
   function enqueueCleanup(cleanup: () => Promise<void>): void {
-    // A file that remains is removed by the scan of the next launch.
-    runSerially(cleanup).catch(() => {});
+    runSerially(cleanup).catch(() => {
+      hasCleanupFailed = true;
+    });
+  }
+
+  // The user may have removed the records in order to free a full disk.
+  function retryCleanup(): void {
+    if (hasCleanupFailed && !database.health.getState().writeFailure) {
+      hasCleanupFailed = false;
+      enqueueCleanup(scanDirectory);
+    }
   }
 
   function handleChange(ids: readonly string[]): void {
@@ -67,7 +78,12 @@ export function createLocalCopies<T extends { path: string }>(
     }
   }
 
-  addStartupTask(() => collection.subscribe(handleChange));
+  addStartupTask(() =>
+    combineUnsubscribes(
+      collection.subscribe(handleChange),
+      database.health.subscribe(retryCleanup),
+    ),
+  );
 
   return {
     async runImport(importFiles) {

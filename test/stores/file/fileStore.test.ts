@@ -1,6 +1,5 @@
-import { createFakeServices } from '../../../dev/fakes';
 import { createFakeMemory } from '../../../dev/fakes/memory';
-import { createStores } from '../../../src/stores';
+import { launchStores } from '../../support/stores';
 import { installFakeTimers } from '../../support/time';
 
 let services;
@@ -8,9 +7,7 @@ let stores;
 
 beforeEach(async () => {
   installFakeTimers();
-  services = createFakeServices(createFakeMemory());
-  stores = createStores(services);
-  await stores.startup.startApp();
+  ({ services, stores } = await launchStores());
 });
 
 afterEach(() => stores.startup.stopApp());
@@ -54,10 +51,15 @@ test('an evicted file loses its copy', async () => {
   expect(await listCopies()).toHaveLength(50);
 });
 
-test('picking a file again replaces its entry and its copy', async () => {
+test('picking a file again keeps one entry', async () => {
   await pickFile('a.txt');
   await pickFile('a.txt');
   expect(getFiles()).toHaveLength(1);
+});
+
+test('picking a file again replaces its copy', async () => {
+  await pickFile('a.txt');
+  await pickFile('a.txt');
   expect(await listCopies()).toEqual([getFiles()[0].path]);
 });
 
@@ -85,6 +87,16 @@ test('a copy stays while the removal of its record is not stored', async () => {
   expect(await listCopies()).toHaveLength(1);
 });
 
+test('a copy is removed once a retry has stored the removal of its record', async () => {
+  await pickFile('a.txt');
+  services.keyValueStorage.setFault('full');
+  stores.file.removeFiles(getFiles());
+  await jest.advanceTimersByTimeAsync(0);
+  services.keyValueStorage.setFault('none');
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(await listCopies()).toEqual([]);
+});
+
 test('loading removes a copy without a record', async () => {
   await services.files.writeText('recentFiles/orphan.txt', 'a');
   expect(await listCopies()).toEqual([]);
@@ -92,12 +104,10 @@ test('loading removes a copy without a record', async () => {
 
 test('loading removes nothing while a record is unreadable', async () => {
   const memory = createFakeMemory();
+  memory.values.set('recentFiles/damaged', '{');
   stores.startup.stopApp();
-  services = createFakeServices(memory);
-  await services.keyValueStorage.setMany({ 'recentFiles/damaged': '{' });
+  ({ services, stores } = await launchStores(memory));
   await services.files.writeText('recentFiles/orphan.txt', 'a');
-  stores = createStores(services);
-  await stores.startup.startApp();
   expect(await listCopies()).toEqual(['recentFiles/orphan.txt']);
 });
 
