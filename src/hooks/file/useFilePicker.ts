@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
 import { getWriteFailure } from '../../utils/errors';
 import { formatByteSize } from '../../utils/formatting';
 import { truncateText } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 type FilePicker = { isPicking: boolean; pickFile: () => Promise<void> };
 
@@ -14,16 +14,9 @@ export function useFilePicker(): FilePicker {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const fileStore = useStores().file;
-  const [isPicking, setIsPicking] = useState(false);
-  // The second tap of a double tap can arrive before `isPicking` has rendered.
-  const isPickingRef = useRef(false);
+  const { runningTask, runTask } = useExclusiveTask<'pick'>();
 
-  async function pickFile(): Promise<void> {
-    if (isPickingRef.current) {
-      return;
-    }
-    isPickingRef.current = true;
-    setIsPicking(true);
+  async function openPickedFile(): Promise<void> {
     try {
       const result = await fileStore.pickFile();
       if (result.status === 'refused') {
@@ -42,11 +35,11 @@ export function useFilePicker(): FilePicker {
           ? t('common.storage.storageFull')
           : t('file.copyFailed'),
       );
-    } finally {
-      isPickingRef.current = false;
-      setIsPicking(false);
     }
   }
 
-  return { isPicking, pickFile };
+  return {
+    isPicking: runningTask === 'pick',
+    pickFile: () => runTask('pick', openPickedFile),
+  };
 }
