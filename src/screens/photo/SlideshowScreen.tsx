@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BlackThemeScope } from '../../components/common';
 import { SlideshowPlayer } from '../../components/photo/slideshow/SlideshowPlayer';
 import { usePhotos } from '../../hooks/photo/usePhotos';
@@ -9,13 +9,15 @@ export function SlideshowScreen({
   navigation,
   route,
 }: ScreenProps<'Slideshow'>): ReactElement {
-  const photos = usePhotos();
+  // Read once: the delayed purge of a removed photo must not shuffle the playlist again.
+  const [photos] = useState(usePhotos());
   return (
     <BlackThemeScope>
       <SlideshowPlayer
         photos={photos}
         firstPhotoId={route.params?.photoId}
-        onClose={navigation.goBack}
+        // Unlike goBack, it has no further effect on a double tap.
+        onClose={() => navigation.popTo('PhotoList')}
       />
     </BlackThemeScope>
   );

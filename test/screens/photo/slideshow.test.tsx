@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
   applyChange,
+  doubleTapButton,
   finishAnimations,
   pressButton,
   pressControl,
@@ -74,6 +75,17 @@ describe('playback', () => {
     await pressButton('Pause');
     await advanceClock(10_000);
     expect(getPositionLabel()).toBe('Photo 1 of 3');
+  });
+
+  test('keeps its shuffled order when a removed photo is purged', async () => {
+    const { stores } = await renderPhotoList([...'abcdefghijklmnop']);
+    await applyChange(() => stores.photo.removePhotos(['a']));
+    await pressControl('checkbox', 'Shuffle');
+    await pressButton('Play');
+    await pressButton('Pause');
+    const expectedIds = getMountedPhotoIds();
+    await advanceClock(61_000);
+    expect(getMountedPhotoIds()).toEqual(expectedIds);
   });
 
   test('does not advance in the background', async () => {
@@ -151,6 +163,13 @@ describe('controls', () => {
     await pressControl('switch', 'Fill the screen');
     expect(screen.getByTestId('slide-image')).toHaveProp('resizeMode', 'cover');
   });
+});
+
+test('a double tap on Close returns to the gallery', async () => {
+  await renderSlideshow();
+  await doubleTapButton('Close');
+  await finishAnimations();
+  expect(screen.getByText('3 photos')).toBeOnTheScreen();
 });
 
 test('shows the clock that was turned on before a restart', async () => {

@@ -33,6 +33,7 @@ export function SlideStack({
 }: SlideStackProps): ReactElement {
   const { t } = useTranslation();
   const swipeGesture = Gesture.Pan()
+    .enabled(playlist.length > 1)
     .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
     .runOnJS(true)
     .onEnd(({ translationX }, isCompleted) => {
