@@ -1,8 +1,11 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { lazy, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import NativePdfView, { type PdfRef } from 'react-native-pdf';
+import type { PdfRef } from 'react-native-pdf';
 import { LoadingView } from '../components/common';
 import type { Pdf, PdfFailure, PdfViewProps } from '../services/pdf';
+
+// Metro would load a default import, and react-native-blob-util with it, at launch.
+const NativePdfView = lazy(() => import('react-native-pdf'));
 
 const FIT_WIDTH = 0;
 const MAX_SCALE = 5;

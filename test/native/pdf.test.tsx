@@ -1,10 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { createRef, Suspense } from 'react';
 import { createNativePdf } from '../../src/native/pdf';
 
-jest.mock('react-native-pdf', () => 'NativePdfView');
+jest.mock(
+  'react-native-pdf',
+  () => props => require('react').createElement('NativePdfView', props),
+);
 
-function renderView() {
+async function renderView() {
   const { PdfView } = createNativePdf();
   const setPage = jest.fn();
   const props = {
@@ -18,12 +21,17 @@ function renderView() {
     onPressLink: jest.fn(),
     onFailure: jest.fn(),
   };
-  render(<PdfView {...props} />, { createNodeMock: () => ({ setPage }) });
+  await renderAsync(
+    <Suspense>
+      <PdfView {...props} />
+    </Suspense>,
+    { createNodeMock: () => ({ setPage }) },
+  );
   return { props, setPage };
 }
 
-test('the native view gets the file, password and page', () => {
-  renderView();
+test('the native view gets the file, password and page', async () => {
+  await renderView();
   expect(screen.root.props).toMatchObject({
     source: { uri: 'file:///documents/a.pdf' },
     password: 'secret',
@@ -48,14 +56,23 @@ test.each([
     'onFailure',
     'damaged',
   ],
-])('%s with %p calls %s with %p', (event, values, callback, expected) => {
-  const { props } = renderView();
+])('%s with %p calls %s with %p', async (event, values, callback, expected) => {
+  const { props } = await renderView();
   fireEvent(screen.root, event, ...values);
   expect(props[callback]).toHaveBeenCalledWith(expected);
 });
 
-test('showPage sends the page command', () => {
-  const { props, setPage } = renderView();
+test('showPage sends the page command', async () => {
+  const { props, setPage } = await renderView();
   props.ref.current.showPage(7);
   expect(setPage).toHaveBeenCalledWith(7);
+});
+
+test('creating the adapter does not load the library', () => {
+  const loadLibrary = jest.fn();
+  jest.isolateModules(() => {
+    jest.doMock('react-native-pdf', loadLibrary);
+    require('../../src/native/pdf').createNativePdf();
+  });
+  expect(loadLibrary).not.toHaveBeenCalled();
 });
