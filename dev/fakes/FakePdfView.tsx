@@ -57,26 +57,31 @@ export function FakePdfView({
     },
   }));
   return (
-    <View
-      testID={`pdf-page-${pageNumber}`}
-      style={[styles.page, { transform: [{ scale: initialScale }] }]}
-    >
-      <Svg width="100%" height="100%" viewBox="0 0 210 297">
-        <Rect width={210} height={297} fill="#FFFFFF" />
-        <Rect x={22} y={26} width={96} height={8} rx={2} fill="#5B677A" />
-        {range(LINE_COUNT).map(index => (
-          <Rect
-            key={index}
-            x={22}
-            y={50 + index * 10}
-            width={(index + pageNumber) % 5 === 0 ? 90 : 166}
-            height={3}
-            fill="#D5DAE6"
-          />
-        ))}
-      </Svg>
+    <View tabIndex={0} style={styles.viewport}>
+      <View
+        testID={`pdf-page-${pageNumber}`}
+        style={[styles.page, { width: `${initialScale * 100}%` }]}
+      >
+        <Svg width="100%" height="100%" viewBox="0 0 210 297">
+          <Rect width={210} height={297} fill="#FFFFFF" />
+          <Rect x={22} y={26} width={96} height={8} rx={2} fill="#5B677A" />
+          {range(LINE_COUNT).map(index => (
+            <Rect
+              key={index}
+              x={22}
+              y={50 + index * 10}
+              width={(index + pageNumber) % 5 === 0 ? 90 : 166}
+              height={3}
+              fill="#D5DAE6"
+            />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, padding: 12 } });
+const styles = StyleSheet.create({
+  viewport: { flex: 1, padding: 12, overflow: 'scroll' },
+  page: { aspectRatio: 210 / 297, marginVertical: 'auto' },
+});

@@ -44,9 +44,10 @@ export const file = defineStrings({
     refusals: {
       unsupported:
         '“{{name}}” cannot be shown. Choose a PDF, an image or a text file.',
-      textTooLarge: '“{{name}}” is {{size}}. Text files can be up to 10 MB.',
+      textTooLarge:
+        '“{{name}}” is {{size}}. Text files can be up to 10\u00a0MB.',
       tooLarge:
-        '“{{name}}” is {{size}}. PDFs and images can be up to 200 MB, and text up to 10 MB.',
+        '“{{name}}” is {{size}}. PDFs and images can be up to 200\u00a0MB, and text up to 10\u00a0MB.',
     },
     failures: {
       locked: {
@@ -87,7 +88,7 @@ export const file = defineStrings({
     opening: 'ファイルを取得しています…',
     emptyTitle: 'ファイルはまだありません',
     emptyMessage:
-      'PDF・画像・テキストを表示できます。一度開いたファイルは、オフラインでも読めます。',
+      'PDF・画像・テキストを表示できます。一度開けば、オフラインでも読めます。',
     recent: '最近開いたファイル',
     recentHint:
       '直近{{maxCount}}件のコピーをこの端末に保存します。元のファイルは変更されません。',
@@ -115,7 +116,7 @@ export const file = defineStrings({
       position: '{{pageCount}}ページ中{{pageNumber}}ページ目',
       previous: '前のページ',
       next: '次のページ',
-      goTo: 'ページを移動',
+      goTo: 'ページへ移動',
       field: 'ページ番号（1〜{{pageCount}}）',
       submit: '移動',
       outOfRange: '1〜{{pageCount}}の数字を入力してください。',
@@ -130,9 +131,9 @@ export const file = defineStrings({
       unsupported:
         '「{{name}}」は表示できません。PDF・画像・テキストを選んでください。',
       textTooLarge:
-        '「{{name}}」は{{size}}あります。テキストは10 MBまで開けます。',
+        '「{{name}}」は{{size}}です。テキストは10\u00a0MBまで開けます。',
       tooLarge:
-        '「{{name}}」は{{size}}あります。PDFと画像は200 MB、テキストは10 MBまで開けます。',
+        '「{{name}}」は{{size}}です。PDFと画像は200\u00a0MB、テキストは10\u00a0MBまで開けます。',
     },
     failures: {
       locked: {

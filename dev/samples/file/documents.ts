@@ -23,7 +23,7 @@ export const MOUNTAIN_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="3000
 <path d="M0 0h300v400H0z" fill="url(#sky)"/><circle cx="226" cy="150" r="24" fill="#FFF4DC"/>
 <path d="M-20 290Q90 230 132 160h36Q210 230 320 290z" fill="#465A9B"/>
 <path d="M132 160h36q12 20 30 39l-20-7-11 14-16-14-17 14-11-14-21 7q18-19 30-39z" fill="#FFF"/>
-<path d="M0 286h300v114H0z" fill="#7FA6DD"/><path d="M0 290q92 36 132 84h36q40-48 132-84z" fill="#465A9B" opacity=".3"/>
+<path d="M0 290h300v110H0z" fill="#7FA6DD"/><path d="M0 290q92 36 132 84h36q40-48 132-84z" fill="#465A9B" opacity=".3"/>
 <path d="M0 268q70 2 140 20 80-22 160-16v22H0z" fill="#23455A"/></svg>`;
 
 export const FLOOR_PLAN_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="0 0 160 120">

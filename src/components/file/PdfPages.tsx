@@ -1,7 +1,8 @@
 import { Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { hasWebScheme } from '../../domain/web/url';
 import { usePageNumber } from '../../hooks/file/usePageNumber';
 import { useOpenInOtherApp } from '../../hooks/web/useOpenInOtherApp';
@@ -19,6 +20,7 @@ const ZOOMED_SCALE = 2;
 
 export function PdfPages({ file, ...viewProps }: PdfPagesProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { pdf } = useServices();
   const openInOtherApp = useOpenInOtherApp();
   const viewRef = useRef<PdfViewHandle>(null);
@@ -87,4 +89,6 @@ export function PdfPages({ file, ...viewProps }: PdfPagesProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pages: { flex: 1, overflow: 'hidden' } });
+const useStyles = createStylesHook(({ colors }) => ({
+  pages: { flex: 1, overflow: 'hidden', backgroundColor: colors.border },
+}));

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { fontSizes, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { fontSizes, spacing } from '../../constants/theme';
 import { splitIntoBlocks } from '../../domain/file/textPages';
 import { usePageNumber } from '../../hooks/file/usePageNumber';
+import { useContentStyle } from '../../hooks/useContentStyle';
 import type { RecentFile } from '../../types/file';
 import { formatByteSize } from '../../utils/formatting';
-import { BottomBar, Text } from '../common';
+import { BottomBar, Card, Text } from '../common';
 import { PageControls } from './PageControls';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -20,7 +20,7 @@ const LINE_HEIGHT_RATIO = 1.5;
 
 export function TextFileView({ file, pages }: TextFileViewProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const contentStyle = useContentStyle();
   const [fontSize, setFontSize] = useState<number>(fontSizes.body);
   const [savedPageNumber, changePageNumber] = usePageNumber(file);
   const pageNumber = Math.min(savedPageNumber, pages.length);
@@ -29,24 +29,28 @@ export function TextFileView({ file, pages }: TextFileViewProps): ReactElement {
   const textStyle = { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
   return (
     <>
-      <FlatList
-        key={pageNumber}
-        data={blocks}
-        initialNumToRender={3}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        // Clipping, the default on Android, breaks text selection.
-        removeClippedSubviews={false}
-        tabIndex={0}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <Text selectable style={textStyle}>
-            {/* The space gives an empty last line its height. */}
-            {`${item} `}
-          </Text>
-        )}
-      />
+      <View style={[contentStyle, styles.frame]}>
+        <Card variant="flush" style={styles.card}>
+          <FlatList
+            key={pageNumber}
+            data={blocks}
+            initialNumToRender={3}
+            maxToRenderPerBatch={3}
+            windowSize={7}
+            // Clipping, the default on Android, breaks text selection.
+            removeClippedSubviews={false}
+            tabIndex={0}
+
+            contentContainerStyle={styles.content}
+            renderItem={({ item }) => (
+              <Text selectable style={textStyle}>
+                {/* The space gives an empty last line its height. */}
+                {`${item} `}
+              </Text>
+            )}
+          />
+        </Card>
+      </View>
       <BottomBar>
         {pages.length > 1 ? (
           <PageControls
@@ -70,13 +74,9 @@ export function TextFileView({ file, pages }: TextFileViewProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  list: { borderTopWidth: 1, borderTopColor: colors.border },
-  content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    padding: spacing.lg,
-  },
+const styles = StyleSheet.create({
+  frame: { flex: 1, paddingBottom: spacing.md },
+  card: { flex: 1, overflow: 'hidden' },
+  content: { padding: spacing.lg },
   details: { flex: 1 },
-}));
+});

@@ -15,6 +15,11 @@ function openFile(page, name) {
   return page.getByText(name).tap();
 }
 
+async function openPasswordSheet(page, t) {
+  await openFile(page, LOCKED_PDF);
+  await getButton(page, t('file.password.enter')).tap();
+}
+
 function createViewerScene(name) {
   return {
     ...FILLED,
@@ -58,6 +63,17 @@ export const scenes = {
     ...FILLED,
     prepareScene: (page, t) => getButton(page, t('file.clear.action')).tap(),
   },
+  copying: {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await page.evaluate(() =>
+        window.preview.services.documentPicker.setFileChooser(
+          () => new Promise(() => {}),
+        ),
+      );
+      await getButton(page, t('file.openFile')).tap();
+    },
+  },
   refused: {
     ...FILLED,
     async prepareScene(page, t) {
@@ -93,13 +109,30 @@ export const scenes = {
       await getButton(page, t('file.password.enter')).waitFor();
     },
   },
-  password: {
+  password: { ...FILLED, prepareScene: openPasswordSheet },
+  'wrong-password': {
     ...FILLED,
     async prepareScene(page, t) {
-      await openFile(page, LOCKED_PDF);
-      await getButton(page, t('file.password.enter')).tap();
+      await openPasswordSheet(page, t);
+      await page
+        .getByLabel(t('file.password.field'), { exact: true })
+        .fill('wrong');
+      await getButton(page, t('common.open')).tap();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
     },
   },
+  missing: createFailureScene('missing', TEXT, TEXT_PATH, path =>
+    window.preview.services.files.removeFile(path),
+  ),
+  'no-text': createFailureScene('empty', TEXT, TEXT_PATH, path =>
+    window.preview.services.files.writeText(path, ''),
+  ),
+  unsupported: createFailureScene(
+    'unsupported',
+    TEXT,
+    TEXT_PATH,
+    writeBinaryData,
+  ),
   damaged: createFailureScene(
     'damaged',
     LONG_NAME_IMAGE,
