@@ -40,7 +40,7 @@ export const drawing = defineStrings({
     unreadable: {
       title: 'Could not open this note',
       message:
-        'Its drawing is missing, damaged or from a newer version of Fudebako. Nothing has been changed.',
+        'Its drawing is missing, damaged or from a newer version. It has been kept as it is. Check for an update to Fudebako.',
     },
   },
   ja: {
@@ -76,12 +76,12 @@ export const drawing = defineStrings({
       pencilKit: 'このノートはiPhoneまたはiPadで編集できます。',
       vector: 'このノートはAndroid端末で編集できます。',
     },
-    deletedRemotely: 'このノートは別の端末で削除されました。',
+    deletedRemotely: '別の端末で削除されました。',
     restore: '復元',
     unreadable: {
       title: 'ノートを開けません',
       message:
-        'データがないか、壊れているか、新しいバージョンの形式です。ノートには変更を加えていません。',
+        'データがないか、壊れているか、新しい形式です。ノートはそのまま残しています。アプリの更新を確認してください。',
     },
   },
 });

@@ -56,6 +56,14 @@ export const scenes = {
   },
   editor: { ...FILLED, prepareScene: openFirstNote },
   menu: { ...FILLED, prepareScene: openMenu },
+  rename: {
+    ...FILLED,
+    async prepareScene(page, t) {
+      await openMenu(page, t);
+      await getButton(page, t('common.rename')).tap();
+      await page.getByRole('textbox').waitFor();
+    },
+  },
   'read-only': {
     ...FILLED,
     async prepareScene(page, t) {
@@ -71,6 +79,22 @@ export const scenes = {
       await tapFirstCard(page);
       await page.getByRole('img', { name: t('drawing.page') }).waitFor();
     },
+  },
+  'no-preview': {
+    ...FILLED,
+    async prepareScene(page) {
+      await replaceFirstStrokeFile(page, '{"format":"pencilKit","base64":""}');
+      await openFirstNote(page);
+    },
+  },
+  'unreadable-thumbnail': {
+    ...FILLED,
+    prepareScene: page =>
+      page.evaluate(() =>
+        window.preview.stores.collections.drawings.updateRecord('drawing0', {
+          strokePath: 'drawings/missing.json',
+        }),
+      ),
   },
   unreadable: {
     ...FILLED,
