@@ -4,7 +4,7 @@ export const photo = defineStrings({
   en: {
     emptyTitle: 'No photos yet',
     emptyMessage:
-      'Pick a few favourites and they play full screen on your desk. They stay on this phone.',
+      'Pick favourites to play full screen on your desk. They stay on this phone.',
     addPhotos: 'Add photos',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
@@ -45,7 +45,7 @@ export const photo = defineStrings({
   ja: {
     emptyTitle: '写真はまだありません',
     emptyMessage:
-      'お気に入りの写真を選ぶと、全画面で順番に表示します。写真はこの端末の中だけに保存されます。',
+      'お気に入りの写真を全画面で再生できます。写真はこの端末だけに保存されます。',
     addPhotos: '写真を追加',
     photoCount_other: '{{count}}枚の写真',
     photoName: '写真{{number}}',

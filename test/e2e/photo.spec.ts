@@ -28,7 +28,7 @@ test('a tap on the photo hides the controls', async ({ page }) => {
 });
 
 test('dragging a handle moves the photo', async ({ page }) => {
-  await page.getByRole('switch', { name: 'Reorder or remove photos' }).tap();
+  await getButton(page, 'Reorder or remove photos').tap();
   const from = await getCenter(getButton(page, 'Reorder Photo 1'));
   const to = await getCenter(getButton(page, 'Reorder Photo 3'));
   const images = page.locator('img');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
 import { useStores } from '../../context/StoresContext';
 import { useModal } from '../../hooks/useModal';
 import { useSetting } from '../../hooks/useSetting';
@@ -51,6 +51,7 @@ export function SlideIntervalSheet({
           weight="bold"
           align="center"
           isTabular
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.value}
         >
           {t('photo.interval.seconds', { count: intervalSeconds })}

@@ -21,10 +21,9 @@ export function PhotoListScreen(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
 
   const editAction: IconButtonProps = {
-    icon: isEditing ? 'checkmark' : 'create-outline',
+    icon: 'create-outline',
     label: t('photo.editPhotos'),
-    isChecked: isEditing,
-    onPress: () => setIsEditing(!isEditing),
+    onPress: () => setIsEditing(true),
   };
 
   function pickFirstPhotos(): void {
@@ -60,7 +59,7 @@ export function PhotoListScreen(): ReactElement {
   return (
     <Screen
       title={t('tools.photo')}
-      actions={photos.length > 0 ? [editAction] : []}
+      actions={photos.length > 0 && !isEditing ? [editAction] : []}
     >
       <LoadGate sources={[stores.collections.photos, stores.photo.options]}>
         {renderContent()}

@@ -13,6 +13,7 @@ function toggleSwitch(page, name) {
 async function openPausedSlideshow(page, t, number = 1) {
   await getTile(page, t, number).tap();
   await getButton(page, t('photo.pause')).tap();
+  await getButton(page, t('photo.pause')).waitFor({ state: 'detached' });
 }
 
 export const scenes = {
@@ -21,6 +22,18 @@ export const scenes = {
     ...FILLED,
     prepareScene: (page, t) => getTile(page, t, 1).waitFor(),
   },
+  denied: {
+    link: '/photo',
+    async prepareScene(page, t) {
+      await page.evaluate(() => {
+        window.preview.services.imagePicker.pickImages = async () => ({
+          status: 'denied',
+        });
+      });
+      await getButton(page, t('photo.addPhotos')).tap();
+      await getButton(page, t('common.openSettings')).waitFor();
+    },
+  },
   actions: {
     ...FILLED,
     prepareScene: (page, t) => getTile(page, t, 2).click({ delay: 900 }),
@@ -28,7 +41,7 @@ export const scenes = {
   edit: {
     ...FILLED,
     async prepareScene(page, t) {
-      await toggleSwitch(page, t('photo.editPhotos'));
+      await getButton(page, t('photo.editPhotos')).tap();
       await getButton(page, t('photo.removePhoto', { number: 2 })).tap();
     },
   },

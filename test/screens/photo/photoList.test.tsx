@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { BackHandler } from 'react-native';
 import { getActivePhotos } from '../../../src/domain/photo/playlist';
 import {
   applyChange,
   pressButton,
-  pressControl,
   pressInModal,
   restartApp,
   runAccessibilityAction,
@@ -19,7 +19,7 @@ function getPhotoIds({ stores }) {
 
 async function renderEditList() {
   const app = await renderPhotoList();
-  await pressControl('switch', 'Reorder or remove photos');
+  await pressButton('Reorder or remove photos');
   return app;
 }
 
@@ -85,6 +85,14 @@ describe('editing', () => {
     );
     await pressInModal('Move to the start');
     expect(getPhotoIds(app)).toEqual(['c', 'a', 'b']);
+  });
+
+  test('returns to the gallery on Android’s back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderEditList();
+    const [[, pressSystemBack]] = addListener.mock.calls;
+    await applyChange(pressSystemBack);
+    expect(screen.getByText('3 photos')).toBeOnTheScreen();
   });
 
   test('removes one photo', async () => {

@@ -1,12 +1,14 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import { useRemovePhotos } from '../../../hooks/photo/useRemovePhotos';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import type { Photo } from '../../../types/photo';
-import { BottomBar, Button, SortableList, Text } from '../../common';
+import { isSystemBack } from '../../../utils/systemBack';
+import { BottomBar, ButtonRow, SortableList, Text } from '../../common';
 import { PhotoRow, type NumberedPhoto } from './PhotoRow';
 
 type PhotoEditListProps = { photos: readonly Photo[]; onDone: () => void };
@@ -23,6 +25,7 @@ export function PhotoEditList({
   onDone,
 }: PhotoEditListProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { movePhoto } = useStores().photo;
   const removePhotos = useRemovePhotos();
   const contentStyle = useContentStyle();
@@ -34,6 +37,11 @@ export function PhotoEditList({
     ({ number }: NumberedPhoto) => t('photo.photoName', { number }),
     [t],
   );
+
+  usePreventRemove(true, ({ data: { action } }) =>
+    isSystemBack(action) ? onDone() : navigation.dispatch(action),
+  );
+
   return (
     <>
       <SortableList
@@ -50,17 +58,18 @@ export function PhotoEditList({
         }
       />
       <BottomBar>
-        <Button
-          variant="muted"
-          label={t('photo.removeAll')}
-          onPress={() => removePhotos(photos.map(photo => photo.id))}
-          style={styles.button}
-        />
-        <Button
-          label={t('common.done')}
-          onPress={onDone}
-          style={styles.button}
-        />
+        <View style={styles.buttons}>
+          <ButtonRow
+            buttons={[
+              {
+                variant: 'muted',
+                label: t('photo.removeAll'),
+                onPress: () => removePhotos(photos.map(photo => photo.id)),
+              },
+              { label: t('common.done'), onPress: onDone },
+            ]}
+          />
+        </View>
       </BottomBar>
     </>
   );
@@ -68,5 +77,5 @@ export function PhotoEditList({
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  button: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flex: 1 },
 });

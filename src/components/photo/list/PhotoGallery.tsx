@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, spacing } from '../../../constants/theme';
 import { usePhotoPicker } from '../../../hooks/photo/usePhotoPicker';
 import { useContentStyle } from '../../../hooks/useContentStyle';
 import type { Photo } from '../../../types/photo';
-import { BottomBar, Button, SectionTitle, Touchable } from '../../common';
+import { BottomBar, ButtonRow, SectionTitle, Touchable } from '../../common';
 import { PhotoActionSheet } from './PhotoActionSheet';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { SlideshowOptionChips } from './SlideshowOptionChips';
@@ -70,20 +70,20 @@ export function PhotoGallery({ photos }: PhotoGalleryProps): ReactElement {
         )}
       />
       <BottomBar>
-        <Button
-          icon="add"
-          variant="tinted"
-          label={t('photo.addPhotos')}
-          isBusy={isPicking}
-          onPress={pickPhotos}
-          style={styles.button}
-        />
-        <Button
-          icon="play"
-          label={t('photo.play')}
-          onPress={startSlideshow}
-          style={styles.button}
-        />
+        <View style={styles.buttons}>
+          <ButtonRow
+            buttons={[
+              {
+                icon: 'add',
+                variant: 'tinted',
+                label: t('photo.addPhotos'),
+                isBusy: isPicking,
+                onPress: pickPhotos,
+              },
+              { icon: 'play', label: t('photo.play'), onPress: startSlideshow },
+            ]}
+          />
+        </View>
       </BottomBar>
       {selection && (
         <PhotoActionSheet
@@ -99,5 +99,5 @@ export function PhotoGallery({ photos }: PhotoGalleryProps): ReactElement {
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xs, marginBottom: spacing.sm },
   tile: { paddingHorizontal: spacing.xs },
-  button: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flex: 1 },
 });

@@ -11,6 +11,6 @@ export function OverlayPanel({ style, ...props }: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     borderRadius: radii.bottomSheet,
-    backgroundColor: applyOpacity(blackTheme.colors.background, 0.58),
+    backgroundColor: applyOpacity(blackTheme.colors.surface, 0.76),
   },
 });
