@@ -1,12 +1,12 @@
-import { lazy } from 'react';
 import type { Pdf } from '../../src/services/pdf';
+import { createLazyComponent } from '../../src/utils/createLazyComponent';
 
 export type FakePdf = Pdf;
 
 // pdf-lib is large, so it loads with the first document.
-const PdfView = lazy(async () => ({
-  default: (await import('./FakePdfView')).FakePdfView,
-}));
+const PdfView = createLazyComponent(
+  async () => (await import('./FakePdfView')).FakePdfView,
+);
 
 export function createFakePdf(): FakePdf {
   return { PdfView };

@@ -24,6 +24,6 @@ export type PdfViewProps = {
 };
 
 export interface Pdf {
-  /** Fills its parent with vertically scrolling pages. It may suspend while its code loads. */
+  /** Fills its parent with vertically scrolling pages. */
   PdfView: ComponentType<PdfViewProps>;
 }

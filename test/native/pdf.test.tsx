@@ -1,14 +1,10 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { createRef, Suspense } from 'react';
-import { createNativePdf } from '../../src/native/pdf';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { PdfView } from '../../src/native/PdfView';
 
-jest.mock(
-  'react-native-pdf',
-  () => props => require('react').createElement('NativePdfView', props),
-);
+jest.mock('react-native-pdf', () => 'NativePdfView');
 
-async function renderView() {
-  const { PdfView } = createNativePdf();
+function renderView() {
   const setPage = jest.fn();
   const props = {
     ref: createRef(),
@@ -21,17 +17,12 @@ async function renderView() {
     onPressLink: jest.fn(),
     onFailure: jest.fn(),
   };
-  await renderAsync(
-    <Suspense>
-      <PdfView {...props} />
-    </Suspense>,
-    { createNodeMock: () => ({ setPage }) },
-  );
+  render(<PdfView {...props} />, { createNodeMock: () => ({ setPage }) });
   return { props, setPage };
 }
 
-test('the native view gets the file, password and page', async () => {
-  await renderView();
+test('the native view gets the file, password and page', () => {
+  renderView();
   expect(screen.root.props).toMatchObject({
     source: { uri: 'file:///documents/a.pdf' },
     password: 'secret',
@@ -56,23 +47,14 @@ test.each([
     'onFailure',
     'damaged',
   ],
-])('%s with %p calls %s with %p', async (event, values, callback, expected) => {
-  const { props } = await renderView();
+])('%s with %p calls %s with %p', (event, values, callback, expected) => {
+  const { props } = renderView();
   fireEvent(screen.root, event, ...values);
   expect(props[callback]).toHaveBeenCalledWith(expected);
 });
 
-test('showPage sends the page command', async () => {
-  const { props, setPage } = await renderView();
+test('showPage sends the page command', () => {
+  const { props, setPage } = renderView();
   props.ref.current.showPage(7);
   expect(setPage).toHaveBeenCalledWith(7);
-});
-
-test('creating the adapter does not load the library', () => {
-  const loadLibrary = jest.fn();
-  jest.isolateModules(() => {
-    jest.doMock('react-native-pdf', loadLibrary);
-    require('../../src/native/pdf').createNativePdf();
-  });
-  expect(loadLibrary).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { Suspense, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
@@ -9,7 +9,7 @@ import { useOpenInOtherApp } from '../../hooks/web/useOpenInOtherApp';
 import type { PdfViewHandle, PdfViewProps } from '../../services/pdf';
 import type { RecentFile } from '../../types/file';
 import { showErrorToast } from '../../utils/toast';
-import { BottomBar, IconButton, LoadingView, Text } from '../common';
+import { BottomBar, IconButton, Text } from '../common';
 import { PageControls } from './PageControls';
 
 type PdfPagesProps = Pick<PdfViewProps, 'uri' | 'password' | 'onFailure'> & {
@@ -52,18 +52,16 @@ export function PdfPages({ file, ...viewProps }: PdfPagesProps): ReactElement {
   return (
     <>
       <View onLayout={restorePage} style={styles.pages}>
-        <Suspense fallback={<LoadingView />}>
-          <pdf.PdfView
-            key={isZoomed ? 'zoomed' : 'fitted'}
-            {...viewProps}
-            ref={viewRef}
-            initialPageNumber={initialPageNumber}
-            initialScale={isZoomed ? ZOOMED_SCALE : 1}
-            onLoad={setPageCount}
-            onPageChange={changePageNumber}
-            onPressLink={openLink}
-          />
-        </Suspense>
+        <pdf.PdfView
+          key={isZoomed ? 'zoomed' : 'fitted'}
+          {...viewProps}
+          ref={viewRef}
+          initialPageNumber={initialPageNumber}
+          initialScale={isZoomed ? ZOOMED_SCALE : 1}
+          onLoad={setPageCount}
+          onPageChange={changePageNumber}
+          onPressLink={openLink}
+        />
       </View>
       <BottomBar>
         {pageCount === undefined ? (

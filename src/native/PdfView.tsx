@@ -1,11 +1,8 @@
-import { lazy, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PdfRef } from 'react-native-pdf';
+import NativePdfView, { type PdfRef } from 'react-native-pdf';
 import { LoadingView } from '../components/common';
-import type { Pdf, PdfFailure, PdfViewProps } from '../services/pdf';
-
-// Metro would load a default import, and react-native-blob-util with it, at launch.
-const NativePdfView = lazy(() => import('react-native-pdf'));
+import type { PdfFailure, PdfViewProps } from '../services/pdf';
 
 const FIT_WIDTH = 0;
 const MAX_SCALE = 5;
@@ -15,7 +12,7 @@ function getFailure({ message }: Error): PdfFailure {
   return message.startsWith('Password required') ? 'locked' : 'damaged';
 }
 
-function PdfView({
+export function PdfView({
   ref,
   uri,
   password,
@@ -49,10 +46,6 @@ function PdfView({
       style={styles.view}
     />
   );
-}
-
-export function createNativePdf(): Pdf {
-  return { PdfView };
 }
 
 const styles = StyleSheet.create({
