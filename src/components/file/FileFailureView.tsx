@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TOOLS } from '../../constants/tools';
 import { useRemoveFile } from '../../hooks/file/useRemoveFile';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { PdfFailure } from '../../services/pdf';
 import type { ContentFailure } from '../../stores/file/fileContent';
 import type { RecentFile } from '../../types/file';
@@ -31,16 +31,13 @@ export function FileFailureView({
   recoveryAction,
 }: FileFailureViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const removeFile = useRemoveFile();
   const removeAction = file && {
     label: t('file.remove'),
     onPress() {
-      // The screen stays mounted, and can be pressed again, during its closing animation.
-      if (navigation.isFocused()) {
-        removeFile(file);
-        navigation.goBack();
-      }
+      removeFile(file);
+      goBack();
     },
   };
   return (

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useStores } from '../../context/StoresContext';
 import type { DrawingDraft } from '../../stores/drawing/saveQueue';
 import type { Drawing, StrokeData } from '../../types/drawing';
 import { useAutosave } from '../useAutosave';
 import { useDeleteWithUndo } from '../useDeleteWithUndo';
+import { useGoBack } from '../useGoBack';
 import { useRecord } from '../useRecords';
 
 type DrawingEditorController = {
@@ -23,7 +23,7 @@ export function useDrawingEditor(
   draft: DrawingDraft,
   onOutdated: () => void,
 ): DrawingEditorController {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { collections, drawing: store } = useStores();
   const record = useRecord(collections.drawings, draft.id);
   const deleteWithUndo = useDeleteWithUndo(collections.drawings);
@@ -65,7 +65,7 @@ export function useDrawingEditor(
     deleteDrawing(deletedRecord) {
       flushSave();
       deleteWithUndo(deletedRecord);
-      navigation.goBack();
+      goBack();
     },
   };
 }

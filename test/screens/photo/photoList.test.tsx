@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { BackHandler } from 'react-native';
 import { getActivePhotos } from '../../../src/domain/photo/playlist';
 import {
   applyChange,
   pressButton,
   pressInModal,
+  pressSystemBack,
   restartApp,
   runAccessibilityAction,
 } from '../../support/app';
@@ -88,10 +88,8 @@ describe('editing', () => {
   });
 
   test('returns to the gallery on Android’s back', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderEditList();
-    const [[, pressSystemBack]] = addListener.mock.calls;
-    await applyChange(pressSystemBack);
+    await pressSystemBack();
     expect(screen.getByText('3 photos')).toBeOnTheScreen();
   });
 

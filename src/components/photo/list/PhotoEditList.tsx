@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,8 @@ import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import { useRemovePhotos } from '../../../hooks/photo/useRemovePhotos';
 import { useContentStyle } from '../../../hooks/useContentStyle';
+import { useSystemBack } from '../../../hooks/useSystemBack';
 import type { Photo } from '../../../types/photo';
-import { isSystemBack } from '../../../utils/systemBack';
 import { BottomBar, ButtonRow, SortableList, Text } from '../../common';
 import { PhotoRow, type NumberedPhoto } from './PhotoRow';
 
@@ -25,7 +24,6 @@ export function PhotoEditList({
   onDone,
 }: PhotoEditListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { movePhoto } = useStores().photo;
   const removePhotos = useRemovePhotos();
   const contentStyle = useContentStyle();
@@ -38,9 +36,7 @@ export function PhotoEditList({
     [t],
   );
 
-  usePreventRemove(true, ({ data: { action } }) =>
-    isSystemBack(action) ? onDone() : navigation.dispatch(action),
-  );
+  useSystemBack(true, onDone);
 
   return (
     <>
