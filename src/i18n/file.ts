@@ -156,7 +156,7 @@ export const file = defineStrings({
       },
       unsupported: {
         title: '表示できない形式です',
-        message: '表示できるのは、PDF・画像・テキストです。',
+        message: 'PDF・画像・テキストのみ開けます。',
       },
       empty: {
         title: '空のファイルです',

@@ -59,7 +59,7 @@ export const photo = defineStrings({
     removed_other: '写真を{{count}}枚取り除きました',
     limitReached:
       '写真は{{maxCount}}枚までです。追加するには、ほかの写真を取り除いてください。',
-    denied: '写真を追加するには、設定で写真へのアクセスを許可してください。',
+    denied: '設定で写真へのアクセスを許可してください。',
     addFailed:
       '写真を追加できませんでした。もう一度試すか、枚数を減らしてください。',
     unreadable:
