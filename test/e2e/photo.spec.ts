@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+import { pauseSlideshow } from './support/photo';
 
 const LEFT = { x: 80, y: 400 };
 const RIGHT = { x: 300, y: 400 };
@@ -8,21 +9,21 @@ test.beforeEach(({ page }) => openApp(page, { link: '/photo', sample: '1' }));
 
 test('a swipe to the left shows the next photo', async ({ page }) => {
   await getButton(page, 'Photo 5').tap();
-  await getButton(page, 'Pause').tap();
+  await pauseSlideshow(page);
   await dragFinger(page, RIGHT, LEFT);
   await expect(page.getByText('6 / 12')).toBeVisible();
 });
 
 test('a swipe to the right shows the previous photo', async ({ page }) => {
   await getButton(page, 'Photo 5').tap();
-  await getButton(page, 'Pause').tap();
+  await pauseSlideshow(page);
   await dragFinger(page, LEFT, RIGHT);
   await expect(page.getByText('4 / 12')).toBeVisible();
 });
 
 test('a tap on the photo hides the controls', async ({ page }) => {
   await getButton(page, 'Play').tap();
-  await getButton(page, 'Pause').tap();
+  await pauseSlideshow(page);
   await page.touchscreen.tap(RIGHT.x, RIGHT.y);
   await expect(getButton(page, 'Close')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import { getButton } from '../support/phone';
+import { pauseSlideshow } from '../support/photo';
 
 const FILLED = { link: '/photo', sample: '1' };
 
@@ -12,8 +13,7 @@ function toggleSwitch(page, name) {
 
 async function openPausedSlideshow(page, t, number = 1) {
   await getTile(page, t, number).tap();
-  await getButton(page, t('photo.pause')).tap();
-  await getButton(page, t('photo.pause')).waitFor({ state: 'detached' });
+  await pauseSlideshow(page, t('photo.pause'));
 }
 
 export const scenes = {
