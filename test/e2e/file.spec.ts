@@ -5,7 +5,8 @@ async function openImage(page) {
   await openApp(page, { link: '/file', sample: '1' });
   await page.getByText('Mount Fuji at dawn.jpg').tap();
   const viewport = page.getByRole('img', { name: /^Mount Fuji/ });
-  await viewport.tap({ trial: true });
+  // The screen's transition scales it up from its centre.
+  await expect.poll(() => viewport.boundingBox()).toMatchObject({ x: 0 });
   return viewport;
 }
 
