@@ -1,5 +1,4 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
-import { clamp } from 'es-toolkit';
 import { chardet } from 'jschardet';
 
 /** The WHATWG label of each encoding that the detector may choose. */
@@ -14,30 +13,15 @@ const ENCODING_LABELS: Record<string, string> = {
   'Windows-1252': 'windows-1252',
 };
 
-/** jschardet scans its input several times, so it gets a sample of a larger file. */
-const SAMPLE_SIZE_BYTES = 1_000_000;
-
-/** How far a sample starts before the first non-ASCII byte. */
-const SAMPLE_MARGIN_BYTES = 4096;
-
-/** Skips leading ASCII, which is the same in every encoding. The offset is even, for UTF-16. */
-function getSampleOffset(bytes: Uint8Array): number {
-  const offset = clamp(
-    bytes.findIndex(byte => byte > 0x7f) - SAMPLE_MARGIN_BYTES,
-    0,
-    Math.max(bytes.length - SAMPLE_SIZE_BYTES, 0),
-  );
-  return offset + (offset % 2);
-}
-
 /** Detects the encoding and drops a BOM. Returns undefined when `bytes` are not text. */
 export function decodeText(bytes: Uint8Array): string | undefined {
   // jschardet needs this global when it loads, and Hermes has none. Metro's
   // inline requires load it at the call below, provided the import stays a named one.
   (globalThis as { TextDecoder?: unknown }).TextDecoder ??= TextDecoder;
-  const { encoding } = chardet.detect(bytes.subarray(getSampleOffset(bytes)), {
+  const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(ENCODING_LABELS),
-    maxBytes: SAMPLE_SIZE_BYTES,
+    // The default is 200,000, and the first non-ASCII byte can come later.
+    maxBytes: Number.MAX_SAFE_INTEGER,
   });
   return encoding === null
     ? undefined

@@ -14,6 +14,7 @@ import { GRID_RANGE } from '../../domain/sheet/editing/ranges';
 import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import { MAX_SHEET_SIZE_BYTES } from '../../domain/sheet/limits';
 import { TEMPORARY_DIRECTORY } from '../../services/files';
+import { preloadDetector } from '../../utils/decodeText';
 import { getWriteFailure } from '../../utils/errors';
 import { truncateText } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
@@ -42,10 +43,12 @@ export function useCsvImport(
   }
 
   async function importPickedFile(): Promise<void> {
-    const result = await documentPicker.pickDocument({
+    const pendingPick = documentPicker.pickDocument({
       directory: TEMPORARY_DIRECTORY,
       maxSizeBytes: MAX_SHEET_SIZE_BYTES,
     });
+    preloadDetector();
+    const result = await pendingPick;
     if (result.status === 'tooLarge') {
       throw new CsvImportError({
         reason: 'tooLarge',

@@ -51,10 +51,15 @@ export function createFileStore(context: StoreContext): FileStore {
   }
 
   async function importPickedFile(): Promise<PickResult> {
-    const result = await services.documentPicker.pickDocument({
-      directory: COPY_DIRECTORY,
-      maxSizeBytes: MAX_FILE_SIZE_BYTES,
-    });
+    const [result] = await Promise.all([
+      services.documentPicker.pickDocument({
+        directory: COPY_DIRECTORY,
+        maxSizeBytes: MAX_FILE_SIZE_BYTES,
+      }),
+      import('../../utils/decodeText').then(({ preloadDetector }) =>
+        preloadDetector(),
+      ),
+    ]);
     if (result.status === 'cancelled') {
       return result;
     }
