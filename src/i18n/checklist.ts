@@ -33,8 +33,6 @@ export const checklist = defineStrings({
       emptyMessage: 'Lists reset every day, week or month.',
       add: 'New checklist',
       reorder: 'Reorder checklists',
-      copyTitle: '{{title}} copy',
-      duplicated: '“{{title}}” created',
     },
     actions: {
       edit: 'Title and schedule',
@@ -170,8 +168,6 @@ export const checklist = defineStrings({
       emptyMessage: '日・週・月ごとにリセットされます。',
       add: '新しいチェックリスト',
       reorder: 'チェックリストを並べ替え',
-      copyTitle: '{{title}}のコピー',
-      duplicated: '「{{title}}」を作成しました',
     },
     actions: {
       edit: 'タイトルとスケジュール',

@@ -6,8 +6,6 @@ export const drawing = defineStrings({
     emptyTitle: 'No handwritten notes yet',
     emptyMessage:
       'Write or sketch with a finger or a stylus. Notes save as you draw.',
-    copyTitle: '{{title}} copy',
-    duplicated: '“{{title}}” created',
     page: 'Handwritten page',
     pageWithStrokes_one: 'Page with {{count, number}} stroke',
     pageWithStrokes_other: 'Page with {{count, number}} strokes',
@@ -48,8 +46,6 @@ export const drawing = defineStrings({
     emptyTitle: '手書きノートはまだありません',
     emptyMessage:
       '指やペンで、文字も絵も自由に。書いた内容は自動で保存されます。',
-    copyTitle: '{{title}}のコピー',
-    duplicated: '「{{title}}」を作成しました',
     page: '手書きのページ',
     pageWithStrokes_other: '線が{{count, number}}本あるページ',
     blankHint: '1本の指で書けます。\n2本の指で移動・拡大。',

@@ -7,8 +7,6 @@ export const sheet = defineStrings({
       emptyMessage: 'Split a bill, log your hours or keep a price list.',
       create: 'New sheet',
       defaultName: 'Sheet {{number}}',
-      copyName: '{{name}} copy',
-      duplicated: '“{{name}}” created',
       rowCount_one: '{{count}} row',
       rowCount_other: '{{count}} rows',
     },
@@ -138,8 +136,6 @@ export const sheet = defineStrings({
       emptyMessage: '割り勘や勤務時間を計算できます。',
       create: '新しいシート',
       defaultName: 'シート{{number}}',
-      copyName: '{{name}}のコピー',
-      duplicated: '「{{name}}」を作成しました',
       rowCount_other: '{{count}}行',
     },
     grid: {

@@ -15,6 +15,6 @@ export function truncateText(text: string, maxLength = 30): string {
     text.slice(0, maxLength * 2 + 1).replace(/\s+/g, ' '),
   );
   return codePoints.length > maxLength
-    ? `${codePoints.slice(0, maxLength).join('')}…`
+    ? `${codePoints.slice(0, maxLength).join('').trimEnd()}…`
     : codePoints.join('');
 }

@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { i18n } from '../i18n';
+import { getWriteFailure } from './errors';
 
 export type ToastContent = {
   message: string;
@@ -40,6 +41,18 @@ export function showErrorToast(
   action?: ToastContent['action'],
 ): void {
   presentToast({ message, action, isError: true });
+}
+
+/** Names full storage when that caused `error`, and shows `defaultMessage` otherwise. */
+export function showWriteErrorToast(
+  error: unknown,
+  defaultMessage: string,
+): void {
+  showErrorToast(
+    getWriteFailure(error) === 'storageFull'
+      ? i18n.t('common.storage.storageFull')
+      : defaultMessage,
+  );
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { formatChecklistText, isPeriodSkipped } from '../../domain/checklist';
 import { useChecklistState } from '../../hooks/checklist/useChecklistState';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useTextActions } from '../../hooks/useTextActions';
 import type { Checklist } from '../../types/checklist';
+import { formatCopyTitle } from '../../utils/formatting';
 import { truncateText } from '../../utils/text';
 import { showToast, showUndoToast } from '../../utils/toast';
 import { ActionSheet, type MenuAction } from '../common';
@@ -20,9 +20,6 @@ type ChecklistActionSheetProps = {
   onDelete?: () => void;
   onClosed: () => void;
 };
-
-/** Reserves characters for the ellipsis and the suffix of `copyTitle`. */
-const MAX_COPIED_TITLE_LENGTH = MAX_TITLE_LENGTH - 10;
 
 export function ChecklistActionSheet({
   checklist,
@@ -51,11 +48,9 @@ export function ChecklistActionSheet({
   }
 
   function handleDuplicate(): void {
-    const title = t('checklist.list.copyTitle', {
-      title: truncateText(checklist.title, MAX_COPIED_TITLE_LENGTH),
-    });
+    const title = formatCopyTitle(checklist.title);
     store.duplicateChecklist(checklist, title);
-    showToast(t('checklist.list.duplicated', { title: truncateText(title) }));
+    showToast(t('common.duplicated', { title: truncateText(title) }));
   }
 
   function handleDelete(): void {

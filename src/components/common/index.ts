@@ -17,6 +17,7 @@ export * from './FormTextField';
 export * from './Icon';
 export * from './IconBadge';
 export * from './IconButton';
+export * from './InitialsBadge';
 export * from './KeepAwakeButton';
 export * from './Keypad';
 export * from './ListRow';

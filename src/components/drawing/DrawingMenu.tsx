@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { useRecord } from '../../hooks/useRecords';
 import type { Drawing } from '../../types/drawing';
+import { formatCopyTitle } from '../../utils/formatting';
 import { truncateText } from '../../utils/text';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { ActionSheet, RenameSheet, type MenuAction } from '../common';
@@ -43,12 +43,11 @@ export function DrawingMenu({
 
   // A stroke file is immutable, so the copy shares it.
   function duplicateDrawing({ strokePath }: Drawing): void {
-    const copyTitle = t('drawing.copyTitle', { title });
     const copy = drawings.createRecord({
-      title: copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : title,
+      title: formatCopyTitle(title),
       strokePath,
     });
-    showToast(t('drawing.duplicated', { title: truncateText(copy.title) }));
+    showToast(t('common.duplicated', { title: truncateText(copy.title) }));
   }
 
   const actions: MenuAction[] = [

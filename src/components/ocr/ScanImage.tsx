@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 import { radii } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useImageZoom } from '../../hooks/file/useImageZoom';
+import { useImageZoom } from '../../hooks/useImageZoom';
 import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 
 type ScanImageProps = { imagePath: string };

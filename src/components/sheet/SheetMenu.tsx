@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useStores } from '../../context/StoresContext';
 import { pickContent } from '../../domain/sheet/editing/content';
 import { useCsvExport } from '../../hooks/sheet/useCsvExport';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { Sheet } from '../../types/sheet';
+import { formatCopyTitle } from '../../utils/formatting';
 import { truncateText } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import { ActionSheet, RenameSheet, type MenuAction } from '../common';
@@ -17,9 +17,6 @@ type SheetMenuProps = {
   onDeleted?: () => void;
   onClosed: () => void;
 };
-
-/** Leaves room for an ellipsis and the suffix of a copy. */
-const MAX_COPIED_NAME_LENGTH = MAX_TITLE_LENGTH - 10;
 
 export function SheetMenu({
   sheet,
@@ -34,11 +31,9 @@ export function SheetMenu({
   const [renamedSheet, setRenamedSheet] = useState<Sheet>();
 
   function duplicateSheet(original: Sheet): void {
-    const name = t('sheet.list.copyName', {
-      name: truncateText(original.name, MAX_COPIED_NAME_LENGTH),
-    });
+    const name = formatCopyTitle(original.name);
     sheets.createRecord({ ...pickContent(original), name });
-    showToast(t('sheet.list.duplicated', { name: truncateText(name) }));
+    showToast(t('common.duplicated', { title: truncateText(name) }));
   }
 
   function deleteSheet(target: Sheet): void {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getBookmarkTitle } from '../../domain/web/bookmarks';
+import { radii } from '../../constants/theme';
+import { getBookmarkTitle, getIconLetter } from '../../domain/web/bookmarks';
 import { getHostName, parseWebUrl } from '../../domain/web/url';
 import type { Bookmark } from '../../types/web';
-import { RecordCard } from '../common';
-import { LetterIcon } from './LetterIcon';
+import { InitialsBadge, RecordCard } from '../common';
 
 type BookmarkCardProps = {
   bookmark: Bookmark;
@@ -27,7 +27,15 @@ export const BookmarkCard = memo(function BookmarkCardContent({
     <RecordCard
       title={title}
       subtitle={hostName || t('web.refusedTitle')}
-      leading={<LetterIcon title={title} hostName={hostName} />}
+      leading={
+        // Not a favicon, so that listing bookmarks contacts no site.
+        <InitialsBadge
+          initials={getIconLetter(title, hostName)}
+          colorKey={hostName}
+          size={42}
+          borderRadius={radii.control}
+        />
+      }
       trailing={dragHandle}
       onPress={() => navigation.navigate('Browser', { url: bookmark.url })}
       onShowActions={() => onShowActions(bookmark)}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStores } from '../../context/StoresContext';
-import { getMoveChanges } from '../../domain/ordering';
 import { getBookmarkTitle } from '../../domain/web/bookmarks';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { moveRecord } from '../../storage/moveRecord';
 import { SortableList } from '../common';
 import type { BookmarkListProps } from './BookmarkList';
 
@@ -14,9 +14,7 @@ export function BookmarkReorderList({
   const contentStyle = useContentStyle();
 
   function handleMove(fromIndex: number, toIndex: number): void {
-    for (const { id, order } of getMoveChanges(bookmarks, fromIndex, toIndex)) {
-      collection.updateRecord(id, { order });
-    }
+    moveRecord(collection, bookmarks, fromIndex, toIndex);
   }
 
   return (

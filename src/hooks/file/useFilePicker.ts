@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/StoresContext';
-import { getWriteFailure } from '../../utils/errors';
 import { formatByteSize } from '../../utils/formatting';
 import { truncateText } from '../../utils/text';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showWriteErrorToast } from '../../utils/toast';
 import { useExclusiveTask } from '../useExclusiveTask';
 
 type FilePicker = { isPicking: boolean; pickFile: () => Promise<void> };
@@ -30,11 +29,7 @@ export function useFilePicker(): FilePicker {
         navigation.navigate('FileViewer', { fileId: result.fileId });
       }
     } catch (error) {
-      showErrorToast(
-        getWriteFailure(error) === 'storageFull'
-          ? t('common.storage.storageFull')
-          : t('file.copyFailed'),
-      );
+      showWriteErrorToast(error, t('file.copyFailed'));
     }
   }
 

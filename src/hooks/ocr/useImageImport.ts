@@ -3,8 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { ImagePickResult } from '../../services/imagePicker';
 import { SCAN_DIRECTORY } from '../../stores/ocr/ocrStore';
 import type { ImageSource } from '../../types/ocr';
-import { getWriteFailure } from '../../utils/errors';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showWriteErrorToast } from '../../utils/toast';
 import { usePermission } from '../usePermission';
 
 /**
@@ -42,11 +41,7 @@ export function useImageImport(
         showErrorToast(t('ocr.noCamera'));
       }
     } catch (error) {
-      showErrorToast(
-        getWriteFailure(error) === 'storageFull'
-          ? t('common.storage.storageFull')
-          : t('ocr.importFailed'),
-      );
+      showWriteErrorToast(error, t('ocr.importFailed'));
     }
     return undefined;
   };

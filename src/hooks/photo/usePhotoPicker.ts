@@ -3,8 +3,11 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { MAX_PHOTO_COUNT } from '../../domain/photo/limits';
-import { getWriteFailure } from '../../utils/errors';
-import { hideToast, showErrorToast } from '../../utils/toast';
+import {
+  hideToast,
+  showErrorToast,
+  showWriteErrorToast,
+} from '../../utils/toast';
 
 type PhotoPicker = { isPicking: boolean; pickPhotos: () => Promise<void> };
 
@@ -29,10 +32,7 @@ export function usePhotoPicker(): PhotoPicker {
         });
       }
     } catch (error) {
-      const isStorageFull = getWriteFailure(error) === 'storageFull';
-      showErrorToast(
-        t(isStorageFull ? 'common.storage.storageFull' : 'photo.addFailed'),
-      );
+      showWriteErrorToast(error, t('photo.addFailed'));
     }
   }
 

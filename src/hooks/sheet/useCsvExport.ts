@@ -3,8 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { exportCsv } from '../../domain/sheet/csv/exportCsv';
 import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import type { Sheet } from '../../types/sheet';
-import { getWriteFailure } from '../../utils/errors';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { showToast, showWriteErrorToast } from '../../utils/toast';
 
 /** A file name holds 255 bytes, and a code point takes up to four. */
 const MAX_FILE_NAME_LENGTH = 60;
@@ -26,11 +25,7 @@ export function useCsvExport(): (sheet: Sheet) => Promise<void> {
         showToast(t('sheet.csv.exported'));
       }
     } catch (error) {
-      showErrorToast(
-        getWriteFailure(error) === 'storageFull'
-          ? t('common.storage.storageFull')
-          : t('sheet.csv.exportFailed'),
-      );
+      showWriteErrorToast(error, t('sheet.csv.exportFailed'));
     }
   };
 }

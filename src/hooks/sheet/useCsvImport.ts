@@ -15,9 +15,8 @@ import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import { MAX_SHEET_SIZE_BYTES } from '../../domain/sheet/limits';
 import { TEMPORARY_DIRECTORY } from '../../services/files';
 import { preloadDetector } from '../../utils/decodeText';
-import { getWriteFailure } from '../../utils/errors';
 import { truncateText } from '../../utils/text';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showWriteErrorToast } from '../../utils/toast';
 import { useExclusiveTask } from '../useExclusiveTask';
 
 type CsvImport = { isImporting: boolean; startImport: () => Promise<void> };
@@ -68,10 +67,8 @@ export function useCsvImport(
   function showFailure(error: unknown): void {
     if (error instanceof CsvImportError) {
       showErrorToast(explainCsvRefusal(error));
-    } else if (getWriteFailure(error) === 'storageFull') {
-      showErrorToast(t('common.storage.storageFull'));
     } else {
-      showErrorToast(t('sheet.csv.readFailed'));
+      showWriteErrorToast(error, t('sheet.csv.readFailed'));
     }
   }
 

@@ -12,9 +12,9 @@ import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import type { EpochDay } from '../../../domain/checklist';
-import { getMoveChanges } from '../../../domain/ordering';
 import { useVisibleItems } from '../../../hooks/checklist/useVisibleItems';
 import { useContentStyle } from '../../../hooks/useContentStyle';
+import { moveRecord } from '../../../storage/moveRecord';
 import type { RenameStore } from '../../../stores/checklist/renameStore';
 import type { Checklist, ChecklistItem } from '../../../types/checklist';
 import { Button, SortableList } from '../../common';
@@ -77,12 +77,11 @@ export function ItemList({
   }
 
   function handleMove(fromIndex: number, toIndex: number): void {
-    getMoveChanges(
+    moveRecord(
+      collections.checklistItems,
       items,
       items.indexOf(visibleItems[fromIndex]),
       items.indexOf(visibleItems[toIndex]),
-    ).forEach(({ id, order }) =>
-      collections.checklistItems.updateRecord(id, { order }),
     );
   }
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../../context/StoresContext';
-import { getMoveChanges } from '../../../domain/ordering';
 import { useContentStyle } from '../../../hooks/useContentStyle';
+import { moveRecord } from '../../../storage/moveRecord';
 import type { Checklist } from '../../../types/checklist';
 import { SegmentedControl, SortableList, TopBar } from '../../common';
 import type { ChecklistSectionsProps } from './ChecklistSections';
@@ -20,9 +20,7 @@ export function ChecklistReorderView({
     groups.find(({ period }) => period === selectedPeriod) ?? groups[0];
 
   function handleMove(fromIndex: number, toIndex: number): void {
-    getMoveChanges(group.checklists, fromIndex, toIndex).forEach(
-      ({ id, order }) => collections.checklists.updateRecord(id, { order }),
-    );
+    moveRecord(collections.checklists, group.checklists, fromIndex, toIndex);
   }
 
   return (

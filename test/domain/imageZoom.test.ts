@@ -2,7 +2,7 @@ import {
   clampTransform,
   FIT_TRANSFORM,
   zoomTransform,
-} from '../../../src/domain/file/imageZoom';
+} from '../../src/domain/imageZoom';
 
 const LAYOUT = {
   viewSize: { width: 400, height: 800 },

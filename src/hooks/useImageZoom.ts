@@ -12,7 +12,7 @@ import {
   FIT_TRANSFORM,
   zoomTransform,
   type ImageLayout,
-} from '../../domain/file/imageZoom';
+} from '../domain/imageZoom';
 
 const DOUBLE_TAP_SCALE = 3;
 const MAX_TAP_DISTANCE = 20;
