@@ -1,10 +1,21 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { isSystemBack } from '../utils/systemBack';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
 
-/** While `isEnabled`, Android's back calls `onBack`. Any other way of leaving the screen proceeds. */
+/** While `isEnabled`, Android's back calls `onBack` instead of leaving the screen. */
 export function useSystemBack(isEnabled: boolean, onBack: () => void): void {
-  const navigation = useNavigation();
-  usePreventRemove(isEnabled, ({ data: { action } }) =>
-    isSystemBack(action) ? onBack() : navigation.dispatch(action),
-  );
+  const isActive = useIsFocused() && isEnabled;
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isActive, onBack]);
 }

@@ -16,7 +16,14 @@ const WINDOW_SIZES = {
   landscape: { width: 844, height: 390 },
 };
 
+const backListeners = new Set();
 let runningStores;
+
+// The tests run as iOS, whose BackHandler ignores its listeners.
+BackHandler.addEventListener = (_eventName, listener) => {
+  backListeners.add(listener);
+  return { remove: () => backListeners.delete(listener) };
+};
 
 afterEach(() => {
   runningStores?.startup.stopApp();
@@ -29,7 +36,6 @@ function setOrientation(orientation) {
 }
 
 async function launchApp(memory, { link, configureServices }) {
-  jest.spyOn(BackHandler, 'addEventListener').mockClear();
   const services = createFakeServices(memory);
   services.linking.setInitialUrl(link && `fudebako://${link}`);
   await configureServices?.(services);
@@ -115,10 +121,9 @@ export async function chooseAction(menuName, actionName) {
   await pressInModal(actionName);
 }
 
-/** Presses Android's back. The navigation container is its first listener. */
+/** Presses Android's back, which calls the newest listeners until one handles it. */
 export function pressSystemBack() {
-  const [[, listener]] = BackHandler.addEventListener.mock.calls;
-  return applyChange(listener);
+  return applyChange(() => [...backListeners].findLast(listener => listener()));
 }
 
 export function enterText(label, text) {

@@ -51,3 +51,4 @@ export * from './TextInput';
 export * from './ToastHost';
 export * from './TopBar';
 export * from './Touchable';
+export * from './useReorderMode';

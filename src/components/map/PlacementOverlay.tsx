@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import {
   radii,
   spacing,
 } from '../../constants/theme';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { ButtonRow, Card, Text } from '../common';
 import { MapPin, PIN_SIZE } from './MapPin';
 
@@ -30,7 +30,7 @@ export function PlacementOverlay({
 }: PlacementOverlayProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  usePreventRemove(true, onCancel);
+  useSystemBack(true, onCancel);
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={styles.pin}>

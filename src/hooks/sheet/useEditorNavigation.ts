@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { SheetEditor } from '../../stores/sheet/sheetEditor';
-import { isSystemBack } from '../../utils/systemBack';
+import { useSystemBack } from '../useSystemBack';
 
 /** Narrower than the row headers, so that a drag in column A is not a swipe back. */
 const BACK_SWIPE_EDGE_WIDTH = 16;
@@ -21,8 +21,9 @@ export function useEditorNavigation(editor: SheetEditor): void {
     [navigation],
   );
 
+  useSystemBack(isEditing, editor.closeEditor);
   usePreventRemove(isEditing, ({ data: { action } }) => {
-    if (editor.closeEditor() && !isSystemBack(action)) {
+    if (editor.closeEditor()) {
       navigation.dispatch(action);
     }
   });

@@ -14,6 +14,7 @@ import { useStores } from '../../context/StoresContext';
 import { getToday } from '../../domain/checklist';
 import { useRenameStore } from '../../hooks/checklist/useRenameStore';
 import { useResetClock } from '../../hooks/checklist/useResetClock';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Checklist } from '../../types/checklist';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -56,6 +57,7 @@ function ChecklistDetail({
   const [isEditMode, setIsEditMode] = useState(false);
   const { id: checklistId, hidesDoneItems } = checklist;
   const renameStore = useRenameStore(checklistId);
+  useSystemBack(isEditMode, exitEditMode);
 
   function closeSheet(): void {
     setOpenSheet(undefined);

@@ -11,7 +11,7 @@ import {
   LoadGate,
   Screen,
   StateView,
-  type IconButtonProps,
+  useReorderMode,
 } from '../../components/common';
 import { MINUTE_MS } from '../../constants/time';
 import { useStores } from '../../context/StoresContext';
@@ -33,7 +33,10 @@ export function ChecklistListScreen({
   const nowMs = getNextMinuteMs(useNow(getNextMinuteMs)) - MINUTE_MS;
   const checklists = useRecords(collections.checklists);
   const groups = useMemo(() => groupByPeriod(checklists), [checklists]);
-  const [isReordering, setIsReordering] = useState(false);
+  const { isReordering, headerActions } = useReorderMode(
+    t('checklist.list.reorder'),
+    groups.some(group => group.checklists.length > 1),
+  );
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const selectedChecklist = useRecord(
     collections.checklists,
@@ -86,20 +89,8 @@ export function ChecklistListScreen({
     );
   }
 
-  const canReorder =
-    isReordering || groups.some(group => group.checklists.length > 1);
-  const reorderAction: IconButtonProps = {
-    icon: isReordering ? 'checkmark' : 'swap-vertical',
-    label: t('checklist.list.reorder'),
-    isChecked: isReordering,
-    onPress: () => setIsReordering(!isReordering),
-  };
-
   return (
-    <Screen
-      title={t('tools.checklist')}
-      actions={canReorder ? [reorderAction] : []}
-    >
+    <Screen title={t('tools.checklist')} actions={headerActions}>
       <LoadGate sources={store.sources}>{renderContent()}</LoadGate>
       {openSheet?.kind === 'create' && (
         <ChecklistFormSheet

@@ -5,7 +5,7 @@ import {
   LoadGate,
   Screen,
   StateView,
-  type IconButtonProps,
+  useReorderMode,
 } from '../../components/common';
 import { BookmarkCard } from '../../components/web/BookmarkCard';
 import { BookmarkFormSheet } from '../../components/web/BookmarkFormSheet';
@@ -27,7 +27,10 @@ export function BookmarkListScreen(): ReactElement {
   const collection = useStores().collections.bookmarks;
   const records = useRecords(collection);
   const bookmarks = useMemo(() => sortByOrder(records), [records]);
-  const [isReordering, setIsReordering] = useState(false);
+  const { isReordering, headerActions } = useReorderMode(
+    t('web.reorder'),
+    bookmarks.length > 1,
+  );
   const [modal, setModal] = useState<OpenModal>();
   const closeModal = (): void => setModal(undefined);
 
@@ -49,12 +52,6 @@ export function BookmarkListScreen(): ReactElement {
   const addAction = {
     label: t('web.addBookmark'),
     onPress: () => setModal({ kind: 'form' }),
-  };
-  const reorderAction: IconButtonProps = {
-    icon: isReordering ? 'checkmark' : 'swap-vertical',
-    label: t('web.reorder'),
-    isChecked: isReordering,
-    onPress: () => setIsReordering(!isReordering),
   };
 
   function renderContent(): ReactElement {
@@ -80,10 +77,7 @@ export function BookmarkListScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('tools.web')}
-      actions={isReordering || bookmarks.length > 1 ? [reorderAction] : []}
-    >
+    <Screen title={t('tools.web')} actions={headerActions}>
       <LoadGate sources={[collection]}>{renderContent()}</LoadGate>
       {modal?.kind === 'actions' && (
         <LinkActionSheet

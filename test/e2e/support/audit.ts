@@ -14,8 +14,9 @@ const CONTROL_SELECTOR = [
 const DENSE_GRID_SELECTOR = '[data-testid$="-grid"]';
 
 const LIBRARY_ERRORS = [
-  // react-native-modal
+  // react-native-web
   /BackHandler is not supported on web/,
+  // react-native-modal
   /Accessing element\.ref was removed/,
 ];
 

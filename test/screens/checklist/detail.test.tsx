@@ -8,6 +8,7 @@ import {
   finishAnimations,
   pressButton,
   pressControl,
+  pressSystemBack,
   runAccessibilityAction,
 } from '../../support/app';
 import {
@@ -144,4 +145,12 @@ test('the screen says so when sync deletes the checklist', async () => {
     app.stores.collections.checklists.deleteRecord(getStoredChecklist(app).id),
   );
   expect(screen.getByText('This item was deleted')).toBeVisible();
+});
+
+test('Android’s back ends edit mode before it leaves the screen', async () => {
+  await renderDetail();
+  await chooseAction('More', 'Rename or delete items');
+  await pressSystemBack();
+  await finishAnimations();
+  expect(getCheckbox('Mail')).toBeOnTheScreen();
 });

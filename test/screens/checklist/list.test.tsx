@@ -5,6 +5,7 @@ import {
   chooseAction,
   pressButton,
   pressControl,
+  pressSystemBack,
   renderApp,
   runAccessibilityAction,
 } from '../../support/app';
@@ -73,6 +74,16 @@ test('a checklist moves within its group', async () => {
   );
   await pressControl('switch', 'Reorder checklists');
   expect(getTexts(/^(Morning|Evening)$/)).toEqual(['Evening', 'Morning']);
+});
+
+test('Android’s back ends reordering before it leaves the screen', async () => {
+  await renderChecklists();
+  await chooseAction(MENU, 'Duplicate');
+  await pressControl('switch', 'Reorder checklists');
+  await pressSystemBack();
+  expect(
+    screen.getByRole('switch', { name: 'Reorder checklists' }),
+  ).not.toBeChecked();
 });
 
 test('a duplicate has the same items, unchecked', async () => {

@@ -5,6 +5,7 @@ import {
   chooseAction,
   doubleTapButton,
   pressButton,
+  pressSystemBack,
 } from '../../support/app';
 import {
   CAFE,
@@ -38,13 +39,20 @@ test('the add button starts a note at the centre of the map', async () => {
   );
 });
 
-test('Back cancels placement and stays on the map', async () => {
+test('Android’s back cancels placement and stays on the map', async () => {
   await renderMap([]);
   await pressButton('New map note');
-  await pressButton('Back');
+  await pressSystemBack();
   expect(
     screen.getByRole('button', { name: 'New map note' }),
   ).toBeOnTheScreen();
+});
+
+test('a link opens during placement', async () => {
+  const { services } = await renderMap([]);
+  await pressButton('New map note');
+  await applyChange(() => services.linking.receiveUrl('fudebako://settings'));
+  expect(screen.getByText('Show seconds')).toBeOnTheScreen();
 });
 
 test('dragging a marker stores its coordinates', async () => {

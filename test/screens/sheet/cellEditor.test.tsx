@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import {
   advanceClock,
   applyChange,
   enterText,
+  pressSystemBack,
   pressText,
   rotateDevice,
 } from '../../support/app';
@@ -176,11 +177,9 @@ test('the draft survives rotation', async () => {
 });
 
 test('the system back button closes the cell editor and stays on the sheet', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderSheetEditor();
   await typeDraft('12');
-  const [, handleBackPress] = addListener.mock.calls[0];
-  await applyChange(handleBackPress);
+  await pressSystemBack();
   expect(screen.getByLabelText('Edit A1')).toHaveTextContent('12');
 });
 

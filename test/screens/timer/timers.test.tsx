@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import {
   advanceClock,
@@ -10,6 +9,7 @@ import {
   pressButton,
   pressControl,
   pressInModal,
+  pressSystemBack,
   renderApp,
   rotateDevice,
 } from '../../support/app';
@@ -75,11 +75,9 @@ describe('entry', () => {
   });
 
   test('Android’s back closes the keypad before it leaves the screen', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderTimers(ADD_TEA_TIMER);
     await pressButton('Add a timer');
-    const [[, pressSystemBack]] = addListener.mock.calls;
-    await applyChange(pressSystemBack);
+    await pressSystemBack();
     await finishAnimations();
     expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
   });
