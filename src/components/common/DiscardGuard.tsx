@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { DiscardDialog } from './DiscardDialog';
 
 type DiscardGuardProps = {
@@ -13,6 +13,9 @@ type DiscardGuardProps = {
   onDiscard?: () => void;
 };
 
+/** Of several guards on a screen only the last mounted asks, as it is the one on top. */
+const guardIdsByAction = new WeakMap<NavigationAction, string>();
+
 /** Asks before the user leaves a screen that has unsaved input. */
 export function DiscardGuard({
   hasUnsavedInput,
@@ -21,10 +24,12 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedInput, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  if (!blockedAction) {
+  const guardId = useId();
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    guardIdsByAction.set(action, guardId);
+    setBlockedAction(action);
+  });
+  if (!blockedAction || guardIdsByAction.get(blockedAction) !== guardId) {
     return null;
   }
   return (

@@ -15,16 +15,10 @@ import {
 } from '../../common';
 import { ItemErrorText } from './ItemErrorText';
 
-type AddItemBarProps = {
-  checklistId: string;
-  /** A second `DiscardGuard` on the screen would open a second dialog, so this one covers both fields. */
-  hasUnsavedRename: boolean;
-  onAdded: () => void;
-};
+type AddItemBarProps = { checklistId: string; onAdded: () => void };
 
 export function AddItemBar({
   checklistId,
-  hasUnsavedRename,
   onAdded,
 }: AddItemBarProps): ReactElement {
   const { t } = useTranslation();
@@ -99,9 +93,7 @@ export function AddItemBar({
           />
         </View>
       </View>
-      <DiscardGuard
-        hasUnsavedInput={draftText.trim() !== '' || hasUnsavedRename}
-      />
+      <DiscardGuard hasUnsavedInput={draftText.trim() !== ''} />
     </BottomBar>
   );
 }

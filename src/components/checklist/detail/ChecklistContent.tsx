@@ -12,7 +12,7 @@ import {
   type RenameStore,
 } from '../../../stores/checklist/renameStore';
 import type { Checklist } from '../../../types/checklist';
-import { StateView } from '../../common';
+import { DiscardGuard, StateView } from '../../common';
 import { ACCENT } from '../accent';
 import { AddItemBar } from './AddItemBar';
 import { ChecklistSummary } from './ChecklistSummary';
@@ -66,9 +66,10 @@ export function ChecklistContent(props: ChecklistContentProps): ReactElement {
           message={t('checklist.detail.emptyMessage')}
         />
       )}
+      <DiscardGuard hasUnsavedInput={isRenameTooLong} />
       <AddItemBar
         checklistId={checklist.id}
-        hasUnsavedRename={isRenameTooLong}
+
         onAdded={() => setAdditionCount(count => count + 1)}
       />
     </>
