@@ -17,6 +17,7 @@ export function createPermissionStore({
   addStartupTask,
 }: StoreContext): PermissionStore {
   const statuses = createStore<PermissionStatuses>(() => ({}));
+  const pendingRequests = new Map<PermissionName, Promise<PermissionStatus>>();
 
   function setStatus(
     name: PermissionName,
@@ -36,6 +37,19 @@ export function createPermissionStore({
     return setStatus(name, isStillDenied ? 'denied' : status);
   }
 
+  /** A call during a pending request shares it, so that a double tap prompts once. */
+  async function requestPermission(
+    name: PermissionName,
+  ): Promise<PermissionStatus> {
+    const request =
+      pendingRequests.get(name) ??
+      services.permissions
+        .requestPermission(name)
+        .finally(() => pendingRequests.delete(name));
+    pendingRequests.set(name, request);
+    return setStatus(name, await request);
+  }
+
   addStartupTask(() =>
     subscribeToForeground(services.lifecycle, () =>
       (Object.keys(statuses.getState()) as PermissionName[]).forEach(
@@ -44,10 +58,5 @@ export function createPermissionStore({
     ),
   );
 
-  return {
-    statuses,
-    refreshStatus,
-    requestPermission: async name =>
-      setStatus(name, await services.permissions.requestPermission(name)),
-  };
+  return { statuses, refreshStatus, requestPermission };
 }
