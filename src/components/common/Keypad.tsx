@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, radii } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { IconName } from '../../types/icon';
 import { CONTROL_VARIANTS } from './controlVariants';
 import { Icon } from './Icon';
@@ -39,6 +40,8 @@ const KEY_SIZES = {
   compact: { margin: 3, fontSize: 20, borderRadius: radii.control },
 };
 
+const TABLET_FONT_SCALE = 1.25;
+
 export function Keypad<Value extends string>({
   rows,
   onPressKey,
@@ -47,7 +50,9 @@ export function Keypad<Value extends string>({
 }: KeypadProps<Value>): ReactElement {
   const { haptics } = useServices();
   const { colors, cardShadow } = useTheme();
-  const { margin, fontSize, borderRadius } = KEY_SIZES[size];
+  const { margin, borderRadius } = KEY_SIZES[size];
+  const fontSize =
+    KEY_SIZES[size].fontSize * (useIsTablet() ? TABLET_FONT_SCALE : 1);
 
   function renderKey({
     value,

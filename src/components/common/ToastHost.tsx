@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import {
   runToastAction,
   transferToast,
@@ -14,8 +15,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the add button and a bottom bar. */
-const BOTTOM_OFFSET = 80;
+/** Clears the add button and a bottom bar. The spreadsheet's has two rows in portrait. */
+const BOTTOM_OFFSETS = { portrait: 116, landscape: 80 };
 
 const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }) => isVisible && <ToastView {...props} />,
@@ -23,6 +24,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const offset = BOTTOM_OFFSETS[useIsLandscape() ? 'landscape' : 'portrait'];
   // The library's own keyboard avoidance covers iOS only.
   const keyboardHeight = useKeyboardState(state => state.height);
   return (
@@ -31,7 +33,7 @@ export function ToastHost(): ReactElement {
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
+      bottomOffset={Math.max(bottom, keyboardHeight) + offset}
     />
   );
 }

@@ -23,7 +23,9 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
     />
   );

@@ -9,18 +9,18 @@ import { spacing } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
 import { useStores } from '../../context/StoresContext';
 import { getVisibleToolIds } from '../../domain/menu';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card, IconBadge, Text } from '../common';
 
 const TILE_MARGIN = 5;
 const MIN_TILE_WIDTH = 120;
-const MIN_TABLET_SIZE = 600;
 
 export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toolIds = useStore(useStores().settings, useShallow(getVisibleToolIds));
   const { width, height, fontScale } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const isTablet = useIsTablet();
   const fittingColumnCount = Math.floor(
     width / (MIN_TILE_WIDTH * Math.max(1, fontScale)),
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   fontSizes,
@@ -15,6 +15,7 @@ import { formatOvertime, formatWholeMinutes } from '../../domain/timer/format';
 import { useMonotonicTime } from '../../hooks/timer/useMonotonicTime';
 import { useIsAppVisible } from '../../hooks/useIsAppVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Button, Icon, Text } from '../common';
 
 /** `compact` puts the icon beside the text, and `full` grows to fill its container. */
@@ -39,7 +40,6 @@ const SIZES = {
   full: { iconSize: 52, titleVariant: 'heading', fontSize: 68 },
   fullOnTablet: { iconSize: 96, titleVariant: 'display', fontSize: 120 },
 } as const;
-const MIN_TABLET_SIZE = 600;
 
 export function AlertCard({
   alert,
@@ -50,8 +50,7 @@ export function AlertCard({
   const styles = useStyles();
   const { dispatchAction } = useStores().timer;
   const { targetId: id, title, deadlineMs, idlePhaseKind } = alert;
-  const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
+  const isTablet = useIsTablet();
   const { iconSize, titleVariant, fontSize } =
     SIZES[size === 'full' && isTablet ? 'fullOnTablet' : size];
   const isCompact = size === 'compact';
