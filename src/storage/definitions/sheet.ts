@@ -7,6 +7,6 @@ export const sheetDefinition: CollectionDefinition<Sheet> = {
   schema: sheetSchema,
   summarizeRecord: ({ name, cells }) => ({
     title: name,
-    body: Object.values(cells).join(' '),
+    body: Object.values(cells).join('\n'),
   }),
 };

@@ -34,3 +34,12 @@ test('an item of a deleted checklist is hidden', async () => {
   collections.checklists.deleteRecord('list');
   expect(findResults(collections, 'budget')).toEqual([]);
 });
+
+test('a number does not match across two cells of a sheet', async () => {
+  const collections = await loadCollections();
+  collections.sheets.createRecord({
+    name: 'Stock',
+    cells: { A1: '120', B1: '345' },
+  });
+  expect(findResults(collections, '2034')).toEqual([]);
+});
