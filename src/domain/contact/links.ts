@@ -1,4 +1,5 @@
 import type { ContactChannel } from '../../types/contact';
+import { replaceLoneSurrogates } from '../../utils/unicode';
 
 // A value from sync or a backup has not passed the form's validation. Percent-encoding
 // keeps it from adding a parameter or a recipient.
@@ -9,7 +10,7 @@ function buildTelUrl(phone: string): string {
 }
 
 function buildMailtoUrl(email: string): string {
-  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+  return `mailto:${encodeURIComponent(replaceLoneSurrogates(email)).replace('%40', '@')}`;
 }
 
 export function buildChannelUrl(

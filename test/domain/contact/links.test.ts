@@ -11,6 +11,7 @@ test.each([
     'mailto:aya@example.com%3Fbcc%3Dken%40example.com',
   ],
   ['emails', 'a%40b@example.com', 'mailto:a%2540b@example.com'],
+  ['emails', 'a\ud83d@example.com', 'mailto:a%EF%BF%BD@example.com'],
 ])('the URL of the %s value %s is %s', (channel, value, expectedUrl) => {
   expect(buildChannelUrl(channel, value)).toBe(expectedUrl);
 });
