@@ -95,6 +95,21 @@ test('a progress event reports the page', () => {
   expect(page).toEqual({ ...HOME_PAGE, progress: 0.4 });
 });
 
+test.each([
+  [0.1, HOME_URL],
+  [0.3, OTHER_HOST_URL],
+])(
+  'a load of another host at progress %d reports %s',
+  (progress, expectedUrl) => {
+    const { page } = renderSurface();
+    const requestedPage = { ...HOME_PAGE, url: OTHER_HOST_URL };
+    emitEvent('onLoad', HOME_PAGE);
+    act(() => getProps().onNavigationStateChange(requestedPage));
+    emitEvent('onLoadProgress', { ...requestedPage, progress });
+    expect(page.url).toBe(expectedUrl);
+  },
+);
+
 describe('requests', () => {
   test.each([
     [true, 'mainFrame'],

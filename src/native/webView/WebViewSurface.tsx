@@ -11,6 +11,7 @@ import type {
   WebViewErrorEvent,
   WebViewNativeEvent,
   WebViewOpenWindowEvent,
+  WebViewProgressEvent,
   WebViewSourceUri,
 } from 'react-native-webview/lib/WebViewTypes';
 import { hasWebScheme, isSameHost } from '../../domain/web/url';
@@ -23,6 +24,9 @@ const ORIGIN_WHITELIST = ['*'];
 
 /** The native prop is an array, and only the library's iOS component wraps a string in one. */
 const DATA_DETECTOR_TYPES = ['none' as const];
+
+/** The progress that both web views report until a response arrives. */
+const INITIAL_PROGRESS = 0.1;
 
 function renderEmptyView(): ReactElement {
   return <View />;
@@ -59,6 +63,20 @@ export function WebViewSurface({
       pageUrlRef.current = url;
       onPageChange({ url, title: title ?? '', canGoBack, canGoForward });
     }
+  }
+
+  // iOS names a requested host while the previous page is still shown, which could pose as it.
+  function reportPageOfSameHost(page: WebViewNativeEvent): void {
+    if (isSameHost(page.url, pageUrlRef.current)) {
+      reportPage(page);
+    }
+  }
+
+  function handleProgress({ nativeEvent }: WebViewProgressEvent): void {
+    if (nativeEvent.progress > INITIAL_PROGRESS) {
+      reportPage(nativeEvent);
+    }
+    onPageChange({ progress: nativeEvent.progress });
   }
 
   function reportFailure(changes: Partial<PageState>): void {
@@ -186,11 +204,9 @@ export function WebViewSurface({
       renderError={renderEmptyView}
       onShouldStartLoadWithRequest={handleLoadRequest}
       onOpenWindow={handleOpenWindow}
-      onNavigationStateChange={reportPage}
-      onLoadProgress={({ nativeEvent }) => {
-        reportPage(nativeEvent);
-        onPageChange({ progress: nativeEvent.progress });
-      }}
+      onNavigationStateChange={reportPageOfSameHost}
+      onLoadProgress={handleProgress}
+      onLoad={({ nativeEvent }) => reportPage(nativeEvent)}
       onError={handleError}
       onLoadSubResourceError={handleSubresourceError}
       onContentProcessDidTerminate={() => reportFailure({ failure: 'crashed' })}
