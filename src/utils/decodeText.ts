@@ -27,12 +27,3 @@ export function decodeText(bytes: Uint8Array): string | undefined {
     ? undefined
     : legacyHookDecode(bytes, ENCODING_LABELS[encoding]);
 }
-
-/**
- * jschardet decompresses its models on first use, which blocks JavaScript. Call this while
- * the system's file picker covers the app.
- */
-export function preloadDetector(): void {
-  // Any non-ASCII byte needs the models.
-  decodeText(Uint8Array.of(0xe9));
-}

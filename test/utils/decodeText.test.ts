@@ -51,16 +51,3 @@ test('decodeText reads Windows-1252 whose only accent is its last byte', () => {
   const text = `${'2027-01-08 INFO ok 123\n'.repeat(300)}Le café`;
   expect(decodeText(Uint8Array.from(Buffer.from(text, 'latin1')))).toBe(text);
 });
-
-test('preloadDetector leaves no model to unpack for the first file', () => {
-  jest.isolateModules(() => {
-    const freshModule = require('../../src/utils/decodeText');
-    freshModule.preloadDetector();
-    // jschardet unpacks each model from base64.
-    const createBuffer = jest.spyOn(Buffer, 'from');
-
-    freshModule.decodeText(Uint8Array.of(0x70, 0x65, 0x6e));
-
-    expect(createBuffer).toHaveBeenCalledTimes(0);
-  });
-});

@@ -14,7 +14,7 @@ import { GRID_RANGE } from '../../domain/sheet/editing/ranges';
 import { createSheetEngine } from '../../domain/sheet/engine/sheetEngine';
 import { MAX_SHEET_SIZE_BYTES } from '../../domain/sheet/limits';
 import { TEMPORARY_DIRECTORY } from '../../services/files';
-import { preloadDetector } from '../../utils/decodeText';
+import { preloadDetector } from '../../utils/preloadDetector';
 import { truncateText } from '../../utils/text';
 import { showErrorToast, showWriteErrorToast } from '../../utils/toast';
 import { useExclusiveTask } from '../useExclusiveTask';
@@ -42,12 +42,13 @@ export function useCsvImport(
   }
 
   async function importPickedFile(): Promise<void> {
-    const pendingPick = documentPicker.pickDocument({
-      directory: TEMPORARY_DIRECTORY,
-      maxSizeBytes: MAX_SHEET_SIZE_BYTES,
-    });
-    preloadDetector();
-    const result = await pendingPick;
+    const [result] = await Promise.all([
+      documentPicker.pickDocument({
+        directory: TEMPORARY_DIRECTORY,
+        maxSizeBytes: MAX_SHEET_SIZE_BYTES,
+      }),
+      preloadDetector(),
+    ]);
     if (result.status === 'tooLarge') {
       throw new CsvImportError({
         reason: 'tooLarge',

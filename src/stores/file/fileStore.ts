@@ -3,6 +3,7 @@ import { MAX_FILE_SIZE_BYTES } from '../../domain/file/limits';
 import { findSameFile, getFilesToEvict } from '../../domain/file/recentFiles';
 import type { RecentFile } from '../../types/file';
 import { createId } from '../../utils/id';
+import { preloadDetector } from '../../utils/preloadDetector';
 import type { StoreContext } from '../context';
 import { createLocalCopies } from '../localCopies';
 
@@ -56,9 +57,7 @@ export function createFileStore(context: StoreContext): FileStore {
         directory: COPY_DIRECTORY,
         maxSizeBytes: MAX_FILE_SIZE_BYTES,
       }),
-      import('../../utils/decodeText').then(({ preloadDetector }) =>
-        preloadDetector(),
-      ),
+      preloadDetector(),
     ]);
     if (result.status === 'cancelled') {
       return result;
