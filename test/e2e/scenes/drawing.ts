@@ -1,7 +1,12 @@
 import sharp from 'sharp';
 import { SKETCHES } from '../../../dev/samples/drawing/sketches';
 import { INK_OPACITIES } from '../../../src/domain/drawing/tools';
-import { dragFinger, getButton, getCenter } from '../support/phone';
+import {
+  configureFake,
+  dragFinger,
+  getButton,
+  getCenter,
+} from '../support/phone';
 
 const EMPTY = { link: '/drawing' };
 const FILLED = { link: '/drawing', sample: '1' };
@@ -108,7 +113,7 @@ export const scenes = {
     ...FILLED,
     async prepareScene(page, t) {
       await openFirstNote(page);
-      await page.evaluate(() => window.preview.services.files.setFault('full'));
+      await configureFake(page, 'files', 'setFault', 'full');
       await page.getByRole('radio', { name: t('drawing.colors.green') }).tap();
       const start = await getCenter(page.getByRole('img').first());
       await dragFinger(page, start, { x: start.x + 60, y: start.y + 40 });

@@ -1,7 +1,7 @@
 import { BUSINESS_CARD, JAPANESE_NOTICE } from '../../../dev/samples/ocr';
 import { HOUR_MS } from '../../../src/constants/time';
-import { configureFake, scanDocument } from '../support/ocr';
-import { getButton } from '../support/phone';
+import { scanDocument } from '../support/ocr';
+import { configureFake, getButton } from '../support/phone';
 
 const UNGROUNDED_REPLY = JSON.stringify({
   type: 'contact',

@@ -4,8 +4,8 @@ import {
   ENGLISH_NOTICE,
 } from '../../../dev/samples/ocr';
 import { HOUR_MS } from '../../../src/constants/time';
-import { configureFake, scanDocument } from '../support/ocr';
-import { getButton } from '../support/phone';
+import { scanDocument } from '../support/ocr';
+import { configureFake, getButton } from '../support/phone';
 
 const START = { link: '/ocr' };
 

@@ -1,13 +1,4 @@
-import { getButton } from '../support/phone';
-
-function callBilling(page, methodName, argument) {
-  return page.evaluate(
-    ([name, value]) => {
-      window.preview.services.billing[name](value);
-    },
-    [methodName, argument],
-  );
-}
+import { configureFake, getButton } from '../support/phone';
 
 async function openUpsell(page, t) {
   await page.getByText(t('premium.unlock')).tap();
@@ -18,7 +9,7 @@ function createFaultScene(fault) {
   return {
     link: '/settings',
     async prepareScene(page, t) {
-      await callBilling(page, 'setFault', fault);
+      await configureFake(page, 'billing', 'setFault', fault);
       await openUpsell(page, t);
     },
   };
@@ -28,7 +19,7 @@ function createPurchaseScene(outcome) {
   return {
     link: '/settings',
     async prepareScene(page, t) {
-      await callBilling(page, 'setPurchaseOutcome', outcome);
+      await configureFake(page, 'billing', 'setPurchaseOutcome', outcome);
       await openUpsell(page, t);
       await getButton(page, t('premium.unlockFor', { price: '¥600' })).tap();
     },
@@ -44,15 +35,15 @@ export const scenes = {
   refunded: {
     link: '/settings',
     async prepareScene(page) {
-      await callBilling(page, 'grantPurchase');
-      await callBilling(page, 'revokePurchase');
+      await configureFake(page, 'billing', 'grantPurchase');
+      await configureFake(page, 'billing', 'revokePurchase');
       await page.getByRole('alert').waitFor();
     },
   },
   'menu-editor': {
     link: '/settings',
     async prepareScene(page, t) {
-      await callBilling(page, 'grantPurchase');
+      await configureFake(page, 'billing', 'grantPurchase');
       await page.getByText(t('premium.menuEditor.title')).tap();
       await page.getByRole('switch', { name: t('tools.timer') }).tap();
     },

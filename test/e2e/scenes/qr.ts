@@ -1,4 +1,4 @@
-import { getButton } from '../support/phone';
+import { configureFake, getButton } from '../support/phone';
 
 const MENU_URL = 'https://cafe.example.com/menu?table=12';
 
@@ -11,9 +11,7 @@ function selectTab(page, t, tab) {
 }
 
 function denyPrompts(page) {
-  return page.evaluate(() =>
-    window.preview.services.permissions.setPromptAnswer('denied'),
-  );
+  return configureFake(page, 'permissions', 'setPromptAnswer', 'denied');
 }
 
 function createScanScene(scannerState, expectedButtonKey) {

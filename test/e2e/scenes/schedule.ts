@@ -1,4 +1,4 @@
-import { getButton } from '../support/phone';
+import { configureFake, getButton } from '../support/phone';
 
 const SCHEDULE = { link: '/schedule' };
 const SAMPLE_SCHEDULE = { ...SCHEDULE, sample: '1' };
@@ -16,9 +16,7 @@ export const scenes = {
   denied: {
     ...SCHEDULE,
     async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.permissions.setPromptAnswer('denied'),
-      );
+      await configureFake(page, 'permissions', 'setPromptAnswer', 'denied');
       await requestPermission(page, t);
     },
   },
@@ -35,9 +33,7 @@ export const scenes = {
   'read-error': {
     ...SCHEDULE,
     async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.calendar.setFault('readError'),
-      );
+      await configureFake(page, 'calendar', 'setFault', 'readError');
       await requestPermission(page, t);
     },
   },

@@ -1,17 +1,7 @@
-import { getButton } from '../support/phone';
-
-function setFault(page, fault) {
-  return page.evaluate(
-    name => window.preview.services.keyValueStorage.setFault(name),
-    fault,
-  );
-}
+import { configureFake, getButton } from '../support/phone';
 
 async function relaunchWithValues(page, values) {
-  await page.evaluate(
-    entries => window.preview.services.keyValueStorage.setMany(entries),
-    values,
-  );
+  await configureFake(page, 'keyValueStorage', 'setMany', values);
   // The preview copies its storage to IndexedDB asynchronously.
   await page.waitForTimeout(1000);
   await page.reload();
@@ -21,13 +11,13 @@ export const scenes = {
   full: {
     link: '/settings',
     async prepareScene(page, t) {
-      await setFault(page, 'full');
+      await configureFake(page, 'keyValueStorage', 'setFault', 'full');
       await page.getByText(t('settings.showSeconds')).tap();
     },
   },
   'read-failed': {
     async prepareScene(page, t) {
-      await setFault(page, 'readError');
+      await configureFake(page, 'keyValueStorage', 'setFault', 'readError');
       await getButton(page, t('tools.ocr')).tap();
       await page.getByText(t('common.storage.readFailedTitle')).waitFor();
     },

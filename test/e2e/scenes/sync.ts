@@ -1,4 +1,4 @@
-import { getButton } from '../support/phone';
+import { configureFake, getButton } from '../support/phone';
 
 function syncWithFault(page, fault) {
   return page.evaluate(async cloudFault => {
@@ -38,9 +38,7 @@ export const scenes = {
   progress: {
     link: '/settings',
     async prepareScene(page) {
-      await page.evaluate(() =>
-        window.preview.services.cloudStore.setLatency(400),
-      );
+      await configureFake(page, 'cloudStore', 'setLatency', 400);
       await syncWithFault(page, 'none');
       await page.getByRole('progressbar').scrollIntoViewIfNeeded();
     },
@@ -61,9 +59,7 @@ export const scenes = {
   'device-storage': {
     link: '/settings',
     async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.keyValueStorage.setFault('full'),
-      );
+      await configureFake(page, 'keyValueStorage', 'setFault', 'full');
       await syncWithFault(page, 'none');
       await getButton(page, t('common.retry')).waitFor();
     },

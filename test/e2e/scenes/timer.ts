@@ -1,4 +1,4 @@
-import { getButton } from '../support/phone';
+import { configureFake, getButton } from '../support/phone';
 
 const LONG_LABEL =
   'Slow-roasted tomatoes for the team lunch 🍅 弱火でじっくり煮込む';
@@ -100,9 +100,7 @@ export const scenes = {
   'single-denied': {
     link: '/timer',
     async prepareScene(page) {
-      await page.evaluate(() =>
-        window.preview.services.permissions.setPromptAnswer('denied'),
-      );
+      await configureFake(page, 'permissions', 'setPromptAnswer', 'denied');
       await runSteps(page, addTimer(LONG_LABEL, 359_999), 36_000);
     },
   },

@@ -1,4 +1,4 @@
-import { getButton } from '../support/phone';
+import { configureFake, getButton } from '../support/phone';
 
 function setRegionToJapan(page) {
   return page.evaluate(() => {
@@ -24,18 +24,14 @@ export const scenes = {
   'settings-denied': {
     link: '/settings',
     async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.permissions.setPromptAnswer('denied'),
-      );
+      await configureFake(page, 'permissions', 'setPromptAnswer', 'denied');
       await enableWeather(page, t);
     },
   },
   'settings-offline': {
     link: '/settings',
     async prepareScene(page, t) {
-      await page.evaluate(() =>
-        window.preview.services.weatherSource.setWeather(undefined),
-      );
+      await configureFake(page, 'weatherSource', 'setWeather', undefined);
       await enableWeather(page, t);
     },
   },

@@ -1,13 +1,4 @@
-import { getButton } from './phone';
-
-/** Calls a setter of a fake, such as `setLatency` of `localAi`. */
-export function configureFake(page, serviceName, methodName, value) {
-  return page.evaluate(
-    call =>
-      window.preview.services[call.serviceName][call.methodName](call.value),
-    { serviceName, methodName, value },
-  );
-}
+import { configureFake, getButton } from './phone';
 
 export async function scanDocument(page, t, { svg, text }) {
   await configureFake(page, 'textRecognizer', 'setText', text);

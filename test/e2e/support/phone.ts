@@ -50,3 +50,12 @@ export async function dragFinger(
   });
   await session.detach();
 }
+
+/** Calls a method of a fake, such as `setLatency` of `localAi`. */
+export function configureFake(page, serviceName, methodName, value) {
+  return page.evaluate(
+    call =>
+      window.preview.services[call.serviceName][call.methodName](call.value),
+    { serviceName, methodName, value },
+  );
+}

@@ -29,14 +29,17 @@ export const VIEWPORTS = {
 const LAYOUT_FRAME_COUNT = 4;
 const ANIMATION_MS = 400;
 
-export async function openScene(page, { prepareScene, ...options }, language) {
-  await openApp(page, { ...options, lang: language });
-  const t = await createInstance().init({
+export function createTranslator(language) {
+  return createInstance().init({
     lng: language,
     resources: { [language]: { translation: getTranslation(language) } },
     interpolation: { escapeValue: false },
   });
-  await prepareScene?.(page, t);
+}
+
+export async function openScene(page, { prepareScene, ...options }, language) {
+  await openApp(page, { ...options, lang: language });
+  await prepareScene?.(page, await createTranslator(language));
 }
 
 export async function resizeViewport(page, viewport) {
