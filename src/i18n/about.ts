@@ -72,7 +72,7 @@ export const about = defineStrings({
       maps: {
         title: '地図の表示',
         message:
-          '表示している範囲の地図をAppleマップまたはGoogleマップから読み込みます。「マップで開く」は、その場所とタイトルを地図アプリに渡します。',
+          '表示している範囲の地図をAppleマップまたはGoogleマップから読み込みます。「地図アプリで開く」は、その場所とタイトルを渡します。',
       },
       pages: {
         title: '開いたウェブページ',

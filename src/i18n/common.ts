@@ -40,7 +40,7 @@ export const common = defineStrings({
     moveDown: 'Move down',
     clearSearch: 'Clear search',
     noResultsTitle: 'No results',
-    noResultsMessage: 'Nothing matches “{{query}}”. Try a shorter word.',
+    noResultsMessage: 'Nothing matches “{{query}}”.\nTry a shorter word.',
     tooLong: 'Use {{maxLength, number}} characters or fewer.',
     discard: {
       title: 'Discard your changes?',
@@ -123,9 +123,9 @@ export const common = defineStrings({
     moveUp: '上へ移動',
     moveDown: '下へ移動',
     clearSearch: '検索をクリア',
-    noResultsTitle: '見つかりません',
+    noResultsTitle: '検索結果なし',
     noResultsMessage:
-      '「{{query}}」に一致するものはありません。短い言葉でお試しください。',
+      '「{{query}}」は見つかりません。\n短い言葉でお試しください。',
     tooLong: '{{maxLength, number}}文字以内で入力してください。',
     discard: {
       title: '変更を破棄しますか？',

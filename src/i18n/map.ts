@@ -67,7 +67,7 @@ export const map = defineStrings({
     moveHere: 'ここに移動',
     showAll: 'すべてのメモを表示',
     myLocation: '現在地の周辺を表示',
-    locationDenied: '位置情報の利用を許可してください。',
+    locationDenied: '位置情報の許可が必要です。',
     locationFailed:
       '現在地を取得できませんでした。位置情報がオンかご確認ください。',
   },

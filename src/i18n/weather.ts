@@ -41,7 +41,7 @@ export const weather = defineStrings({
     chipLabel: '天気：{{condition}}、{{temperature}}',
     provider: 'Open-Meteo',
     credit: '天気データ提供：Open-Meteo.com',
-    offHint: '日本国内のみ。位置情報を使用します',
+    offHint: '日本国内のみ・位置情報を使用',
     deniedHint: '位置情報がオフです。端末の設定で許可してください',
     unavailableHint: 'この端末では位置情報を利用できません',
     hint: {

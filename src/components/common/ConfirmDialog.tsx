@@ -74,6 +74,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: 400,
     maxHeight: '90%',
     borderRadius: radii.bottomSheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xl },

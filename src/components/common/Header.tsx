@@ -24,6 +24,9 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const hasFilledAction = actions.some(
+    ({ variant, isChecked }) => variant === 'primary' || isChecked,
+  );
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
@@ -45,7 +48,11 @@ export function Header({
         {title}
       </Text>
       <View
-        style={[styles.trailing, { minWidth: actions.length * MIN_TOUCH_SIZE }]}
+        style={[
+          styles.trailing,
+          hasFilledAction && styles.alignedWithContent,
+          { minWidth: actions.length * MIN_TOUCH_SIZE },
+        ]}
       >
         {actions.map(action => (
           <IconButton key={action.label} {...action} />
@@ -65,4 +72,5 @@ const styles = StyleSheet.create({
   leading: { flex: 1, minWidth: MIN_TOUCH_SIZE },
   title: { flexShrink: 1, paddingHorizontal: spacing.xs },
   trailing: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  alignedWithContent: { right: spacing.sm },
 });

@@ -16,24 +16,20 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Clears the add button and a bottom bar. The spreadsheet's has two rows in portrait. */
-const BOTTOM_OFFSETS = { portrait: 116, landscape: 80 };
+const BOTTOM_OFFSETS = { portrait: 108, landscape: 80 };
 
 const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }) => isVisible && <ToastView {...props} />,
 };
 
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  const offset = BOTTOM_OFFSETS[useIsLandscape() ? 'landscape' : 'portrait'];
-  // The library's own keyboard avoidance covers iOS only.
-  const keyboardHeight = useKeyboardState(state => state.height);
   return (
     <Toast
       avoidKeyboard={false}
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={Math.max(bottom, keyboardHeight) + offset}
+      bottomOffset={0}
     />
   );
 }
@@ -46,8 +42,14 @@ export function ModalToastHost(): ReactElement {
 
 function ToastView({ message, isError, action }: ToastContent): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const offset = BOTTOM_OFFSETS[useIsLandscape() ? 'landscape' : 'portrait'];
+  // The library's own keyboard avoidance covers iOS only.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  // A margin, because the library reads `bottomOffset` only when it shows a toast.
+  const marginBottom = Math.max(bottom, keyboardHeight) + offset;
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { marginBottom }]}>
       {isError && <Icon name="alert-circle" size={20} color="onToastSurface" />}
       <Text variant="label" color="onToastSurface" style={styles.message}>
         {message}

@@ -52,7 +52,7 @@ export function DrawingMenu({
 
   const actions: MenuAction[] = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('common.rename'),
       onPress: () => onChangeState({ step: 'rename', drawing }),
     },

@@ -44,7 +44,7 @@ export function SheetMenu({
   function listActions(target: Sheet): MenuAction[] {
     return [
       {
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         label: t('common.rename'),
         onPress: () => setRenamedSheet(target),
       },

@@ -92,7 +92,7 @@ function ChecklistDetail({
       ];
   const itemActions: MenuAction[] = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('checklist.actions.editItems'),
       onPress: () => setIsEditMode(true),
     },

@@ -63,7 +63,7 @@ export function ItemRow({
           onPress={startRenaming}
           style={[styles.content, styles.renameButton]}
         >
-          <Icon name="pencil" size={18} color="primary" />
+          <Icon name="create-outline" size={20} color="primary" />
           <Text style={styles.text}>{item.text}</Text>
         </Touchable>
       );
