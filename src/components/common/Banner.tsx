@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 import { Touchable } from './Touchable';
 
 type BannerProps = {
@@ -24,29 +29,30 @@ export function Banner({
   return (
     <View role="alert" style={styles.banner}>
       <Icon name={icon} color="onWarningSurface" />
-      <Text variant="label" color="onWarningSurface" style={styles.message}>
-        {title ? (
-          <Text
-            variant="label"
-            weight="bold"
-            color="onWarningSurface"
-          >{`${title} `}</Text>
-        ) : null}
+      <BannerText style={styles.message}>
+        {title ? <BannerText weight="bold">{`${title} `}</BannerText> : null}
         {message}
-      </Text>
+      </BannerText>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant="label"
-            weight="bold"
-            color="onWarningSurface"
-            align="center"
-          >
+          <BannerText weight="bold" align="center">
             {action.label}
-          </Text>
+          </BannerText>
         </Touchable>
       )}
     </View>
+  );
+}
+
+/** A banner does not scroll, so larger text would leave no height for the screen's content. */
+function BannerText(props: TextProps): ReactElement {
+  return (
+    <Text
+      variant="label"
+      color="onWarningSurface"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      {...props}
+    />
   );
 }
 
