@@ -130,15 +130,15 @@ export function FakeMapSurface({
           <StreetMap {...camera} />
         </View>
       </GestureDetector>
-      {pins.map(({ marker: { id, title }, point }) => (
+      {pins.map(({ marker, point }) => (
         <FakeMarker
-          key={id}
-          title={title}
-          point={point}
-          isSelected={id === selectedId}
+          key={marker.id}
+          marker={marker}
+          camera={camera}
+          isSelected={marker.id === selectedId}
           hasLabel={!pins.some(other => overlapsLabel(point, other.point))}
-          onPress={() => onMarkerPress(id)}
-          onDragEnd={end => onMarkerDragEnd(id, getCoordinates(camera, end))}
+          onMarkerPress={onMarkerPress}
+          onMarkerDragEnd={onMarkerDragEnd}
         />
       ))}
     </View>

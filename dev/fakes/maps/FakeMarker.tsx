@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '../../../src/components/common/Text';
@@ -6,27 +7,36 @@ import { Touchable } from '../../../src/components/common/Touchable';
 import { MapPin, PIN_SIZE } from '../../../src/components/map/MapPin';
 import { radii, spacing } from '../../../src/constants/theme';
 import { createStylesHook } from '../../../src/context/ThemeContext';
-import type { Point } from './camera';
+import type { MapMarker, MarkerHandlers } from '../../../src/services/maps';
+import {
+  getCoordinates,
+  getScreenPoint,
+  type Camera,
+  type Point,
+} from './camera';
 
-type FakeMarkerProps = {
-  title: string;
-  point: Point;
+type FakeMarkerProps = MarkerHandlers & {
+  marker: MapMarker;
+  camera: Camera;
   isSelected: boolean;
   hasLabel: boolean;
-  onPress: () => void;
-  onDragEnd: (point: Point) => void;
 };
 
 export const LABEL_WIDTH = 124;
 
-export function FakeMarker({
-  title,
-  point,
+/** Memoized like the phone's markers, so that a selection does not render the others. */
+export const FakeMarker = memo(FakeMarkerView, isEqual);
+
+function FakeMarkerView({
+  marker,
+  camera,
   isSelected,
   hasLabel,
-  onPress,
-  onDragEnd,
+  onMarkerPress,
+  onMarkerDragEnd,
 }: FakeMarkerProps): ReactElement {
+  const { id, title } = marker;
+  const point = getScreenPoint(camera, marker);
   const styles = useStyles();
   const [dragPoint, setDragPoint] = useState<Point>();
   // The marker follows the mouse, so the browser ends a drag with a click on it.
@@ -45,7 +55,8 @@ export function FakeMarker({
     })
     .onEnd(({ translationX, translationY }) => {
       setDragPoint(undefined);
-      onDragEnd({ x: point.x + translationX, y: point.y + translationY });
+      const end = { x: point.x + translationX, y: point.y + translationY };
+      onMarkerDragEnd(id, getCoordinates(camera, end));
     });
 
   const { x, y } = dragPoint ?? point;
@@ -59,7 +70,7 @@ export function FakeMarker({
             aria-label={title}
             aria-hidden={title === ''}
             tabIndex={-1}
-            onPress={() => !wasDraggedRef.current && onPress()}
+            onPress={() => !wasDraggedRef.current && onMarkerPress(id)}
           >
             <MapPin isSelected={isSelected || dragPoint !== undefined} />
           </Touchable>

@@ -22,7 +22,7 @@ export function ResultSectionList<Item, Section>({
     <SectionList
       key={query}
       initialNumToRender={16}
-      windowSize={7}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

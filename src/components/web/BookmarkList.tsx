@@ -34,6 +34,7 @@ export function BookmarkList({
       ) : (
         <FlatList
           data={matches}
+          windowSize={5}
           renderItem={({ item }) => renderCard(item)}
           ListHeaderComponent={
             address.isValid ? <OpenAddressRow url={address.url} /> : null
