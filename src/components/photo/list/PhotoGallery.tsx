@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, spacing } from '../../../constants/theme';
@@ -22,7 +22,10 @@ function useColumnCount(): number {
   return Math.round(PORTRAIT_COLUMN_COUNT * Math.max(1, contentWidth / height));
 }
 
-export function PhotoGallery({ photos }: PhotoGalleryProps): ReactElement {
+/** Memoized, so that the tiles do not render again when the slideshow covers them. */
+export const PhotoGallery = memo(function PhotoGalleryView({
+  photos,
+}: PhotoGalleryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
@@ -94,7 +97,7 @@ export function PhotoGallery({ photos }: PhotoGalleryProps): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xs, marginBottom: spacing.sm },
