@@ -4,6 +4,8 @@ import { dragFinger, getButton, getCenter, openApp } from './support/phone';
 test('dragging a handle reorders the menu', async ({ page }) => {
   await openApp(page, { link: '/settings' });
   await page.getByText('Edit menu').tap();
+  // Settings is hidden when the transition ends. An earlier tap can miss its moving target.
+  await page.getByText('Show seconds').waitFor({ state: 'hidden' });
   await getButton(page, 'Unlock for ¥600').tap();
   await page.getByRole('switch', { name: 'Checklists' }).tap({ trial: true });
   // A drag needs the list's viewable rows. Unlike React Native, react-native-web

@@ -6,13 +6,9 @@ const MONTHLY_TITLE = /^(Bills and receipts|支払いと領収書)$/;
 const LONG_TEXT =
   'Go through everything left over from the quarterly planning meeting 📎 四半期計画会議の積み残しをすべて確認する';
 
-// The list is hidden when the transition ends. An earlier tap can miss its moving target.
-const waitForTransition = page =>
-  page.getByText(DAILY_TITLE).first().waitFor({ state: 'hidden' });
 const openList = title => async page => {
   await page.getByText(title).tap();
   await page.getByRole('checkbox').first().waitFor();
-  await waitForTransition(page);
 };
 const tapButton = key => (page, t) => getButton(page, t(key)).last().tap();
 // A tap by position can hit the next row while the sheet slides in.
@@ -74,7 +70,6 @@ const CREATE_LONG_LIST = [
   fillField('checklist.form.title', LONG_TEXT),
   tapButton('checklist.form.create'),
   (page, t) => getButton(page, t('common.add')).waitFor(),
-  waitForTransition,
 ];
 
 export const scenes = {

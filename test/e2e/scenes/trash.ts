@@ -1,9 +1,7 @@
 import { getButton } from '../support/phone';
 
-async function openTrash(page, t) {
-  await page.getByText(t('trash.title')).tap();
-  // A tap during the screen transition can miss its row.
-  await page.getByText(t('backup.rowHint')).waitFor({ state: 'hidden' });
+function openTrash(page, t) {
+  return page.getByText(t('trash.title')).tap();
 }
 
 /** Deletes one sample record of each tool, and makes a replaced version of a memo. */

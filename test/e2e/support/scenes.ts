@@ -38,6 +38,8 @@ export function createTranslator(language) {
 }
 
 export async function openScene(page, { prepareScene, ...options }, language) {
+  // Disables screen transitions, during which a tap can miss its moving target.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { ...options, lang: language });
   await prepareScene?.(page, await createTranslator(language));
 }
