@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Button, type ButtonProps } from './Button';
 
-type ButtonRowProps = { buttons: readonly ButtonProps[] };
+type ButtonRowProps = {
+  buttons: readonly ButtonProps[];
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Buttons that share one row, and stack when their labels do not fit. */
-export function ButtonRow({ buttons }: ButtonRowProps): ReactElement {
+export function ButtonRow({ buttons, style }: ButtonRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {buttons.map((button, index) => (
         <Button key={index} {...button} style={styles.button} />
       ))}

@@ -46,22 +46,21 @@ export function ConfirmDialog({
           <Text color="textMuted" style={styles.message}>
             {message}
           </Text>
-          <View style={styles.buttons}>
-            <ButtonRow
-              buttons={[
-                {
-                  variant: 'muted',
-                  label: cancelLabel ?? t('common.cancel'),
-                  onPress: modal.closeModal,
-                },
-                {
-                  variant: isDestructive ? 'danger' : 'primary',
-                  label: confirmLabel,
-                  onPress: () => modal.closeModalThen(onConfirm),
-                },
-              ]}
-            />
-          </View>
+          <ButtonRow
+            buttons={[
+              {
+                variant: 'muted',
+                label: cancelLabel ?? t('common.cancel'),
+                onPress: modal.closeModal,
+              },
+              {
+                variant: isDestructive ? 'danger' : 'primary',
+                label: confirmLabel,
+                onPress: () => modal.closeModalThen(onConfirm),
+              },
+            ]}
+            style={styles.buttons}
+          />
         </ScrollView>
       </View>
     </ModalFrame>

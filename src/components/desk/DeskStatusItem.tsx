@@ -9,6 +9,7 @@ import {
   MIN_TOUCH_SIZE,
   spacing,
 } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Text, Touchable } from '../common';
 
 type DeskStatusItemProps = AccessibilityProps & {
@@ -29,8 +30,8 @@ export function DeskStatusItem({
   label,
   ...touchableProps
 }: DeskStatusItemProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const hasLabel = width < height || width >= MIN_LABELLED_ROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const hasLabel = !useIsLandscape() || width >= MIN_LABELLED_ROW_WIDTH;
   return (
     <Touchable
       accessibilityHint={hasLabel ? undefined : label}

@@ -9,6 +9,7 @@ import { spacing } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
 import { useStores } from '../../context/StoresContext';
 import { getVisibleToolIds } from '../../domain/menu';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card, IconBadge, Text } from '../common';
 
@@ -19,12 +20,13 @@ export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toolIds = useStore(useStores().settings, useShallow(getVisibleToolIds));
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isTablet = useIsTablet();
   const fittingColumnCount = Math.floor(
     width / (MIN_TILE_WIDTH * Math.max(1, fontScale)),
   );
-  const columnCount = clamp(fittingColumnCount, 2, width > height ? 5 : 3);
+  const columnCount = clamp(fittingColumnCount, 2, isLandscape ? 5 : 3);
   return (
     <View style={styles.grid}>
       {toolIds.map(toolId => (

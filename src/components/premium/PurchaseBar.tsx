@@ -49,20 +49,19 @@ export function PurchaseBar(): ReactElement {
             {t('premium.terms')}
           </Text>
         )}
-        <View style={isLandscape && styles.inlineButtons}>
-          <ButtonRow
-            buttons={[
-              {
-                variant: 'tinted',
-                label: t('premium.restore'),
-                isBusy: runningAction === 'restorePurchase',
-                isDisabled,
-                onPress: restorePurchase,
-              },
-              { ...getPrimaryAction(), isDisabled },
-            ]}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: 'tinted',
+              label: t('premium.restore'),
+              isBusy: runningAction === 'restorePurchase',
+              isDisabled,
+              onPress: restorePurchase,
+            },
+            { ...getPrimaryAction(), isDisabled },
+          ]}
+          style={isLandscape && styles.inlineButtons}
+        />
       </View>
     </BottomBar>
   );

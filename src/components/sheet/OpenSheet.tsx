@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useEditorNavigation } from '../../hooks/sheet/useEditorNavigation';
 import { useOpenSheet } from '../../hooks/sheet/useOpenSheet';
 import { SheetEditorContext } from '../../hooks/sheet/useSheetEditor';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { Sheet } from '../../types/sheet';
 import { Screen, type IconButtonProps } from '../common';
 import { SheetMenu } from './SheetMenu';
@@ -14,7 +14,7 @@ type OpenSheetProps = { initialSheet: Sheet };
 
 export function OpenSheet({ initialSheet }: OpenSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { editor, name, renameSheet, saveSheet } = useOpenSheet(initialSheet);
   const canUndo = useStore(editor.history, history => history.undo.length > 0);
   const canRedo = useStore(editor.history, history => history.redo.length > 0);
@@ -56,7 +56,7 @@ export function OpenSheet({ initialSheet }: OpenSheetProps): ReactElement {
       <SheetMenu
         sheet={menuSheet}
         onRename={renameSheet}
-        onDeleted={navigation.goBack}
+        onDeleted={goBack}
         onClosed={() => setMenuSheet(undefined)}
       />
     </Screen>

@@ -11,6 +11,7 @@ import {
 import type { Memo, MemoText } from '../../types/memo';
 import { useAutosave } from '../useAutosave';
 import { useDeleteWithUndo } from '../useDeleteWithUndo';
+import { useGoBack } from '../useGoBack';
 import { useRecord } from '../useRecords';
 
 export type MemoEditorController = MemoDraftState & {
@@ -29,6 +30,7 @@ export function useMemoEditor(
   initialMemo: Memo | undefined,
 ): MemoEditorController {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const isScreenFocused = useIsFocused();
   const { clock } = useServices();
   const { memos } = useStores().collections;
@@ -80,7 +82,7 @@ export function useMemoEditor(
     deleteMemo() {
       flushSave();
       draft.deleteMemo(deleteWithUndo);
-      navigation.goBack();
+      goBack();
     },
   };
 }

@@ -14,6 +14,7 @@ import { useStores } from '../../context/StoresContext';
 import { getToday } from '../../domain/checklist';
 import { useRenameStore } from '../../hooks/checklist/useRenameStore';
 import { useResetClock } from '../../hooks/checklist/useResetClock';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import type { Checklist } from '../../types/checklist';
 import type { ScreenProps } from '../../types/navigation';
@@ -21,17 +22,17 @@ import type { ScreenProps } from '../../types/navigation';
 type ChecklistDetailProps = { checklist: Checklist; onDelete: () => void };
 
 export function ChecklistDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'ChecklistDetail'>): ReactElement {
+  const goBack = useGoBack();
   const [hasUserDeleted, setHasUserDeleted] = useState(false);
 
   // An effect, because `DiscardGuard` blocks goBack until the deletion has unmounted it.
   useEffect(() => {
     if (hasUserDeleted) {
-      navigation.goBack();
+      goBack();
     }
-  }, [hasUserDeleted, navigation]);
+  }, [hasUserDeleted, goBack]);
 
   return (
     <ChecklistGate checklistId={route.params.checklistId}>

@@ -10,6 +10,7 @@ import { ContactDetails } from '../../components/contact/ContactDetails';
 import { MissingContact } from '../../components/contact/MissingContact';
 import { useStores } from '../../context/StoresContext';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useRecord } from '../../hooks/useRecords';
 import type { Contact } from '../../types/contact';
 import type { ScreenProps } from '../../types/navigation';
@@ -19,6 +20,7 @@ export function ContactDetailScreen({
   route,
 }: ScreenProps<'ContactDetail'>): ReactElement {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { contactId } = route.params;
   const { contacts } = useStores().collections;
   const deleteWithUndo = useDeleteWithUndo(contacts);
@@ -43,7 +45,7 @@ export function ContactDetailScreen({
   function handleDelete(record: Contact): void {
     setDeletedContact(record);
     deleteWithUndo(record);
-    navigation.goBack();
+    goBack();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useStores } from '../../../context/StoresContext';
 import { useRemovePhotos } from '../../../hooks/photo/useRemovePhotos';
@@ -54,18 +54,17 @@ export function PhotoEditList({
         }
       />
       <BottomBar>
-        <View style={styles.buttons}>
-          <ButtonRow
-            buttons={[
-              {
-                variant: 'muted',
-                label: t('photo.removeAll'),
-                onPress: () => removePhotos(photos.map(photo => photo.id)),
-              },
-              { label: t('common.done'), onPress: onDone },
-            ]}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: 'muted',
+              label: t('photo.removeAll'),
+              onPress: () => removePhotos(photos.map(photo => photo.id)),
+            },
+            { label: t('common.done'), onPress: onDone },
+          ]}
+          style={styles.buttons}
+        />
       </BottomBar>
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH, spacing } from '../../../constants/theme';
 import { usePhotoPicker } from '../../../hooks/photo/usePhotoPicker';
 import { useContentStyle } from '../../../hooks/useContentStyle';
@@ -73,20 +73,19 @@ export const PhotoGallery = memo(function PhotoGalleryView({
         )}
       />
       <BottomBar>
-        <View style={styles.buttons}>
-          <ButtonRow
-            buttons={[
-              {
-                icon: 'add',
-                variant: 'tinted',
-                label: t('photo.addPhotos'),
-                isBusy: isPicking,
-                onPress: pickPhotos,
-              },
-              { icon: 'play', label: t('photo.play'), onPress: startSlideshow },
-            ]}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              icon: 'add',
+              variant: 'tinted',
+              label: t('photo.addPhotos'),
+              isBusy: isPicking,
+              onPress: pickPhotos,
+            },
+            { icon: 'play', label: t('photo.play'), onPress: startSlideshow },
+          ]}
+          style={styles.buttons}
+        />
       </BottomBar>
       {selection && (
         <PhotoActionSheet
