@@ -1,6 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { range } from 'es-toolkit';
-import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+import {
+  dragFinger,
+  getButton,
+  getCenter,
+  openApp,
+  waitForSortableList,
+} from './support/phone';
 
 const FIRST_ITEM = 'Check the calendar';
 const OPEN_ITEM = 'Pick three priorities';
@@ -30,6 +36,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('dragging the handle reorders an item', async ({ page }) => {
+  await waitForSortableList(page);
   await dragBy(page, getButton(page, `Reorder ${FIRST_ITEM}`), { y: 120 });
   await expect(page.getByRole('checkbox').nth(2)).toHaveAccessibleName(
     FIRST_ITEM,

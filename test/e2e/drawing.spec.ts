@@ -15,8 +15,8 @@ async function openNewNote(page) {
   await openApp(page, { link: '/drawing' });
   await getButton(page, 'New note').tap();
   await getCanvas(page).waitFor();
-  // The tap waits for the screen transition to end.
-  await page.getByRole('radio', { name: 'Pen' }).tap();
+  // The gallery is hidden when the transition ends. Until then the page still moves.
+  await page.getByText('No handwritten notes yet').waitFor({ state: 'hidden' });
 }
 
 async function drawDiagonal(page) {

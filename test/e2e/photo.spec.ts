@@ -1,5 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+import {
+  dragFinger,
+  getButton,
+  getCenter,
+  openApp,
+  waitForSortableList,
+} from './support/phone';
 import { pauseSlideshow } from './support/photo';
 
 const LEFT = { x: 80, y: 400 };
@@ -30,6 +36,7 @@ test('a tap on the photo hides the controls', async ({ page }) => {
 
 test('dragging a handle moves the photo', async ({ page }) => {
   await getButton(page, 'Reorder or remove photos').tap();
+  await waitForSortableList(page);
   const from = await getCenter(getButton(page, 'Reorder Photo 1'));
   const to = await getCenter(getButton(page, 'Reorder Photo 3'));
   const images = page.locator('img');

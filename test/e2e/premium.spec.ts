@@ -1,5 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+import {
+  dragFinger,
+  getButton,
+  getCenter,
+  openApp,
+  waitForSortableList,
+} from './support/phone';
 
 test('dragging a handle reorders the menu', async ({ page }) => {
   await openApp(page, { link: '/settings' });
@@ -8,9 +14,7 @@ test('dragging a handle reorders the menu', async ({ page }) => {
   await page.getByText('Show seconds').waitFor({ state: 'hidden' });
   await getButton(page, 'Unlock for ¥600').tap();
   await page.getByRole('switch', { name: 'Checklists' }).tap({ trial: true });
-  // A drag needs the list's viewable rows. Unlike React Native, react-native-web
-  // reports them only once every running animation has ended.
-  await page.waitForTimeout(1000);
+  await waitForSortableList(page);
   const start = await getCenter(getButton(page, 'Reorder Checklists'));
   await dragFinger(page, start, { x: start.x, y: start.y + 140 });
   await expect(page.getByRole('switch').nth(2)).toHaveAccessibleName(

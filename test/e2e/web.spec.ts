@@ -1,9 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { dragFinger, getButton, getCenter, openApp } from './support/phone';
+import {
+  dragFinger,
+  getButton,
+  getCenter,
+  openApp,
+  waitForSortableList,
+} from './support/phone';
 
 test('dragging the handle reorders a bookmark', async ({ page }) => {
   await openApp(page, { link: '/web', sample: 1 });
   await page.getByRole('switch', { name: 'Reorder bookmarks' }).tap();
+  await waitForSortableList(page);
   const handle = getButton(page, 'Reorder Desk journal');
   await handle.tap({ trial: true });
   const start = await getCenter(handle);

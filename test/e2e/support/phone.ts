@@ -59,3 +59,11 @@ export function configureFake(page, serviceName, methodName, value) {
     { serviceName, methodName, value },
   );
 }
+
+/**
+ * A drag needs the list's viewable rows. Unlike React Native, react-native-web reports
+ * them only once every running animation has ended.
+ */
+export function waitForSortableList(page) {
+  return page.waitForTimeout(1000);
+}
